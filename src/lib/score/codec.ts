@@ -1,0 +1,87 @@
+// The serialised form of a score, for storage and for shared packages. Music repeats, so each
+// distinct beat is written once and voices list indices into that table.
+import { z } from "zod";
+import {
+  assertScoreInvariants,
+  beatSchema,
+  scoreHeaderSchema,
+  timeSignatureSchema,
+  trackHeaderSchema,
+} from "./schema";
+import { getVoices } from "./time";
+import type { Beat, Measure, Score } from "./types";
+
+const SCORE_FORMAT_VERSION = 1;
+
+const encodedMeasureSchema = z.array(z.array(z.number())).min(1).max(2);
+
+const encodedScoreSchema = scoreHeaderSchema.extend({
+  version: z.literal(SCORE_FORMAT_VERSION),
+  timeSigs: z.array(timeSignatureSchema),
+  beatTable: z.array(beatSchema),
+  tracks: z.array(trackHeaderSchema.extend({ measures: z.array(encodedMeasureSchema) })).min(1),
+});
+
+function omitFalseFlag(_key: string, value: unknown): unknown {
+  return value === false ? undefined : value;
+}
+
+export function encodeScore(score: Score): string {
+  const tableIndexByBeatJson = new Map<string, number>();
+
+  function getTableIndex(beat: Beat): number {
+    const beatJson = JSON.stringify(beat);
+    const tableIndex = tableIndexByBeatJson.get(beatJson) ?? tableIndexByBeatJson.size;
+    tableIndexByBeatJson.set(beatJson, tableIndex);
+    return tableIndex;
+  }
+
+  const tracks = score.tracks.map((track) => ({
+    ...track,
+    measures: track.measures.map((measure) =>
+      getVoices(measure).map((beats) => beats.map(getTableIndex)),
+    ),
+  }));
+
+  return JSON.stringify({
+    version: SCORE_FORMAT_VERSION,
+    ...score,
+    tracks,
+    timeSigs: score.tracks[0].measures.map((measure) => measure.timeSig),
+    beatTable: [...tableIndexByBeatJson.keys()].map((json) => JSON.parse(json, omitFalseFlag)),
+  });
+}
+
+function decodeVoice(tableIndices: readonly number[], beatTable: readonly Beat[]): Beat[] {
+  return tableIndices.map((tableIndex) => {
+    const beat = beatTable[tableIndex];
+    if (!beat) throw new Error(`Invalid score: beatTable has no index ${tableIndex}`);
+    return { ...beat, notes: beat.notes.map((note) => ({ ...note })) };
+  });
+}
+
+/** Throws when `json` is not a whole, valid score. */
+export function decodeScore(json: string): Score {
+  const {
+    version: _version,
+    timeSigs,
+    beatTable,
+    ...fields
+  } = encodedScoreSchema.parse(JSON.parse(json));
+  if (timeSigs.length !== fields.bars.length) {
+    throw new Error(`Invalid score: ${timeSigs.length} timeSigs for ${fields.bars.length} bars`);
+  }
+
+  const tracks = fields.tracks.map((track) => ({
+    ...track,
+    measures: track.measures.map(([firstVoice, secondVoice], index): Measure => ({
+      index,
+      timeSig: timeSigs[index],
+      beats: decodeVoice(firstVoice, beatTable),
+      ...(secondVoice && { secondVoice: decodeVoice(secondVoice, beatTable) }),
+    })),
+  }));
+  const score = { ...fields, tracks };
+  assertScoreInvariants(score);
+  return score;
+}
