@@ -1,0 +1,4 @@
+import type { StoredKind } from "@/store/persistence/storedKind";
+
+export const chordsReducers = {};
+export const chordsStoredKinds: StoredKind[] = [];

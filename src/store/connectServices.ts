@@ -1,0 +1,35 @@
+import type { Unsubscribe } from "@/lib/common/emitter";
+import type { Services } from "@/services/types";
+import type { AppStore } from "./createAppStore";
+import { setEntitlement } from "./pro/proSlice";
+
+/** Keeps the store and the long-lived services in step, until the result is called. */
+export function connectServices(store: AppStore, services: Services): Unsubscribe {
+  const { transport, audioSession, purchase } = services;
+  let notificationTitle: string | null = null;
+
+  function applyReferencePitch(): void {
+    transport.setReferencePitch(store.getState().settings.a4Hz);
+  }
+
+  function updateNotification(): void {
+    const title = transport.getPlaybackInfo()?.backgroundTitle ?? null;
+    if (title === notificationTitle) return;
+    notificationTitle = title;
+    audioSession
+      .setPlaybackNotification(title)
+      .catch((error) => console.warn("Playback notification failed", error));
+  }
+
+  applyReferencePitch();
+  const unsubscribers = [
+    store.subscribe(applyReferencePitch),
+    transport.addChangeListener(updateNotification),
+    audioSession.addInterruptionListener(() => transport.stopSequence()),
+    purchase.setEntitlementListener(async (purchaseId) => {
+      store.dispatch(setEntitlement(purchaseId));
+      await store.flushState();
+    }),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,4 @@
+import type { StoredKind } from "@/store/persistence/storedKind";
+
+export const fretboardReducers = {};
+export const fretboardStoredKinds: StoredKind[] = [];

@@ -1,0 +1,4 @@
+import type { StoredKind } from "@/store/persistence/storedKind";
+
+export const practiceReducers = {};
+export const practiceStoredKinds: StoredKind[] = [];

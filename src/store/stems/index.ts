@@ -1,0 +1,4 @@
+import type { StoredKind } from "@/store/persistence/storedKind";
+
+export const stemsReducers = {};
+export const stemsStoredKinds: StoredKind[] = [];
