@@ -1,0 +1,3 @@
+export function SessionTimerPill(): null {
+  return null;
+}

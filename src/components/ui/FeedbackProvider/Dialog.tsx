@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { PillButton } from "@/components/ui/PillButton";
+import { Popup } from "@/components/ui/Popup";
+import type { DialogOptions } from "@/hooks/useFeedback";
+
+interface DialogProps extends DialogOptions<string> {
+  visible: boolean;
+  onAnswer: (value: string | null) => void;
+}
+
+export function Dialog({
+  visible,
+  title,
+  message,
+  actions = [],
+  onAnswer,
+}: DialogProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Popup visible={visible} label={title} width={320} onDismiss={() => onAnswer(null)}>
+      <View style={styles.text}>
+        <AppText role="heading" aria-level={2} variant="title" centered>
+          {title}
+        </AppText>
+        {message ? (
+          <AppText color="textSecondary" centered>
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={styles.actions}>
+        {actions.map(({ value, label, variant = "primary" }) => (
+          <PillButton key={value} label={label} variant={variant} onPress={() => onAnswer(value)} />
+        ))}
+        <PillButton
+          label={t(actions.length > 0 ? "common.cancel" : "common.close")}
+          onPress={() => onAnswer(null)}
+        />
+      </View>
+    </Popup>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { gap: 8, padding: 20 },
+  actions: { gap: 8, paddingHorizontal: 20, paddingBottom: 20 },
+});

@@ -1,0 +1,71 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
+import type { MicrophoneFrame } from "@/lib/audio/types";
+import type { StopCapture } from "@/services/microphone/types";
+import { useIsAppInForeground } from "./useIsAppInForeground";
+import { useServices } from "./useServices";
+
+/** "idle" covers starting, too. "failed" covers a missing or busy device and an interruption. */
+export type MicrophoneStatus = "idle" | "listening" | "denied" | "failed";
+
+export interface MicrophoneState {
+  status: MicrophoneStatus;
+  retryCapture: () => void;
+}
+
+/** Captures while `isEnabled`, the calling screen is in front and the app is in the foreground. */
+export function useMicrophone(
+  isEnabled: boolean,
+  onFrame: (frame: MicrophoneFrame) => void,
+): MicrophoneState {
+  const { microphone, audioSession } = useServices();
+  const [status, setStatus] = useState<MicrophoneStatus>("idle");
+  const [attemptIndex, setAttemptIndex] = useState(0);
+  const promptedAttemptIndex = useRef<number | null>(null);
+  const isFocused = useIsFocused();
+  const isInForeground = useIsAppInForeground();
+  const shouldCapture = isEnabled && isFocused && isInForeground;
+  const handleFrame = useEffectEvent(onFrame);
+
+  useEffect(() => {
+    if (!shouldCapture) return;
+    let isCurrent = true;
+    let stopCapture: StopCapture | null = null;
+
+    function endCapture(nextStatus: MicrophoneStatus): void {
+      if (!isCurrent) return;
+      isCurrent = false;
+      stopCapture?.();
+      setStatus(nextStatus);
+    }
+
+    async function beginCapture(): Promise<void> {
+      // Android's prompt sends the app to the background and back. Prompting only once for each
+      // attempt keeps that from asking again in a loop.
+      const shouldPrompt = promptedAttemptIndex.current !== attemptIndex;
+      promptedAttemptIndex.current = attemptIndex;
+      const isGranted = await (shouldPrompt
+        ? microphone.requestPermission()
+        : microphone.hasPermission());
+      if (!isGranted) endCapture("denied");
+      if (!isCurrent) return;
+
+      stopCapture = await microphone.startCapture(
+        (frame) => handleFrame(frame),
+        () => endCapture("failed"),
+      );
+      if (isCurrent) setStatus("listening");
+      else stopCapture();
+    }
+
+    beginCapture().catch(() => endCapture("failed"));
+    const removeListener = audioSession.addInterruptionListener(() => endCapture("failed"));
+    return () => {
+      removeListener();
+      endCapture("idle");
+    };
+  }, [shouldCapture, attemptIndex, microphone, audioSession]);
+
+  const retryCapture = useCallback(() => setAttemptIndex((index) => index + 1), []);
+  return { status, retryCapture };
+}
