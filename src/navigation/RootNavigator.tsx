@@ -1,0 +1,60 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ComponentType, type ReactElement, useState } from "react";
+import { TabBarInsetContext } from "@/hooks/useBottomInset";
+import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { track } from "@/store/analytics/track";
+import { useAppDispatch } from "@/store/hooks";
+import { createRouteScreen } from "./createRouteScreen";
+import type { RouteDefinition } from "./routeDefinition";
+import { STACK_ROUTES, TAB_ROUTES } from "./routes";
+import { TabBar } from "./TabBar";
+import type { HomeTabParamList, RootStackParamList } from "./types";
+
+const ESTIMATED_TAB_BAR_HEIGHT = 70;
+
+const Tabs = createBottomTabNavigator<HomeTabParamList>();
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function createScreens<Name extends string>(
+  routes: Record<Name, RouteDefinition>,
+): { name: Name; component: ComponentType }[] {
+  const names = Object.keys(routes) as Name[];
+  return names.map((name) => ({ name, component: createRouteScreen(routes[name]) }));
+}
+
+const TAB_SCREENS = createScreens(TAB_ROUTES);
+const STACK_SCREENS = createScreens(STACK_ROUTES);
+
+function HomeTabs(): ReactElement {
+  const dispatch = useAppDispatch();
+  const [tabBarHeight, setTabBarHeight] = useState(ESTIMATED_TAB_BAR_HEIGHT);
+  return (
+    <TabBarInsetContext value={tabBarHeight}>
+      <Tabs.Navigator
+        backBehavior="fullHistory"
+        screenOptions={{ headerShown: false }}
+        screenListeners={({ route }) => ({
+          focus: () => dispatch(track("tab_viewed", { tab: route.name })),
+        })}
+        tabBar={(props) => <TabBar {...props} onHeightChange={setTabBarHeight} />}
+      >
+        {TAB_SCREENS.map(({ name, component }) => (
+          <Tabs.Screen key={name} name={name} component={component} />
+        ))}
+      </Tabs.Navigator>
+    </TabBarInsetContext>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const animation = useReducedMotion() ? "none" : "slide_from_right";
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Screen name="Home" component={HomeTabs} />
+      {STACK_SCREENS.map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+    </Stack.Navigator>
+  );
+}

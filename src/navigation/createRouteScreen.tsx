@@ -1,0 +1,63 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { type ComponentType, type ReactElement, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ErrorBoundary } from "@/components/ui/ErrorBoundary";
+import { LoadingView } from "@/components/ui/LoadingView";
+import { PillButton } from "@/components/ui/PillButton";
+import { Screen } from "@/components/ui/Screen";
+import { ProGate } from "./ProGate";
+import type { RouteDefinition } from "./routeDefinition";
+
+function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t("common.appName")}>
+      <EmptyState
+        icon={TriangleAlert}
+        title={t("common.screenErrorTitle")}
+        message={t("common.screenErrorMessage")}
+      >
+        <PillButton variant="primary" label={t("common.tryAgain")} onPress={onRetry} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/**
+ * Creates a component that loads a screen's code on first use. Unlike React.lazy, it can retry a
+ * failed load, and it does not hold its fallback on screen for Suspense's minimum of 300 ms.
+ */
+function createLazyScreen(loadScreen: RouteDefinition["loadScreen"]): ComponentType {
+  let cachedModule: { default: ComponentType } | null = null;
+
+  async function loadModule(): Promise<{ default: ComponentType }> {
+    cachedModule ??= await loadScreen();
+    return cachedModule;
+  }
+
+  return function LazyScreen() {
+    const [screenModule, setScreenModule] = useState(cachedModule);
+    const [loadError, setLoadError] = useState<unknown>(null);
+
+    useEffect(() => {
+      loadModule().then(setScreenModule, setLoadError);
+    }, []);
+
+    if (loadError) throw loadError;
+    return screenModule ? <screenModule.default /> : <LoadingView />;
+  };
+}
+
+/** Wraps a route's screen in lazy loading, its own error boundary and, if it has one, its Pro gate. */
+export function createRouteScreen({ loadScreen, proToolId }: RouteDefinition): ComponentType {
+  const LazyScreen = createLazyScreen(loadScreen);
+  return function RouteScreen() {
+    const screen = (
+      <ErrorBoundary renderFallback={(retryRender) => <ErrorScreen onRetry={retryRender} />}>
+        <LazyScreen />
+      </ErrorBoundary>
+    );
+    return proToolId ? <ProGate toolId={proToolId}>{screen}</ProGate> : screen;
+  };
+}

@@ -1,0 +1,16 @@
+import type { RouteDefinition, RouteDefinitions } from "@/navigation/routeDefinition";
+
+export type ChordsTabParams = { query?: string } | undefined;
+
+export type ChordsStackParams = {
+  ChordPicker: { trackId: string };
+};
+
+export const chordsTabRoute: RouteDefinition = {
+  path: "chords",
+  loadScreen: () => import("@/screens/Chords"),
+};
+
+export const chordsStackRoutes: RouteDefinitions<ChordsStackParams> = {
+  ChordPicker: { path: "chords/insert", loadScreen: () => import("@/screens/ChordPicker") },
+};

@@ -1,0 +1,9 @@
+import type { RouteDefinitions } from "@/navigation/routeDefinition";
+
+export type MetronomeStackParams = {
+  Metronome: { progressionId?: string; tonic?: string } | undefined;
+};
+
+export const metronomeStackRoutes: RouteDefinitions<MetronomeStackParams> = {
+  Metronome: { path: "metronome", loadScreen: () => import("@/screens/Metronome") },
+};

@@ -1,0 +1,56 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { type ReactElement, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { IncomingFileHandler } from "@/components/IncomingFileHandler";
+import { FeedbackProvider } from "@/components/ui/FeedbackProvider";
+import { useIsAppInForeground } from "@/hooks/useIsAppInForeground";
+import { useServices } from "@/hooks/useServices";
+import { useSetting } from "@/hooks/useSetting";
+import { LINKING_OPTIONS } from "@/navigation/linking";
+import { RootNavigator } from "@/navigation/RootNavigator";
+import { connectServices } from "@/store/connectServices";
+import type { AppStore } from "@/store/createAppStore";
+import { useTheme } from "@/themes";
+import { AppearanceProvider } from "./AppearanceProvider";
+
+function ThemedNavigation(): ReactElement {
+  const { t } = useTranslation();
+  const { scheme, colors } = useTheme();
+  const baseTheme = scheme === "dark" ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      linking={LINKING_OPTIONS}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}
+      documentTitle={{ formatter: () => t("common.appName") }}
+    >
+      <FeedbackProvider>
+        <RootNavigator />
+        <IncomingFileHandler />
+      </FeedbackProvider>
+    </NavigationContainer>
+  );
+}
+
+/** The app once its store is loaded. */
+export function AppShell({ store }: { store: AppStore }): ReactElement {
+  const services = useServices();
+  const theme = useSetting("theme");
+  const isInForeground = useIsAppInForeground();
+
+  useEffect(() => connectServices(store, services), [store, services]);
+
+  useEffect(() => {
+    if (isInForeground) {
+      // A purchase or refund may have completed meanwhile. A failed query changes nothing.
+      services.purchase.isUnlocked().catch(() => {});
+    } else {
+      void store.flushState();
+    }
+  }, [isInForeground, store, services]);
+
+  return (
+    <AppearanceProvider theme={theme}>
+      <ThemedNavigation />
+    </AppearanceProvider>
+  );
+}
