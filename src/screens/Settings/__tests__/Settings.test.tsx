@@ -1,4 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import {
+  fireEvent,
+  screen,
+  waitForElementToBeRemoved,
+  within,
+} from "@testing-library/react-native";
 import { renderApp } from "@test/renderApp";
 
 test("choosing a tuning in the sheet makes it the default", async () => {
@@ -6,6 +11,8 @@ test("choosing a tuning in the sheet makes it the default", async () => {
 
   fireEvent.press(screen.getByText("Default tuning"));
   fireEvent.press(await screen.findByText("Drop D"));
+  await waitForElementToBeRemoved(() => screen.queryByText("DADGAD"));
 
-  expect(await screen.findByRole("button", { name: /Default tuning.*Drop D/ })).toBeOnTheScreen();
+  const tuningRow = screen.getByRole("button", { name: "Default tuning" });
+  expect(within(tuningRow).getByText("Drop D")).toBeOnTheScreen();
 });
