@@ -22,6 +22,7 @@ const TRANSFORMED_PACKAGES = [
   "nanoid",
   "pitchy",
   "react-redux",
+  "saxen",
   "three",
 ];
 
