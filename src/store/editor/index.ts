@@ -1,5 +1,8 @@
-import type { StoredKind } from "@/store/persistence/storedKind";
 import { editorSlice } from "./editorSlice";
+import { preferencesKind, preferencesSlice } from "./preferencesSlice";
 
-export const editorReducers = { editor: editorSlice.reducer };
-export const editorStoredKinds: StoredKind[] = [];
+export const editorReducers = {
+  editor: editorSlice.reducer,
+  editorPreferences: preferencesSlice.reducer,
+};
+export const editorStoredKinds = [preferencesKind];

@@ -1,5 +1,6 @@
 import type { Score } from "@/lib/score/types";
 import { createLibraryEntry } from "@/services/storage/scoreRepository";
+import { setOpenScore } from "@/store/editor/editorSlice";
 import type { AppThunk } from "@/store/types";
 import { librarySlice } from "./librarySlice";
 
@@ -41,6 +42,14 @@ export function saveScore(score: Score): AppThunk<Promise<boolean>> {
     const write = scoreRepository.writeScore(score);
     dispatch(upsertLibraryEntry(createLibraryEntry(score)));
     return write;
+  };
+}
+
+/** Saves a score that was changed outside the editor. If it is open, its undo history ends. */
+export function replaceScore(score: Score): AppThunk<Promise<boolean>> {
+  return (dispatch, getState) => {
+    if (getState().editor.score?.id === score.id) dispatch(setOpenScore(score));
+    return dispatch(saveScore(score));
   };
 }
 

@@ -1,0 +1,115 @@
+import { clampToRange } from "@/lib/common/math";
+import type { MeasureRange } from "@/lib/score/ranges";
+import {
+  type Bar,
+  type KeySignature,
+  MAX_TEMPO,
+  type Measure,
+  MIN_TEMPO,
+  type Score,
+} from "@/lib/score/types";
+import { clearBrokenTies } from "./ties";
+import { mapSharing, mergeFields } from "./voices";
+
+const C_MAJOR: KeySignature = { fifths: 0, mode: "major" };
+
+export function getTempoAt(score: Score, measureIndex: number): number {
+  const bars = score.bars.slice(1, measureIndex + 1);
+  return bars.reduce((tempo, bar) => bar.tempo ?? tempo, score.tempo);
+}
+
+export function getKeyAt(score: Score, measureIndex: number): KeySignature {
+  return score.bars.slice(0, measureIndex + 1).reduce((key, bar) => bar.key ?? key, C_MAJOR);
+}
+
+export function countNotes(measures: readonly Measure[]): number {
+  const beats = measures.flatMap((measure) => [...measure.beats, ...(measure.secondVoice ?? [])]);
+  return beats.reduce((noteCount, beat) => noteCount + beat.notes.length, 0);
+}
+
+export function updateBar(score: Score, measureIndex: number, fields: Partial<Bar>): Score {
+  const bars = mapSharing(score.bars, (bar, index) =>
+    index === measureIndex ? mergeFields(bar, fields) : bar,
+  );
+  return mergeFields(score, { bars });
+}
+
+/** Sets the tempo from a measure on. Setting the tempo already in force removes the change. */
+export function setTempo(score: Score, measureIndex: number, requestedTempo: number): Score {
+  const tempo = clampToRange(Math.round(requestedTempo), MIN_TEMPO, MAX_TEMPO);
+  if (measureIndex === 0) return updateBar(mergeFields(score, { tempo }), 0, { tempo: undefined });
+  const isChange = tempo !== getTempoAt(score, measureIndex - 1);
+  return updateBar(score, measureIndex, { tempo: isChange ? tempo : undefined });
+}
+
+/** Sets the key from a measure on. Setting the key already in force removes the change. */
+export function setKey(score: Score, measureIndex: number, key: KeySignature): Score {
+  const previousKey = getKeyAt(score, measureIndex - 1);
+  const isChange = key.fifths !== previousKey.fifths || key.mode !== previousKey.mode;
+  return updateBar(score, measureIndex, { key: isChange ? key : undefined });
+}
+
+/** Sets the time signature from a measure up to the next change. */
+export function setTimeSignature(score: Score, measureIndex: number, timeSig: string): Score {
+  const { measures } = score.tracks[0];
+  let endIndex = measureIndex;
+  while (measures[endIndex]?.timeSig === measures[measureIndex].timeSig) endIndex++;
+  const tracks = mapSharing(score.tracks, (track) =>
+    mergeFields(track, {
+      measures: mapSharing(track.measures, (measure, index) =>
+        index >= measureIndex && index < endIndex ? mergeFields(measure, { timeSig }) : measure,
+      ),
+    }),
+  );
+  return mergeFields(score, { tracks, timeSig: tracks[0].measures[0].timeSig });
+}
+
+function spliceMeasures(
+  score: Score,
+  startIndex: number,
+  { deleteCount, insertCount }: { deleteCount: number; insertCount: number },
+): Score {
+  const { timeSig } = score.tracks[0].measures[Math.max(0, startIndex - 1)];
+  function spliceItems<Item>(items: readonly Item[], createItem: () => Item): Item[] {
+    const insertedItems = Array.from({ length: insertCount }, createItem);
+    return items.slice(0, startIndex).concat(insertedItems, items.slice(startIndex + deleteCount));
+  }
+
+  const tracks = score.tracks.map((track) => ({
+    ...track,
+    measures: spliceItems<Measure>(track.measures, () => ({ index: 0, timeSig, beats: [] })).map(
+      (measure, index) => (measure.index === index ? measure : { ...measure, index }),
+    ),
+  }));
+  const bars = spliceItems(score.bars, () => ({}));
+  return tracks.reduce<Score>(
+    (editedScore, track) => clearBrokenTies(editedScore, track.order, [startIndex + insertCount]),
+    { ...score, tracks, bars, timeSig: tracks[0].measures[0].timeSig },
+  );
+}
+
+/** Inserts empty measures into every track, before `measureIndex`. */
+export function insertMeasures(score: Score, measureIndex: number, insertCount: number): Score {
+  const editedScore = spliceMeasures(score, measureIndex, { deleteCount: 0, insertCount });
+  if (measureIndex > 0) return editedScore;
+  const key = getKeyAt(score, 0);
+  return setKey(setKey(editedScore, 0, key), insertCount, key);
+}
+
+/** Appends empty measures until the score has `measureCount`. */
+export function extendScore(score: Score, measureCount: number): Score {
+  const missingCount = measureCount - score.bars.length;
+  return missingCount > 0 ? insertMeasures(score, score.bars.length, missingCount) : score;
+}
+
+/** Deletes measures from every track. Later music keeps its tempo and key; one measure remains. */
+export function deleteMeasures(score: Score, range: MeasureRange): Score {
+  const { firstMeasureIndex, lastMeasureIndex } = range;
+  const deleteCount = lastMeasureIndex - firstMeasureIndex + 1;
+  const insertCount = deleteCount === score.bars.length ? 1 : 0;
+  const editedScore = spliceMeasures(score, firstMeasureIndex, { deleteCount, insertCount });
+  if (firstMeasureIndex >= editedScore.bars.length) return editedScore;
+  const tempo = getTempoAt(score, lastMeasureIndex + 1);
+  const key = getKeyAt(score, lastMeasureIndex + 1);
+  return setKey(setTempo(editedScore, firstMeasureIndex, tempo), firstMeasureIndex, key);
+}

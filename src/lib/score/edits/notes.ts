@@ -1,0 +1,130 @@
+import {
+  type FretPosition,
+  getPitchAt,
+  type Instrument,
+  isSamePosition,
+  MAX_FRET,
+} from "@/lib/instrument/geometry";
+import type { BeatRange } from "@/lib/score/ranges";
+import type { BeatAddress, Note, Score } from "@/lib/score/types";
+import { listBeats, updateBeat, updateBeats } from "./beats";
+import { EditRejectedError } from "./rejection";
+import { getBeat, getNextAddress, getPreviousAddress, mapSharing, mergeFields } from "./voices";
+
+export interface NoteAddress extends BeatAddress {
+  string: number;
+}
+
+export function getNote(score: Score, address: NoteAddress): Note | undefined {
+  return getBeat(score, address)?.notes.find((note) => note.string === address.string);
+}
+
+function assertPosition(score: Score, trackIndex: number, { string, fret }: FretPosition): void {
+  const { instrument, stringCount } = score.tracks[trackIndex];
+  if (instrument === "drums") throw new EditRejectedError("drumTrack");
+  if (!Number.isInteger(fret) || fret < 0 || fret > MAX_FRET) {
+    throw new EditRejectedError("fretOutOfRange", { fret, maxFret: MAX_FRET });
+  }
+  if (!Number.isInteger(string) || string < 1 || string > stringCount) {
+    throw new EditRejectedError("stringOutOfRange", { stringCount });
+  }
+}
+
+export function updateNote(score: Score, address: NoteAddress, fields: Partial<Note>): Score {
+  return updateBeat(score, address, (beat) => {
+    const notes = mapSharing(beat.notes, (note) =>
+      note.string === address.string ? mergeFields(note, fields) : note,
+    );
+    return mergeFields(beat, { notes });
+  });
+}
+
+/** Moves the note at `address`, and the notes that are tied to it, to `position`. */
+function moveTiedNotes(score: Score, address: NoteAddress, { string, fret }: FretPosition): Score {
+  let editedScore = score;
+  let tiedAddress = address;
+  do {
+    if (string !== address.string && getNote(score, { ...tiedAddress, string })) {
+      throw new EditRejectedError("stringOccupied", { string });
+    }
+    editedScore = updateNote(editedScore, tiedAddress, { string, fret });
+    tiedAddress = { ...getNextAddress(score, tiedAddress), string: address.string };
+  } while (getNote(score, tiedAddress)?.tieFromPrev);
+  return editedScore;
+}
+
+/** Adds a note to an existing beat, or changes the fret of the one on that string. */
+export function setFret(score: Score, address: NoteAddress, fret: number): Score {
+  const position = { string: address.string, fret };
+  assertPosition(score, address.trackIndex, position);
+  if (getNote(score, address)) return moveTiedNotes(score, address, position);
+  const note = { ...position, tieFromPrev: false };
+  return updateBeat(score, address, (beat) => ({ ...beat, notes: [...beat.notes, note] }));
+}
+
+export interface NamedChord {
+  positions: readonly FretPosition[];
+  chordName: string;
+}
+
+export function setChord(score: Score, address: BeatAddress, chord: NamedChord): Score {
+  let editedScore = updateBeat(score, address, (beat) =>
+    mergeFields(beat, { notes: [], chordName: chord.chordName || undefined }),
+  );
+  for (const { string, fret } of chord.positions) {
+    editedScore = setFret(editedScore, { ...address, string }, fret);
+  }
+  return editedScore;
+}
+
+export function removeNote(score: Score, address: NoteAddress): Score {
+  return updateBeat(score, address, (beat) => ({
+    ...beat,
+    notes: beat.notes.filter((note) => note.string !== address.string),
+  }));
+}
+
+/** Moves a note to `string` at the same pitch, together with the notes that it is tied with. */
+export function moveNoteToString(
+  score: Score,
+  address: NoteAddress,
+  string: number,
+  instrument: Instrument,
+): Score {
+  const note = getNote(score, address);
+  if (!note) throw new EditRejectedError("noNote");
+  assertPosition(score, address.trackIndex, { string, fret: 0 });
+  const samePitchFret = getPitchAt(instrument, note) - getPitchAt(instrument, { string, fret: 0 });
+  const fret = note.dead ? note.fret : samePitchFret;
+  if (note.harmonic || fret < 0 || fret > MAX_FRET) {
+    throw new EditRejectedError("pitchNotOnString", { string });
+  }
+
+  let origin = address;
+  while (getNote(score, origin)?.tieFromPrev && canTieNote(score, origin, note)) {
+    origin = { ...getPreviousAddress(score, origin), string: address.string };
+  }
+  return moveTiedNotes(score, origin, { string, fret });
+}
+
+/** A note can be tied only to the same note in the beat before it. */
+export function canTieNote(score: Score, address: BeatAddress, note: Note): boolean {
+  const previousNotes = getBeat(score, getPreviousAddress(score, address))?.notes ?? [];
+  return previousNotes.some(
+    (previous) => isSamePosition(previous, note) && previous.drumPitch === note.drumPitch,
+  );
+}
+
+/** Adds a drum to every beat of `range`, or removes it if they all have it. */
+export function toggleDrum(score: Score, range: BeatRange, drumPitch: number): Score {
+  if (score.tracks[range.start.trackIndex].instrument !== "drums") {
+    throw new EditRejectedError("drumMismatch");
+  }
+  const isDrum = (note: Note): boolean => note.drumPitch === drumPitch;
+  const isOnEveryBeat = listBeats(score, range).every((beat) => beat.notes.some(isDrum));
+  const addedNotes = isOnEveryBeat ? [] : [{ string: 0, fret: 0, tieFromPrev: false, drumPitch }];
+  return updateBeats(score, range, (beat) => ({
+    ...beat,
+    notes: [...beat.notes.filter((note) => !isDrum(note)), ...addedNotes],
+  }));
+}

@@ -1,0 +1,23 @@
+export type RejectionReason =
+  | "fretOutOfRange"
+  | "stringOutOfRange"
+  | "stringOccupied"
+  | "pitchNotOnString"
+  | "noNote"
+  | "nothingToTie"
+  | "nothingToCopy"
+  | "emptyClipboard"
+  | "drumMismatch"
+  | "drumTrack"
+  | "lastTrack";
+
+/** An edit that the score's rules refuse. The score is unchanged, and the user is told `reason`. */
+export class EditRejectedError extends Error {
+  constructor(
+    readonly reason: RejectionReason,
+    readonly values: Record<string, number> = {},
+  ) {
+    super(`Edit rejected: ${reason} ${JSON.stringify(values)}`);
+    this.name = "EditRejectedError";
+  }
+}

@@ -1,0 +1,44 @@
+import { type CommandOutcome, runCommand } from "@/lib/editor/runCommand";
+import type { EditorCommand, EditSession } from "@/lib/editor/session";
+import { selectTunings } from "@/store/tunings/selectors";
+import type { AppThunk, RootState } from "@/store/types";
+import { moveInHistory, updateSession } from "./editorSlice";
+
+/** Returns a new object on each call, so it suits thunks and event handlers but not hooks. */
+export function getEditSession({ editor }: RootState): EditSession | null {
+  return editor.score && { ...editor, score: editor.score };
+}
+
+/** Works out what `command` would do, without applying it. Throws EditRejectedError. */
+export function prepareCommand(command: EditorCommand): AppThunk<CommandOutcome | null> {
+  return (_dispatch, getState) => {
+    const session = getEditSession(getState());
+    return session && runCommand(session, command, selectTunings(getState()));
+  };
+}
+
+export function applyOutcome({ session, undoGroup }: CommandOutcome): AppThunk {
+  return (dispatch) => {
+    dispatch(updateSession({ session, undoGroup, updatedAt: new Date().toISOString() }));
+  };
+}
+
+/** Applies a command that needs no confirmation. Throws EditRejectedError. */
+export function applyCommand(command: EditorCommand): AppThunk {
+  return (dispatch) => {
+    const outcome = dispatch(prepareCommand(command));
+    if (outcome) dispatch(applyOutcome(outcome));
+  };
+}
+
+/** Makes the session's rhythm match the beat under the cursor. */
+export function refreshSession(): AppThunk {
+  return applyCommand(() => ({}));
+}
+
+export function stepHistory(direction: "undo" | "redo"): AppThunk {
+  return (dispatch) => {
+    dispatch(moveInHistory({ direction, updatedAt: new Date().toISOString() }));
+    dispatch(refreshSession());
+  };
+}
