@@ -1,0 +1,73 @@
+// The rules that tell a played string from speech, knocks, hum and leftover resonances.
+
+export interface NoteEvidence {
+  frequencyHz: number;
+  clarity: number;
+  /** The note's power over the last frame's. It passes 1 for a sound that is dying away. */
+  powerShare: number;
+  /** The note's power over the room's, as last measured with nothing playing. */
+  prominence: number;
+  /** The note's power over that of the loudest recent sound. */
+  recentPowerRatio: number;
+  /** The note's power over that of the note being tracked; Infinity if there is none. */
+  trackedPowerRatio: number;
+  /** Consecutive frames with about this frequency. A hard pluck starts sharp and settles. */
+  similarFrameCount: number;
+  /** Consecutive frames with almost exactly this frequency, which a voice does not hold. */
+  steadyFrameCount: number;
+}
+
+/** A sound that has stopped, such as a click, is still in the window but not in the last frame. */
+const MAX_POWER_SHARE = 6;
+/** 12 dB. */
+const MIN_PLUCK_PROMINENCE = 16;
+
+/** The less clear a plucked note is, the longer it must hold. */
+const PLUCK_THRESHOLDS = [
+  { clarity: 0.7, powerShare: 0.4, similarFrameCount: 2 },
+  { clarity: 0.5, powerShare: 0.25, similarFrameCount: 3 },
+];
+
+const SUSTAIN_THRESHOLDS = {
+  clarity: 0.7,
+  powerShare: 0.5,
+  recentPowerRatio: 0.15,
+  trackedPowerRatio: 4,
+  steadyFrameCount: 6,
+};
+
+const MAINS_HUM_FREQUENCIES_HZ = [50, 60, 100, 120, 150, 180];
+const MAINS_HUM_TOLERANCE = 0.006;
+
+function isMainsHum(frequencyHz: number): boolean {
+  return MAINS_HUM_FREQUENCIES_HZ.some(
+    (humHz) => Math.abs(frequencyHz / humHz - 1) < MAINS_HUM_TOLERANCE,
+  );
+}
+
+/** Tests a sound that has just begun with an attack. */
+export function isPluckedNote(evidence: NoteEvidence): boolean {
+  return (
+    evidence.powerShare <= MAX_POWER_SHARE &&
+    evidence.prominence >= MIN_PLUCK_PROMINENCE &&
+    PLUCK_THRESHOLDS.some(
+      (threshold) =>
+        evidence.clarity >= threshold.clarity &&
+        evidence.powerShare >= threshold.powerShare &&
+        evidence.similarFrameCount >= threshold.similarFrameCount,
+    )
+  );
+}
+
+/** The slower test that needs no attack: for a slide, a soft note or a tone already sounding. */
+export function isSustainedNote(evidence: NoteEvidence): boolean {
+  return (
+    evidence.powerShare <= MAX_POWER_SHARE &&
+    evidence.clarity >= SUSTAIN_THRESHOLDS.clarity &&
+    evidence.powerShare >= SUSTAIN_THRESHOLDS.powerShare &&
+    evidence.recentPowerRatio >= SUSTAIN_THRESHOLDS.recentPowerRatio &&
+    evidence.trackedPowerRatio >= SUSTAIN_THRESHOLDS.trackedPowerRatio &&
+    evidence.steadyFrameCount >= SUSTAIN_THRESHOLDS.steadyFrameCount &&
+    !isMainsHum(evidence.frequencyHz)
+  );
+}
