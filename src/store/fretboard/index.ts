@@ -1,4 +1,10 @@
-import type { StoredKind } from "@/store/persistence/storedKind";
+import { neckViewKind, neckViewSlice } from "./neckViewSlice";
+import { progressionsKind, progressionsSlice } from "./progressionsSlice";
+import { trainerProgressKind, trainerProgressSlice } from "./trainerProgressSlice";
 
-export const fretboardReducers = {};
-export const fretboardStoredKinds: StoredKind[] = [];
+export const fretboardReducers = {
+  neckView: neckViewSlice.reducer,
+  progressions: progressionsSlice.reducer,
+  trainerProgress: trainerProgressSlice.reducer,
+};
+export const fretboardStoredKinds = [neckViewKind, progressionsKind, trainerProgressKind];

@@ -1,0 +1,118 @@
+// A fingering is a list of positions in ascending pitch order.
+import { computeSum, createRange } from "@/lib/common/math";
+import {
+  findPositions,
+  type FretPosition,
+  getPitchAt,
+  type Instrument,
+} from "@/lib/instrument/geometry";
+import { getPitchClass } from "@/lib/instrument/pitch";
+import {
+  findNearestPosition,
+  type FretWindow,
+  getFretSpan,
+  getPitchClassAt,
+  isInWindow,
+  listNoteSetPositions,
+  shiftPositions,
+  WHOLE_NECK,
+} from "./positions";
+import { getKeyMode, getNotePitchClass, listPitchClasses, type NoteSet } from "./spelling";
+
+const OCTAVE_FRETS = 12;
+const NOTES_PER_STRING = 3;
+
+/** The five boxes of any scale are anchored on the notes of its pentatonic. */
+const BOX_ANCHOR_SEMITONES = { major: [0, 2, 4, 7, 9], minor: [0, 3, 5, 7, 10] };
+
+/** Moves `positions` by whole octaves to the lowest frets that hold them. */
+function shiftTowardsNut(positions: readonly FretPosition[]): FretPosition[] {
+  const octaveCount = Math.floor(getFretSpan(positions).firstFret / OCTAVE_FRETS);
+  return shiftPositions(positions, -octaveCount * OCTAVE_FRETS).filter((position) =>
+    isInWindow(position, WHOLE_NECK),
+  );
+}
+
+/**
+ * Creates the fingering from one fret below `anchorFret` to three above it. It reaches further
+ * only where neighbouring strings are tuned more than a fourth apart.
+ */
+export function createBoxAt(
+  instrument: Instrument,
+  noteSet: NoteSet,
+  anchorFret: number,
+): FretPosition[] {
+  const boxWindow = { firstFret: Math.max(0, anchorFret - 1), lastFret: anchorFret + 3 };
+  const positions = listNoteSetPositions(instrument, noteSet, boxWindow);
+  const pitches = positions.map((position) => getPitchAt(instrument, position));
+  const meanFret = computeSum(positions.map((position) => position.fret)) / positions.length;
+  const pitchClasses = listPitchClasses(noteSet);
+  return createRange(Math.min(...pitches), Math.max(...pitches))
+    .filter((pitch) => pitchClasses.includes(getPitchClass(pitch)))
+    .map((pitch) => findNearestPosition(findPositions(instrument, pitch, Infinity), meanFret));
+}
+
+/** Lists the five boxes of a scale or arpeggio. Box 1 is anchored on the root. */
+export function listBoxes(instrument: Instrument, noteSet: NoteSet): FretPosition[][] {
+  // The E string of a bass, or the top E of a guitar, which drop tunings leave unchanged.
+  const anchorString = instrument.openPitches.length < 6 ? 4 : 1;
+  const openPitch = getPitchAt(instrument, { string: anchorString, fret: 0 });
+  return BOX_ANCHOR_SEMITONES[getKeyMode(noteSet.intervals)].map((semitones) => {
+    const anchorFret = getPitchClass(getNotePitchClass(noteSet.root) + semitones - openPitch);
+    // Built an octave up, where the nut cannot distort the shape.
+    return shiftTowardsNut(createBoxAt(instrument, noteSet, anchorFret + OCTAVE_FRETS));
+  });
+}
+
+/** Lists one fingering for each degree of a scale, starting on the lowest string. */
+export function listThreeNoteFingerings(
+  instrument: Instrument,
+  noteSet: NoteSet,
+): FretPosition[][] {
+  const stringCount = instrument.openPitches.length;
+  const noteCount = stringCount * NOTES_PER_STRING;
+  const lowestOpenPitch = getPitchAt(instrument, { string: stringCount, fret: 0 });
+  const pitchClasses = listPitchClasses(noteSet);
+  const rangeSemitones = Math.ceil(noteCount / pitchClasses.length) * OCTAVE_FRETS;
+
+  return pitchClasses.map((firstPitchClass) => {
+    const firstPitch = lowestOpenPitch + getPitchClass(firstPitchClass - lowestOpenPitch);
+    const positions = createRange(firstPitch, firstPitch + rangeSemitones)
+      .filter((pitch) => pitchClasses.includes(getPitchClass(pitch)))
+      .slice(0, noteCount)
+      .map((pitch, index) => {
+        const string = stringCount - Math.floor(index / NOTES_PER_STRING);
+        return { string, fret: pitch - getPitchAt(instrument, { string, fret: 0 }) };
+      });
+    return shiftTowardsNut(positions);
+  });
+}
+
+/** Sorts `positions` by pitch, keeping the first position of each pitch. */
+function sortByPitch(instrument: Instrument, positions: readonly FretPosition[]): FretPosition[] {
+  const pitches = positions.map((position) => getPitchAt(instrument, position));
+  return [...new Set(pitches)]
+    .sort((left, right) => left - right)
+    .map((pitch) => positions[pitches.indexOf(pitch)]);
+}
+
+/**
+ * Creates a fingering inside `fretWindow` that starts on the lowest root. It ends on the highest
+ * root if there are two or more.
+ */
+export function createAscendingRun(
+  instrument: Instrument,
+  noteSet: NoteSet,
+  fretWindow: FretWindow = WHOLE_NECK,
+): FretPosition[] {
+  const fingering =
+    listBoxes(instrument, noteSet).find((box) =>
+      box.every((position) => isInWindow(position, fretWindow)),
+    ) ?? sortByPitch(instrument, listNoteSetPositions(instrument, noteSet, fretWindow));
+
+  const pitchClasses = fingering.map((position) => getPitchClassAt(instrument, position));
+  const firstRootIndex = pitchClasses.indexOf(getNotePitchClass(noteSet.root));
+  const lastRootIndex = pitchClasses.lastIndexOf(getNotePitchClass(noteSet.root));
+  if (lastRootIndex > firstRootIndex) return fingering.slice(firstRootIndex, lastRootIndex + 1);
+  return fingering.slice(Math.max(0, firstRootIndex));
+}
