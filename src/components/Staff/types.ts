@@ -1,22 +1,11 @@
 import type { ViewMode } from "@/lib/engraving/viewMode";
+import type { BeatRange, MeasureRange } from "@/lib/score/ranges";
 import type { BeatAddress, Score } from "@/lib/score/types";
 
 /** `beatIndex` may equal the voice's length: the empty slot where the next beat goes. */
 export interface StaffCursor extends BeatAddress {
   /** Ignored on a drum staff. */
   string: number;
-}
-
-/** Both ends are included, in either order. */
-export interface BeatRange {
-  start: BeatAddress;
-  end: BeatAddress;
-}
-
-/** Both ends are included. */
-export interface MeasureRange {
-  firstMeasureIndex: number;
-  lastMeasureIndex: number;
 }
 
 export interface BeatMark {

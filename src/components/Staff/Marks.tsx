@@ -1,0 +1,55 @@
+import Check from "lucide-react-native/icons/check";
+import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
+import ChevronsRight from "lucide-react-native/icons/chevrons-right";
+import X from "lucide-react-native/icons/x";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/ui/Icon";
+import { applyOpacity, RADII, useTheme } from "@/themes";
+import { type Frame, getBeatFrame, getMountedMeasureRange, type StaffWindow } from "./frames";
+import type { BeatMark } from "./types";
+
+interface MarksProps {
+  staffWindow: StaffWindow;
+  marks: readonly BeatMark[];
+}
+
+const APPEARANCE_BY_KIND = {
+  hit: { icon: Check, color: "successText" },
+  missed: { icon: X, color: "dangerText" },
+  early: { icon: ChevronsLeft, color: "warningText" },
+  late: { icon: ChevronsRight, color: "warningText" },
+} as const;
+const ICON_SIZE = 14;
+const TINT_OPACITY = 0.18;
+
+const Mark = memo(function Mark(props: Frame & Pick<BeatMark, "kind">): ReactElement {
+  const { kind, left, top, width, height } = props;
+  const { icon, color } = APPEARANCE_BY_KIND[kind];
+  const backgroundColor = applyOpacity(useTheme().colors[color], TINT_OPACITY);
+  const frame = { left, width, top: top - ICON_SIZE, height: height + ICON_SIZE };
+  return (
+    <View style={[styles.mark, frame, { backgroundColor }]}>
+      <Icon icon={icon} size={ICON_SIZE} color={color} />
+    </View>
+  );
+});
+
+/** Shows how each beat was played, by a tint with a sign on top. */
+export function Marks({ staffWindow, marks }: MarksProps): ReactElement[] {
+  const { firstMeasureIndex, lastMeasureIndex } = getMountedMeasureRange(staffWindow);
+  // A repeated beat may have several marks, of which the last is shown.
+  const markByKey = new Map<string, BeatMark>();
+  for (const mark of marks) {
+    const { measureIndex, voiceIndex, beatIndex } = mark.address;
+    if (measureIndex < firstMeasureIndex || measureIndex > lastMeasureIndex) continue;
+    markByKey.set(`${measureIndex} ${voiceIndex} ${beatIndex}`, mark);
+  }
+  return Array.from(markByKey, ([key, { address, kind }]) => (
+    <Mark key={key} kind={kind} {...getBeatFrame(staffWindow, address)} />
+  ));
+}
+
+const styles = StyleSheet.create({
+  mark: { position: "absolute", alignItems: "center", borderRadius: RADII.badge },
+});

@@ -1,0 +1,119 @@
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { createRange } from "@/lib/common/math";
+import {
+  findBeatAtPoint,
+  findSystemIndexAtY,
+  getStavesExtent,
+} from "@/lib/engraving/layout/positions";
+import type { VerticalExtent } from "@/lib/engraving/layout/system";
+import { createIncrementalLayout, findSystemIndex } from "@/lib/engraving/layout/trackLayout";
+import { useAppSelector } from "@/store/hooks";
+import { selectTunings } from "@/store/tunings/selectors";
+import { useTheme } from "@/themes";
+import { STAFF_COLORS_BY_SCHEME } from "@/themes/staff";
+import { describeSystem } from "./descriptions";
+import { getCursorFrame, type StaffWindow } from "./frames";
+import { Highlights } from "./Highlights";
+import { Marks } from "./Marks";
+import { Playhead } from "./Playhead";
+import { PressArea, type PressPoint } from "./PressArea";
+import { SystemView } from "./SystemView";
+import type { StaffPressHandler, StaffProps } from "./types";
+import type { Viewport } from "./useViewport";
+
+interface MusicProps extends StaffProps {
+  width: number;
+  /** Null mounts every system and never scrolls. */
+  viewport: Viewport | null;
+}
+
+const POINTS_PER_STAFF_UNIT = 0.85;
+
+export function Music(props: MusicProps): ReactElement {
+  const { score, trackIndex, viewMode, zoom = 1, cursor, width, viewport } = props;
+  const { t } = useTranslation();
+  const { inks } = STAFF_COLORS_BY_SCHEME[useTheme().scheme];
+  const tunings = useAppSelector(selectTunings);
+  const scale = POINTS_PER_STAFF_UNIT * zoom;
+
+  const [updateLayout] = useState(createIncrementalLayout);
+  const layout = useMemo(
+    () => updateLayout({ score, trackIndex, tunings, viewMode, width: width / scale }),
+    [updateLayout, score, trackIndex, tunings, viewMode, width, scale],
+  );
+  const { systems, systemTops } = layout;
+  const mountedExtent = viewport?.mountedExtent ?? { top: 0, bottom: Infinity };
+  const firstSystemIndex = findSystemIndexAtY(layout, mountedExtent.top / scale);
+  const lastSystemIndex = findSystemIndexAtY(layout, mountedExtent.bottom / scale);
+  const staffWindow: StaffWindow = { layout, scale, firstSystemIndex, lastSystemIndex };
+
+  function getSystemExtent(systemIndex: number): VerticalExtent {
+    return { top: systemTops[systemIndex] * scale, bottom: systemTops[systemIndex + 1] * scale };
+  }
+
+  /** Shows the next system too, so that the player can read ahead. */
+  function revealPlayingSystem(systemIndex: number): void {
+    const { top, bottom } = getStavesExtent(layout, systemIndex);
+    viewport?.revealExtents([
+      getSystemExtent(Math.min(systemIndex + 1, systems.length - 1)),
+      getSystemExtent(systemIndex),
+      { top: top * scale, bottom: bottom * scale },
+    ]);
+  }
+
+  const cursorFrame = cursor ? getCursorFrame(staffWindow, cursor) : null;
+  const revealCursor = useEffectEvent(() => {
+    if (!cursor || !cursorFrame) return;
+    viewport?.revealExtents([
+      getSystemExtent(findSystemIndex(systems, cursor.measureIndex)),
+      { top: cursorFrame.top, bottom: cursorFrame.top + cursorFrame.height },
+    ]);
+  });
+  useEffect(() => revealCursor(), [cursorFrame?.left, cursorFrame?.top, layout, viewport?.height]);
+
+  function reportPress(point: PressPoint, handler: StaffPressHandler | undefined): void {
+    const staffPoint = { x: point.x / scale, y: point.y / scale };
+    const { string, ...location } = findBeatAtPoint(layout, staffPoint, cursor?.voiceIndex ?? 0);
+    handler?.({ trackIndex, ...location }, string);
+  }
+
+  return (
+    <PressArea
+      height={systemTops[systems.length] * scale}
+      onTap={(point) => reportPress(point, props.onTap)}
+      onLongPress={(point) => reportPress(point, props.onLongPress ?? props.onTap)}
+    >
+      <Highlights
+        staffWindow={staffWindow}
+        cursor={cursor}
+        selection={props.selection}
+        loop={props.loop}
+      />
+      {props.marks && <Marks staffWindow={staffWindow} marks={props.marks} />}
+      {createRange(firstSystemIndex, lastSystemIndex).map((systemIndex) => (
+        <View
+          key={systemIndex}
+          accessible
+          role="img"
+          aria-label={describeSystem(systems[systemIndex], t)}
+          style={[styles.system, { top: systemTops[systemIndex] * scale }]}
+        >
+          <SystemView system={systems[systemIndex]} scale={scale} inks={inks} />
+        </View>
+      ))}
+      {props.getPlayheadPosition && (
+        <Playhead
+          staffWindow={staffWindow}
+          getPosition={props.getPlayheadPosition}
+          onEnterSystem={revealPlayingSystem}
+        />
+      )}
+    </PressArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  system: { position: "absolute", left: 0 },
+});

@@ -1,0 +1,158 @@
+// Breaks a track into systems. After an edit, only the systems around it are made again.
+import { isBassInstrument, type Tuning } from "@/lib/instrument/tuning";
+import { getTrackInstrument } from "@/lib/score/pitches";
+import type { KeySignature, Score } from "@/lib/score/types";
+import type { ViewMode } from "../viewMode";
+import { getMeasureContent } from "./measureContent";
+import { createSystem } from "./system";
+import type { MeasurePlan, StaffStyle, System, TrackLayout } from "./types";
+
+export interface LayoutInput {
+  score: Score;
+  trackIndex: number;
+  tunings: readonly Tuning[];
+  viewMode: ViewMode;
+  /** In staff units. */
+  width: number;
+}
+
+interface PlanUpdate {
+  plans: MeasurePlan[];
+  firstChangedIndex: number;
+  /** -1 when nothing changed. */
+  lastChangedIndex: number;
+}
+
+const C_MAJOR: KeySignature = { fifths: 0, mode: "major" };
+
+function createStyle({ score, trackIndex, tunings, viewMode, width }: LayoutInput): StaffStyle {
+  const track = score.tracks[trackIndex];
+  const instrument = getTrackInstrument(score, track, tunings);
+  if (track.instrument === "drums") {
+    return { instrument, clef: "percussion", hasNotation: true, hasTab: false, width };
+  }
+  return {
+    instrument,
+    clef: track.instrument === "bass" || isBassInstrument(instrument) ? "bass" : "treble",
+    hasNotation: viewMode !== "tab",
+    hasTab: viewMode !== "notation",
+    width,
+  };
+}
+
+function updatePlans({ score, trackIndex }: LayoutInput, previous: TrackLayout): PlanUpdate {
+  const { bars } = score;
+  const { measures } = score.tracks[trackIndex];
+  const plans = previous.plans.slice(0, measures.length);
+  let firstChangedIndex = measures.length;
+  let lastChangedIndex = -1;
+
+  for (let measureIndex = 0; measureIndex < measures.length; measureIndex++) {
+    const measure = measures[measureIndex];
+    const bar = bars[measureIndex];
+    const oldPlan: MeasurePlan | undefined = plans[measureIndex];
+    const isSameSource = oldPlan?.measure === measure && oldPlan.bar === bar;
+    // The context can differ only in the first measure or directly after a changed one.
+    if (isSameSource && lastChangedIndex !== measureIndex - 1) continue;
+
+    const previousKey = plans[measureIndex - 1]?.key ?? C_MAJOR;
+    const previousTimeSig = plans[measureIndex - 1]?.measure.timeSig;
+    const tempo = measureIndex === 0 ? score.tempo : bar.tempo;
+    const isSameContext =
+      oldPlan?.previousKey === previousKey &&
+      oldPlan.previousTimeSig === previousTimeSig &&
+      oldPlan.tempo === tempo;
+    if (isSameSource && isSameContext) continue;
+
+    const key = bar.key ?? previousKey;
+    const isPickup = bar.pickup === true;
+    const content = getMeasureContent({ measure, key, isPickup, style: previous.style });
+    plans[measureIndex] = {
+      measureIndex,
+      measure,
+      bar,
+      key,
+      previousKey,
+      previousTimeSig,
+      tempo,
+      content,
+    };
+    firstChangedIndex = Math.min(firstChangedIndex, measureIndex);
+    lastChangedIndex = measureIndex;
+  }
+  if (plans.length < previous.plans.length) lastChangedIndex = plans.length;
+  return { plans, firstChangedIndex, lastChangedIndex };
+}
+
+/** Returns the last index below `count` whose ascending value is at most `target`, or 0. */
+export function findFloorIndex(
+  count: number,
+  getValue: (index: number) => number,
+  target: number,
+): number {
+  let low = 0;
+  let high = count - 1;
+  while (low < high) {
+    const middle = Math.ceil((low + high) / 2);
+    if (getValue(middle) <= target) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+export function getFirstMeasureIndex(system: System): number {
+  return system.measures[0].plan.measureIndex;
+}
+
+export function findSystemIndex(systems: readonly System[], measureIndex: number): number {
+  const getValue = (index: number): number => getFirstMeasureIndex(systems[index]);
+  return findFloorIndex(systems.length, getValue, measureIndex);
+}
+
+/** A system also draws ties and endings from its neighbours, so a change reaches one further. */
+function updateSystems(update: PlanUpdate, previous: TrackLayout): System[] {
+  const { plans, firstChangedIndex, lastChangedIndex } = update;
+  const keptCount = findSystemIndex(previous.systems, firstChangedIndex - 1);
+  const systems = previous.systems.slice(0, keptCount);
+  let startIndex = keptCount > 0 ? getFirstMeasureIndex(previous.systems[keptCount]) : 0;
+
+  while (startIndex < plans.length) {
+    if (startIndex > lastChangedIndex + 1) {
+      const oldIndex = findSystemIndex(previous.systems, startIndex);
+      if (getFirstMeasureIndex(previous.systems[oldIndex]) === startIndex) {
+        return systems.concat(previous.systems.slice(oldIndex));
+      }
+    }
+    const system = createSystem(plans, startIndex, previous.style);
+    systems.push(system);
+    startIndex += system.measures.length;
+  }
+  return systems;
+}
+
+/** Lays out one track. Systems that are unchanged since `previousLayout` keep their identity. */
+export function layOutTrack(input: LayoutInput, previousLayout?: TrackLayout): TrackLayout {
+  const style = createStyle(input);
+  const previous =
+    previousLayout && JSON.stringify(previousLayout.style) === JSON.stringify(style)
+      ? previousLayout
+      : { style, plans: [], systems: [], systemTops: [0] };
+  const update = updatePlans(input, previous);
+  if (update.lastChangedIndex < 0) return previous;
+
+  const systems = updateSystems(update, previous);
+  const systemTops = [0];
+  for (let index = 0; index < systems.length; index++) {
+    systemTops[index + 1] = systemTops[index] + systems[index].height * systems[index].scale;
+  }
+  return { style: previous.style, plans: update.plans, systems, systemTops };
+}
+
+/** Creates a `layOutTrack` that passes each result on to the next call. */
+export function createIncrementalLayout(): (input: LayoutInput) => TrackLayout {
+  let layout: TrackLayout | undefined;
+  return (input) => {
+    layout = layOutTrack(input, layout);
+    return layout;
+  };
+}
