@@ -1,4 +1,9 @@
-import type { FretPosition } from "@/lib/instrument/geometry";
+import {
+  type FretPosition,
+  getPitchAt,
+  type Instrument,
+  MAX_FRET,
+} from "@/lib/instrument/geometry";
 import type { Barre, Fingering } from "./types";
 
 export const MUTED_FRET = -1;
@@ -7,11 +12,26 @@ export const FINGER_COUNT = 4;
 /** A shape that ends within this many frets of the nut is drawn from the nut. */
 export const NUT_POSITION_FRET_COUNT = 4;
 
+/** A voicing belongs to the region that contains its lowest held fret. */
+export const NECK_REGIONS = {
+  low: { firstFret: 0, lastFret: 4 },
+  middle: { firstFret: 5, lastFret: 8 },
+  high: { firstFret: 9, lastFret: MAX_FRET },
+};
+
 /** Lists the sounding strings in the order of a downward strum, lowest string first. */
 export function getVoicingPositions({ frets }: Pick<Fingering, "frets">): FretPosition[] {
   return frets
     .map((fret, index) => ({ string: frets.length - index, fret }))
     .filter(({ fret }) => fret !== MUTED_FRET);
+}
+
+/** Lists the pitches that `voicing` sounds, lowest string first. */
+export function getVoicingPitches(
+  voicing: Pick<Fingering, "frets">,
+  instrument: Instrument,
+): number[] {
+  return getVoicingPositions(voicing).map((position) => getPitchAt(instrument, position));
 }
 
 export function getBarres({ frets, fingers }: Fingering): Barre[] {
@@ -50,4 +70,15 @@ export function formatFrets(frets: readonly number[]): string {
 export function parseFrets(text: string): number[] {
   const tokens = text.split(text.includes("-") ? "-" : "");
   return tokens.map((token) => (token === "x" ? MUTED_FRET : Number(token)));
+}
+
+/** Formats the frets, then the fingers, as the bundled data stores them: "x02210 002310". */
+export function formatFingering({ frets, fingers }: Fingering): string {
+  return `${formatFrets(frets)} ${fingers.join("")}`;
+}
+
+/** The inverse of `formatFingering`. */
+export function parseFingering(text: string): Fingering {
+  const [fretText, fingerText] = text.split(" ");
+  return { frets: parseFrets(fretText), fingers: fingerText.split("").map(Number) };
 }
