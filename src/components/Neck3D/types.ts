@@ -1,6 +1,11 @@
 import type { ReactElement, Ref } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
+import type { Emitter } from "@/lib/common/emitter";
+import type { Grip } from "@/lib/hand/grip";
 import type { FretPosition } from "@/lib/instrument/geometry";
+import type { Matrix4 } from "@/lib/neck/linearAlgebra";
+import type { StageSize } from "@/lib/neck/view";
+import type { ViewStore } from "./viewStore";
 
 export interface Neck3DHandle {
   /** Vibrates the strings of `positions` in order from now; takes the arguments of `usePluck`. */
@@ -21,4 +26,31 @@ export interface Neck3DProps {
   /** Must give the stage its size, such as a height or `flex: 1`. */
   style?: StyleProp<ViewStyle>;
   ref?: Ref<Neck3DHandle>;
+}
+
+export type HandMode = "solid" | "seeThrough" | "hidden";
+
+export interface StringPluck {
+  /** 0 is the lowest string. */
+  stringIndex: number;
+  /** On the clock of `performance.now`. */
+  timeMs: number;
+}
+
+/** What the markers need in order to follow a frame that is being drawn. */
+export interface SceneFrame {
+  viewMatrix: Matrix4;
+  stage: StageSize;
+  /** 0 as the hand leaves a voicing and 1 once it holds the next. */
+  poseProgress: number;
+}
+
+export interface SceneProps {
+  grip: Grip;
+  handMode: HandMode;
+  leftHanded: boolean;
+  isMotionReduced: boolean;
+  viewStore: ViewStore;
+  pluckEmitter: Emitter<readonly StringPluck[]>;
+  frameEmitter: Emitter<SceneFrame>;
 }

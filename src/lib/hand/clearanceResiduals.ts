@@ -1,0 +1,155 @@
+import {
+  CAPO_RADIUS_MM,
+  FRETBOARD_THICKNESS_MM,
+  getCapoCenter,
+  getHalfWidthMm,
+  getStringZ,
+  getWoodThicknessMm,
+  getWoodTopZ,
+} from "@/lib/neck/dimensions";
+import { Vector3 } from "@/lib/neck/linearAlgebra";
+import { type Grip, isBarre } from "./grip";
+import type { Residual } from "./leastSquares";
+import {
+  createOverlapResidual,
+  createPointResidual,
+  getBonePoint,
+  type HandPoint,
+} from "./pointResidual";
+import { FINGERS, type HandSkeleton, THUMB } from "./skeleton";
+
+const NECK_WEIGHT = 2.5;
+const OVERLAP_WEIGHT = 1.5;
+const WOOD_CLEARANCE_MM = 1;
+/** How far an arched finger stays above the strings that it must not touch. */
+const STRING_CLEARANCE_MM = 2.5;
+/** Fingers that lie side by side flatten each other a little. */
+const FLESH_COMPRESSION_MM = 0.5;
+
+const SAMPLE_LOCATIONS = [
+  { boneIndex: 0, fraction: 0.4 },
+  { boneIndex: 0, fraction: 0.7 },
+  { boneIndex: 0, fraction: 1 },
+  { boneIndex: 1, fraction: 0.5 },
+  { boneIndex: 1, fraction: 1 },
+  { boneIndex: 2, fraction: 1 },
+];
+
+/** The pads under the knuckles and the web of the thumb, in hand space. */
+const PALM_SPHERES = [
+  { center: new Vector3(-21, 0, 7), radiusMm: 14 },
+  { center: new Vector3(0, 0, 5), radiusMm: 15 },
+  { center: new Vector3(19, -5, 7), radiusMm: 14 },
+  { center: new Vector3(35, -16, 12), radiusMm: 12 },
+  { center: new Vector3(-26, -22, 16), radiusMm: 15 },
+];
+
+/**
+ * Returns the signed distance from `position` to the neck and the direction in which it grows.
+ * The fretboard counts as solid up to `topZ`.
+ */
+export function measureNeckDistance(
+  stringCount: number,
+  { x, y, z }: Vector3,
+  topZ: number,
+): { distanceMm: number; normal: Vector3 } {
+  const halfWidthMm = getHalfWidthMm(stringCount, x);
+  const depthMm = z + FRETBOARD_THICKNESS_MM;
+  if (depthMm < 0) {
+    // A first-order estimate of the distance to the ellipse of the back.
+    const thicknessMm = getWoodThicknessMm(x) - getWoodTopZ(x) - FRETBOARD_THICKNESS_MM;
+    const level = Math.hypot(y / halfWidthMm, depthMm / thicknessMm);
+    const gradient = new Vector3(0, y / halfWidthMm ** 2, depthMm / thicknessMm ** 2);
+    return { distanceMm: (level * (level - 1)) / gradient.length(), normal: gradient.normalize() };
+  }
+
+  const sideMm = Math.abs(y) - halfWidthMm;
+  const heightMm = z - topZ;
+  if (sideMm <= 0) return { distanceMm: heightMm, normal: new Vector3(0, 0, 1) };
+  const offset = new Vector3(0, Math.sign(y) * sideMm, Math.max(0, heightMm));
+  return { distanceMm: offset.length(), normal: offset.normalize() };
+}
+
+function listNeckResiduals(
+  skeleton: HandSkeleton,
+  grip: Grip,
+  points: HandPoint[],
+  topZ: number,
+): Residual[] {
+  const residuals: Residual[] = [];
+  for (const point of points) {
+    const minDistanceMm = point.radiusMm + WOOD_CLEARANCE_MM;
+    if (point.position.z - topZ > minDistanceMm) continue;
+    const { distanceMm, normal } = measureNeckDistance(grip.frets.length, point.position, topZ);
+    if (distanceMm < minDistanceMm)
+      residuals.push(
+        createPointResidual(skeleton, point, normal, distanceMm - minDistanceMm, NECK_WEIGHT),
+      );
+  }
+  return residuals;
+}
+
+function listCapoResiduals(skeleton: HandSkeleton, grip: Grip, points: HandPoint[]): Residual[] {
+  const center = getCapoCenter(grip.capo);
+  const halfWidthMm = getHalfWidthMm(grip.frets.length, center.x);
+  return points.flatMap((point) => {
+    const offset = point.position.clone().sub(center);
+    offset.y = Math.max(0, offset.y - halfWidthMm);
+    const gapMm = offset.length() - point.radiusMm - CAPO_RADIUS_MM;
+    return gapMm < 0
+      ? [createPointResidual(skeleton, point, offset.normalize(), gapMm, OVERLAP_WEIGHT)]
+      : [];
+  });
+}
+
+/** For each point of one finger, pushes away the point of another that it overlaps most. */
+function listOverlapResiduals(
+  skeleton: HandSkeleton,
+  firstPoints: HandPoint[],
+  secondPoints: HandPoint[],
+): Residual[] {
+  const residuals: Residual[] = [];
+  for (const first of firstPoints) {
+    for (const second of secondPoints) {
+      const minDistanceMm = first.radiusMm + second.radiusMm - FLESH_COMPRESSION_MM;
+      if (second.position.x - first.position.x > minDistanceMm) continue;
+      const overlapMm = minDistanceMm - first.position.distanceTo(second.position);
+      if (overlapMm > 0)
+        residuals.push(createOverlapResidual(skeleton, first, second, overlapMm, OVERLAP_WEIGHT));
+    }
+  }
+  return residuals;
+}
+
+/** Lists the residuals that keep the hand out of the neck, the capo and itself. */
+export function listClearanceResiduals(skeleton: HandSkeleton, grip: Grip): Residual[] {
+  const { palm } = skeleton;
+  const palmPoints = PALM_SPHERES.map(({ center, radiusMm }) => ({
+    position: center.clone().applyQuaternion(palm.rotation).add(palm.position),
+    radiusMm,
+    angleIndices: [],
+  }));
+  const pointsByDigit = skeleton.digits.map((_, digitIndex) =>
+    SAMPLE_LOCATIONS.map(({ boneIndex, fraction }) =>
+      getBonePoint(skeleton, digitIndex, boneIndex, fraction),
+    ),
+  );
+
+  // Tips are left out: their own residuals put them on or above the surface.
+  const residuals = listNeckResiduals(
+    skeleton,
+    grip,
+    [...palmPoints, ...pointsByDigit[THUMB].slice(2, -1)],
+    0,
+  );
+  for (const finger of FINGERS) {
+    const points = pointsByDigit[finger];
+    const isFlat = grip.contacts.some((contact) => contact.finger === finger && isBarre(contact));
+    const topZ = isFlat ? 0 : getStringZ(palm.position.x) + STRING_CLEARANCE_MM;
+    residuals.push(...listNeckResiduals(skeleton, grip, points.slice(0, -1), topZ));
+    for (const otherPoints of pointsByDigit.slice(finger + 1, finger + 3))
+      residuals.push(...listOverlapResiduals(skeleton, points.slice(1), otherPoints.slice(1)));
+  }
+  if (grip.capo > 0) residuals.push(...listCapoResiduals(skeleton, grip, pointsByDigit[1]));
+  return residuals;
+}

@@ -1,0 +1,186 @@
+import { clampToRange } from "@/lib/common/math";
+import { FRET_HEIGHT_MM, getHalfWidthMm, getStringY, getStringZ } from "@/lib/neck/dimensions";
+import { Vector3 } from "@/lib/neck/linearAlgebra";
+import { measureNeckDistance } from "./clearanceResiduals";
+import { type FingerContact, type Grip, isBarre } from "./grip";
+import type { Residual } from "./leastSquares";
+import { createPointResidual, getBonePoint, type HandPoint } from "./pointResidual";
+import { getThumbX } from "./posture";
+import {
+  ANGLE_INDICES,
+  ANGLES_PER_DIGIT,
+  BONE_LENGTHS_MM,
+  FINGERS,
+  type HandSkeleton,
+  THUMB,
+} from "./skeleton";
+
+const PRESS_WEIGHT = 3;
+const BARRE_ALIGNMENT_WEIGHT = 1.5;
+const POSTURE_WEIGHT = 0.5;
+const HINT_WEIGHT = 0.15;
+const COUPLING_WEIGHT = 5;
+
+/** The last joint stands this far above the fingertip, so that the finger lands on its tip. */
+const MIN_END_JOINT_RISE_MM = 8.5;
+const MIN_HOVER_MM = 6;
+const MAX_HOVER_MM = 16;
+const MAX_BARRE_OVERHANG_MM = 12;
+/** One tendon bends a finger's last two joints together, in about this ratio. */
+const END_TO_MIDDLE_FLEXION_RATIO = 0.62;
+
+const AXES = { x: new Vector3(1, 0, 0), y: new Vector3(0, 1, 0), z: new Vector3(0, 0, 1) };
+
+/** Asks for one coordinate of a point to lie in a range. */
+interface Goal {
+  point: HandPoint;
+  axis: keyof typeof AXES;
+  minimum: number;
+  maximum: number;
+  weight: number;
+}
+
+function createExactGoal(
+  point: HandPoint,
+  axis: Goal["axis"],
+  target: number,
+  weight: number,
+): Goal {
+  return { point, axis, minimum: target, maximum: target, weight };
+}
+
+function getTip(skeleton: HandSkeleton, digitIndex: number): HandPoint {
+  return getBonePoint(skeleton, digitIndex, 2, 1);
+}
+
+function getPointBehindTip(skeleton: HandSkeleton, finger: number, distanceMm: number): HandPoint {
+  const lengthsMm = BONE_LENGTHS_MM[finger];
+  let boneIndex = 2;
+  let remainingMm = distanceMm;
+  while (boneIndex > 0 && remainingMm > lengthsMm[boneIndex]) remainingMm -= lengthsMm[boneIndex--];
+  return getBonePoint(skeleton, finger, boneIndex, 1 - remainingMm / lengthsMm[boneIndex]);
+}
+
+function listPressGoals(
+  skeleton: HandSkeleton,
+  grip: Grip,
+  { finger, stringIndices, x }: FingerContact,
+): Goal[] {
+  const tip = getTip(skeleton, finger);
+  const tipZ = FRET_HEIGHT_MM + tip.radiusMm;
+  const endJoint = getBonePoint(skeleton, finger, 1, 1);
+  return [
+    createExactGoal(tip, "x", x, PRESS_WEIGHT),
+    createExactGoal(tip, "y", getStringY(grip.frets.length, stringIndices[0], x), PRESS_WEIGHT),
+    createExactGoal(tip, "z", tipZ, PRESS_WEIGHT),
+    {
+      point: endJoint,
+      axis: "z",
+      minimum: tipZ + MIN_END_JOINT_RISE_MM,
+      maximum: Infinity,
+      weight: POSTURE_WEIGHT,
+    },
+  ];
+}
+
+function listBarreGoals(
+  skeleton: HandSkeleton,
+  grip: Grip,
+  { finger, stringIndices, x }: FingerContact,
+): Goal[] {
+  const [lowestIndex] = stringIndices;
+  const lowestY = getStringY(grip.frets.length, lowestIndex, x);
+  const highestY = getStringY(grip.frets.length, Math.max(...stringIndices), x);
+  const canOverhang = lowestIndex === 0 || grip.frets[lowestIndex - 1] > grip.frets[lowestIndex];
+  const minTipY = lowestY - (canOverhang ? MAX_BARRE_OVERHANG_MM : 1);
+
+  const tip = getTip(skeleton, finger);
+  const tipY = clampToRange(tip.position.y, minTipY, lowestY);
+  const ends = [lowestY, highestY].map((y) => getPointBehindTip(skeleton, finger, y - tipY));
+  return [
+    { point: tip, axis: "y", minimum: minTipY, maximum: lowestY, weight: PRESS_WEIGHT },
+    createExactGoal(tip, "y", lowestY, HINT_WEIGHT),
+    ...ends.flatMap((point) => [
+      createExactGoal(point, "x", x, BARRE_ALIGNMENT_WEIGHT),
+      createExactGoal(point, "z", FRET_HEIGHT_MM + point.radiusMm, PRESS_WEIGHT),
+    ]),
+  ];
+}
+
+function listHoverGoals(skeleton: HandSkeleton, grip: Grip, finger: number): Goal[] {
+  const point = getTip(skeleton, finger);
+  const touchingZ = getStringZ(point.position.x) + point.radiusMm;
+  const halfWidthMm = getHalfWidthMm(grip.frets.length, point.position.x);
+  return [
+    { point, axis: "z", minimum: touchingZ + MIN_HOVER_MM, maximum: Infinity, weight: 1 },
+    {
+      point,
+      axis: "z",
+      minimum: -Infinity,
+      maximum: touchingZ + MAX_HOVER_MM,
+      weight: HINT_WEIGHT,
+    },
+    { point, axis: "y", minimum: -halfWidthMm, maximum: halfWidthMm, weight: HINT_WEIGHT },
+  ];
+}
+
+function listFingerGoals(skeleton: HandSkeleton, grip: Grip, finger: number): Goal[] {
+  const contact = grip.contacts.find((candidate) => candidate.finger === finger);
+  if (!contact) return listHoverGoals(skeleton, grip, finger);
+  return isBarre(contact)
+    ? listBarreGoals(skeleton, grip, contact)
+    : listPressGoals(skeleton, grip, contact);
+}
+
+function listThumbGoals(skeleton: HandSkeleton, grip: Grip): Goal[] {
+  const tip = getTip(skeleton, THUMB);
+  return [
+    createExactGoal(tip, "x", getThumbX(grip), HINT_WEIGHT),
+    createExactGoal(tip, "y", -7, 0.2),
+  ];
+}
+
+/** Rests the thumb's pad on the back of the neck. */
+function listThumbPadResiduals(skeleton: HandSkeleton, grip: Grip): Residual[] {
+  return [
+    { point: getTip(skeleton, THUMB), gapMm: 0, weight: BARRE_ALIGNMENT_WEIGHT },
+    { point: getBonePoint(skeleton, THUMB, 1, 1), gapMm: 3, weight: POSTURE_WEIGHT },
+  ].map(({ point, gapMm, weight }) => {
+    const { distanceMm, normal } = measureNeckDistance(grip.frets.length, point.position, 0);
+    return createPointResidual(
+      skeleton,
+      point,
+      normal,
+      distanceMm - point.radiusMm - gapMm,
+      weight,
+    );
+  });
+}
+
+export function listCouplingResiduals(pose: readonly number[], grip: Grip): Residual[] {
+  const flatFingers = grip.contacts.filter(isBarre).map((contact) => contact.finger);
+  return FINGERS.filter((finger) => !flatFingers.includes(finger)).map((finger) => {
+    const middleIndex = finger * ANGLES_PER_DIGIT + ANGLE_INDICES.middleFlexion;
+    const endIndex = finger * ANGLES_PER_DIGIT + ANGLE_INDICES.endFlexion;
+    return {
+      value: COUPLING_WEIGHT * (pose[endIndex] - END_TO_MIDDLE_FLEXION_RATIO * pose[middleIndex]),
+      indices: [middleIndex, endIndex],
+      derivatives: [-COUPLING_WEIGHT * END_TO_MIDDLE_FLEXION_RATIO, COUPLING_WEIGHT],
+    };
+  });
+}
+
+/** Lists the residuals that put each finger on or over the strings and the thumb behind the neck. */
+export function listContactResiduals(skeleton: HandSkeleton, grip: Grip): Residual[] {
+  const goals = listThumbGoals(skeleton, grip);
+  for (const finger of FINGERS) goals.push(...listFingerGoals(skeleton, grip, finger));
+
+  const residuals = listThumbPadResiduals(skeleton, grip);
+  for (const { point, axis, minimum, maximum, weight } of goals) {
+    const coordinate = point.position[axis];
+    const errorMm = coordinate - clampToRange(coordinate, minimum, maximum);
+    if (errorMm !== 0)
+      residuals.push(createPointResidual(skeleton, point, AXES[axis], errorMm, weight));
+  }
+  return residuals;
+}

@@ -1,0 +1,118 @@
+import { clampToRange } from "@/lib/common/math";
+
+/** One weighted error term and its non-zero derivatives, by ascending parameter index. */
+export interface Residual {
+  value: number;
+  indices: readonly number[];
+  derivatives: readonly number[];
+}
+
+export interface Parameter {
+  minimum: number;
+  maximum: number;
+  /** The value to start from and to prefer. */
+  preferred: number;
+  /** The cost of each squared unit of distance from `preferred`. */
+  stiffness: number;
+  /** The cost of each squared unit of one step, which makes angles and lengths comparable. */
+  stepCost: number;
+}
+
+interface Estimate {
+  values: number[];
+  residuals: Residual[];
+  cost: number;
+}
+
+const INITIAL_DAMPING = 1;
+const DAMPING_DECREASE = 0.35;
+const DAMPING_INCREASE = 8;
+const MIN_RELATIVE_IMPROVEMENT = 0.01;
+/** Added to the diagonal to hold a parameter that is being pushed past its bound. */
+const BOUND_STIFFNESS = 1e9;
+
+/** Solves `matrix` · x = `vector` in place by Cholesky, given the lower triangle of `matrix`. */
+function solveSymmetricSystem(matrix: number[][], vector: number[]): number[] {
+  // Most rows start with zeros, which the factor keeps.
+  const firstColumns = matrix.map((row) => row.findIndex((entry) => entry !== 0));
+  matrix.forEach((row, rowIndex) => {
+    const firstColumn = firstColumns[rowIndex];
+    for (let column = firstColumn; column <= rowIndex; column++) {
+      const pivotRow = matrix[column];
+      let entry = row[column];
+      for (let index = Math.max(firstColumn, firstColumns[column]); index < column; index++)
+        entry -= row[index] * pivotRow[index];
+      row[column] = column === rowIndex ? Math.sqrt(entry) : entry / pivotRow[column];
+      if (column < rowIndex) vector[rowIndex] -= row[column] * vector[column];
+    }
+    vector[rowIndex] /= row[rowIndex];
+  });
+
+  for (let rowIndex = matrix.length - 1; rowIndex >= 0; rowIndex--) {
+    const row = matrix[rowIndex];
+    vector[rowIndex] /= row[rowIndex];
+    for (let column = firstColumns[rowIndex]; column < rowIndex; column++)
+      vector[column] -= row[column] * vector[rowIndex];
+  }
+  return vector;
+}
+
+function computeNextValues(
+  parameters: readonly Parameter[],
+  { values, residuals }: Estimate,
+  damping: number,
+): number[] {
+  const matrix = parameters.map((_, index) => Array<number>(index + 1).fill(0));
+  const descent = parameters.map(
+    ({ preferred, stiffness }, index) => stiffness * (preferred - values[index]),
+  );
+  for (const { value, indices, derivatives } of residuals) {
+    for (let rowTerm = 0; rowTerm < indices.length; rowTerm++) {
+      const derivative = derivatives[rowTerm];
+      if (derivative === 0) continue;
+      const row = matrix[indices[rowTerm]];
+      descent[indices[rowTerm]] -= derivative * value;
+      for (let term = 0; term <= rowTerm; term++)
+        row[indices[term]] += derivative * derivatives[term];
+    }
+  }
+
+  parameters.forEach(({ minimum, maximum, stiffness, stepCost }, index) => {
+    const isBlocked = descent[index] < 0 ? values[index] <= minimum : values[index] >= maximum;
+    matrix[index][index] += isBlocked ? BOUND_STIFFNESS : stiffness + damping * stepCost;
+  });
+  const step = solveSymmetricSystem(matrix, descent);
+  return parameters.map(({ minimum, maximum }, index) =>
+    clampToRange(values[index] + step[index], minimum, maximum),
+  );
+}
+
+/** Minimises the sum of squared residuals within the parameters' bounds, by Levenberg–Marquardt. */
+export function minimizeResiduals(
+  parameters: readonly Parameter[],
+  listResiduals: (values: readonly number[]) => Residual[],
+  maxIterationCount: number,
+): number[] {
+  function evaluateValues(values: number[]): Estimate {
+    const residuals = listResiduals(values);
+    let cost = 0;
+    for (const { value } of residuals) cost += value * value;
+    parameters.forEach(({ preferred, stiffness }, index) => {
+      const offset = values[index] - preferred;
+      cost += stiffness * offset * offset;
+    });
+    return { values, residuals, cost };
+  }
+
+  let best = evaluateValues(parameters.map((parameter) => parameter.preferred));
+  let damping = INITIAL_DAMPING;
+  for (let iteration = 0; iteration < maxIterationCount; iteration++) {
+    const candidate = evaluateValues(computeNextValues(parameters, best, damping));
+    const improvement = 1 - candidate.cost / best.cost;
+    damping *= improvement > 0 ? DAMPING_DECREASE : DAMPING_INCREASE;
+    if (improvement <= 0) continue;
+    best = candidate;
+    if (improvement < MIN_RELATIVE_IMPROVEMENT) break;
+  }
+  return best.values;
+}
