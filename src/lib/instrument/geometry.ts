@@ -35,6 +35,10 @@ export function findPositions(
   return positions;
 }
 
+export function isSameInstrument(left: Instrument, right: Instrument): boolean {
+  return left.capo === right.capo && left.openPitches.join() === right.openPitches.join();
+}
+
 export function isSamePosition(left: FretPosition, right: FretPosition): boolean {
   return left.string === right.string && left.fret === right.fret;
 }

@@ -53,6 +53,14 @@ export function getOpenPitches(tuning: Tuning): number[] {
   return pitches.reverse();
 }
 
+/** Returns the first of `tunings` whose strings are `openPitches`, string 1 first. */
+export function findTuningByPitches(
+  tunings: readonly Tuning[],
+  openPitches: readonly number[],
+): Tuning | undefined {
+  return tunings.find((tuning) => getOpenPitches(tuning).join() === openPitches.join());
+}
+
 export function createInstrument(tuning: Tuning, capo: number = 0): Instrument {
   return { openPitches: getOpenPitches(tuning), capo };
 }
