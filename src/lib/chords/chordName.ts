@@ -69,8 +69,14 @@ export function getChordName({ root, quality, bass }: Chord): string {
   return root + getChordQuality(quality).symbol + (bass ? `/${bass}` : "");
 }
 
+export function formatQualitySymbol(qualityId: string): string {
+  // No symbol has a "b" that is not a flat sign, or starts with an accidental.
+  return formatNoteName(getChordQuality(qualityId).symbol);
+}
+
 /** Formats the name of `chord` for display, such as "F♯m7♭5". */
-export function formatChordName(chord: Chord): string {
-  // No quality's symbol has a "b" that is not a flat sign.
-  return formatNoteName(getChordName(chord));
+export function formatChordName({ root, quality, bass }: Chord): string {
+  return (
+    formatNoteName(root) + formatQualitySymbol(quality) + (bass ? `/${formatNoteName(bass)}` : "")
+  );
 }

@@ -1,4 +1,4 @@
-import type { Instrument } from "@/lib/instrument/geometry";
+import { type Instrument, isSameInstrument } from "@/lib/instrument/geometry";
 import { createInstrument, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { createVoicing } from "./createVoicing";
 import { generateFingerings } from "./generator/generateFingerings";
@@ -13,16 +13,12 @@ export async function loadBundledVoicings(): Promise<void> {
   bundledVoicings ??= await import("./bundledVoicings");
 }
 
-function isStandardInstrument({ openPitches, capo }: Instrument): boolean {
-  return capo === 0 && openPitches.join() === STANDARD_INSTRUMENT.openPitches.join();
-}
-
 /**
  * Lists the voicings of `chord` in display order, the usual shape first. The bundle holds the
  * generator's own output, so the result is the same whether or not it has loaded.
  */
 export function findVoicings(chord: Chord, instrument: Instrument): ChordVoicing[] {
-  const bundledFingerings = isStandardInstrument(instrument)
+  const bundledFingerings = isSameInstrument(instrument, STANDARD_INSTRUMENT)
     ? bundledVoicings?.findBundledFingerings(chord)
     : undefined;
   const fingerings = bundledFingerings ?? generateFingerings(chord, instrument);

@@ -37,8 +37,7 @@ export function getNotePitchClass(noteName: string): number {
   return Note.get(noteName).chroma;
 }
 
-/** Lists the tones of `chord` from the root up, without the bass of a slash chord. */
-export function getChordTones(chord: Chord): ChordTone[] {
+function spellChordTones(chord: Chord): ChordTone[] {
   const { intervals, optionalIntervals } = getChordQuality(chord.quality);
   const rootPitchClass = getNotePitchClass(chord.root);
   return intervals.map((intervalName) => {
@@ -53,6 +52,16 @@ export function getChordTones(chord: Chord): ChordTone[] {
       inversion: INVERSIONS_BY_INTERVAL_NUMBER[intervalNumber] ?? null,
     };
   });
+}
+
+const tonesByChordKey = new Map<string, readonly ChordTone[]>();
+
+/** Lists the tones of `chord` from the root up, without the bass of a slash chord. */
+export function getChordTones(chord: Chord): readonly ChordTone[] {
+  const chordKey = `${chord.root} ${chord.quality}`;
+  const tones = tonesByChordKey.get(chordKey) ?? spellChordTones(chord);
+  tonesByChordKey.set(chordKey, tones);
+  return tones;
 }
 
 /** Returns the pitch class of a slash chord's bass, or else of the root. */

@@ -4,6 +4,7 @@ export type ChordsTabParams = { query?: string } | undefined;
 
 export type ChordsStackParams = {
   ChordPicker: { trackId: string };
+  ChordNaming: undefined;
 };
 
 export const chordsTabRoute: RouteDefinition = {
@@ -13,4 +14,5 @@ export const chordsTabRoute: RouteDefinition = {
 
 export const chordsStackRoutes: RouteDefinitions<ChordsStackParams> = {
   ChordPicker: { path: "chords/insert", loadScreen: () => import("@/screens/ChordPicker") },
+  ChordNaming: { path: "chords/name", loadScreen: () => import("@/screens/ChordNaming") },
 };

@@ -1,4 +1,8 @@
-import type { StoredKind } from "@/store/persistence/storedKind";
+import { favouritesKind, favouritesSlice } from "./favouritesSlice";
+import { instrumentSlice } from "./instrumentSlice";
 
-export const chordsReducers = {};
-export const chordsStoredKinds: StoredKind[] = [];
+export const chordsReducers = {
+  chordFavourites: favouritesSlice.reducer,
+  chordInstrument: instrumentSlice.reducer,
+};
+export const chordsStoredKinds = [favouritesKind];

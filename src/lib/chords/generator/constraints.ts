@@ -1,3 +1,4 @@
+import { createPitchMask, getPitchMask } from "@/lib/chords/pitchMask";
 import { getBassPitchClass, getChordTones, type ChordTone } from "@/lib/chords/tones";
 import type { Chord } from "@/lib/chords/types";
 import type { Instrument } from "@/lib/instrument/geometry";
@@ -6,7 +7,7 @@ import type { Instrument } from "@/lib/instrument/geometry";
 const MAX_FRET_FROM_CAPO = 15;
 const MAX_FRET_FROM_NUT = 20;
 
-/** What a shape must satisfy to voice one chord. In a mask, bit `n` stands for pitch class `n`. */
+/** What a shape must satisfy to voice one chord. */
 export interface ShapeConstraints {
   /** Includes the capo; lowest string first. */
   openPitches: number[];
@@ -21,12 +22,8 @@ export interface ShapeConstraints {
   foreignBassMask: number;
 }
 
-export function getPitchMask(pitch: number): number {
-  return 1 << (pitch % 12);
-}
-
 function createToneMask(tones: readonly ChordTone[]): number {
-  return tones.reduce((mask, tone) => mask | getPitchMask(tone.pitchClass), 0);
+  return createPitchMask(tones.map((tone) => tone.pitchClass));
 }
 
 export function getMaxVoicingFret(instrument: Instrument): number {

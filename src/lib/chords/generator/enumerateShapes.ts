@@ -1,13 +1,8 @@
 import { MAX_FRET_SPAN } from "@/lib/chords/handLimits";
+import { countPitchClasses, getPitchMask } from "@/lib/chords/pitchMask";
 import { FINGER_COUNT, MUTED_FRET } from "@/lib/chords/voicing";
 import { createRange } from "@/lib/common/math";
-import { getPitchMask, matchShape, type Shape, type ShapeConstraints } from "./constraints";
-
-function countBits(mask: number): number {
-  let bitCount = 0;
-  for (let remainder = mask; remainder !== 0; remainder &= remainder - 1) bitCount++;
-  return bitCount;
-}
+import { matchShape, type Shape, type ShapeConstraints } from "./constraints";
 
 /**
  * Lists the shapes whose lowest held fret is `lowestFret` (0 for open strings only), by a
@@ -33,7 +28,7 @@ export function enumerateShapes(constraints: ShapeConstraints, lowestFret: numbe
     fingerCount: number,
     canSkip: boolean,
   ): void {
-    if (index >= stringCount || countBits(missingMask) > stringCount - index) return;
+    if (index >= stringCount || countPitchClasses(missingMask) > stringCount - index) return;
     const options = fretOptions[index];
     for (let optionIndex = 0; optionIndex < options.length; optionIndex++) {
       const fret = options[optionIndex];

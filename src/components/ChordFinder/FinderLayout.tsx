@@ -1,0 +1,122 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { Keyboard, type LayoutChangeEvent, ScrollView, StyleSheet, View } from "react-native";
+import { useLayout } from "@/hooks/useLayout";
+import { clampToRange } from "@/lib/common/math";
+import { HEADER_HEIGHT, SPACING } from "@/themes";
+import type { VoicingArrangement } from "./types";
+
+const MIN_STAGE_HEIGHT = 200;
+const MAX_STAGE_HEIGHT = 560;
+/** What shares the height with the stage: on a phone everything else, on a tablet the summary. */
+const PHONE_CONTENT_HEIGHT = 336;
+const TABLET_CONTENT_HEIGHT = 150;
+const STAGE_COLUMN_FRACTION = 0.54;
+const COLUMN_TOP_PADDING = 4;
+/** The two columns share one page margin between them. */
+const COLUMN_OVERLAP = SPACING.page;
+
+interface FinderLayoutProps {
+  bottomInset: number;
+  search: ReactNode;
+  summary: ReactNode;
+  /** Shown only where there is room, on tablets. */
+  details: ReactNode;
+  controls: ReactNode;
+  renderStage: (height: number) => ReactNode;
+  renderVoicings: (arrangement: VoicingArrangement) => ReactNode;
+}
+
+function ScrollColumn({
+  bottomPadding,
+  children,
+}: {
+  bottomPadding: number;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={[styles.columnContent, { paddingBottom: bottomPadding }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Arranges the finder: one column on a phone, and the stage beside the rest in a wide window. */
+export function FinderLayout(props: FinderLayoutProps): ReactElement {
+  const { bottomInset, search, summary, details, renderStage, renderVoicings } = props;
+  const { width: windowWidth, height: windowHeight, hasTwoColumns, isShort } = useLayout();
+  const [size, setSize] = useState({ width: windowWidth, height: windowHeight - HEADER_HEIGHT });
+  const bottomPadding = bottomInset + SPACING.controlGap;
+  const visibleHeight = size.height - bottomPadding;
+  const stageColumnWidth = Math.round(size.width * STAGE_COLUMN_FRACTION);
+  const controls = <View style={styles.controls}>{props.controls}</View>;
+
+  function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden tab measures zero, and the keyboard must not resize the 3D view.
+    if (layout.width > 0 && !Keyboard.isVisible()) setSize(layout);
+  }
+
+  function renderFittedStage(otherContentHeight: number): ReactNode {
+    return renderStage(
+      clampToRange(visibleHeight - otherContentHeight, MIN_STAGE_HEIGHT, MAX_STAGE_HEIGHT),
+    );
+  }
+
+  const carouselColumn = (
+    <ScrollColumn bottomPadding={bottomPadding}>
+      {search}
+      {!hasTwoColumns && renderFittedStage(PHONE_CONTENT_HEIGHT)}
+      {summary}
+      {renderVoicings({ kind: "carousel" })}
+      {controls}
+    </ScrollColumn>
+  );
+  const isTablet = hasTwoColumns && !isShort;
+
+  return (
+    <View style={styles.columns} onLayout={updateSize}>
+      {hasTwoColumns && (
+        <View style={[styles.stageColumn, { width: stageColumnWidth }]}>
+          <ScrollColumn bottomPadding={bottomPadding}>
+            {renderFittedStage(isTablet ? TABLET_CONTENT_HEIGHT : COLUMN_TOP_PADDING)}
+            {isTablet && summary}
+            {isTablet && details}
+          </ScrollColumn>
+        </View>
+      )}
+      <View style={styles.mainColumn}>
+        {isTablet ? (
+          <>
+            <View style={styles.columnContent}>
+              {search}
+              {controls}
+            </View>
+            {renderVoicings({
+              kind: "grid",
+              width: size.width - stageColumnWidth + COLUMN_OVERLAP,
+              bottomPadding,
+            })}
+          </>
+        ) : (
+          carouselColumn
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: "row" },
+  stageColumn: { marginRight: -COLUMN_OVERLAP },
+  mainColumn: { flex: 1, minWidth: 0 },
+  columnContent: { gap: 10, paddingHorizontal: SPACING.page, paddingTop: COLUMN_TOP_PADDING },
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.controlGap,
+  },
+});
