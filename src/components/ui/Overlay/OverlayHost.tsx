@@ -9,6 +9,8 @@ type SetOverlay = (overlayId: string, content: ReactNode | null) => void;
 
 export const SetOverlayContext = createContext<SetOverlay | null>(null);
 export const IsTopOverlayContext = createContext(false);
+/** True for the screens while a sheet, dialog or menu covers them. */
+export const HasOverlayContext = createContext(false);
 
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [overlays, setOverlays] = useState<ReadonlyMap<string, ReactNode>>(new Map());
@@ -26,7 +28,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   return (
     <SetOverlayContext value={setOverlay}>
       <View collapsable={false} style={styles.app} {...getInertProps(overlays.size > 0)}>
-        {children}
+        <HasOverlayContext value={overlays.size > 0}>{children}</HasOverlayContext>
       </View>
       {[...overlays].map(([overlayId, content], index) => {
         const isTop = index === overlays.size - 1;

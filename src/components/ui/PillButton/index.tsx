@@ -13,6 +13,7 @@ interface PillButtonProps extends Omit<TouchableProps, "children"> {
   variant?: keyof typeof LABEL_COLORS;
   /** For a screen's main action, tapped while holding a guitar. */
   large?: boolean;
+  badge?: ReactElement;
 }
 
 export function PillButton({
@@ -20,6 +21,7 @@ export function PillButton({
   icon,
   variant = "outline",
   large,
+  badge,
   style,
   ...touchableProps
 }: PillButtonProps): ReactElement {
@@ -36,6 +38,7 @@ export function PillButton({
       <AppText variant={large ? "title" : "button"} color={color} centered style={styles.label}>
         {label}
       </AppText>
+      {badge}
     </Touchable>
   );
 }
