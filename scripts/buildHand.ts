@@ -16,6 +16,7 @@ import {
   computeNormals,
   extendForearm,
   inflateSurface,
+  lengthenLittleFinger,
   subdivideSurface,
 } from "./hand/refineSurface";
 
@@ -108,7 +109,7 @@ function serializeRig(digits: DigitMeasurements[]): string {
 
 async function buildHand(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  const model = await readHandModel(extractModelAndLicense());
+  const model = lengthenLittleFinger(await readHandModel(extractModelAndLicense()));
   const surface = inflateSurface(subdivideSurface(extendForearm(model)), INFLATION_MM);
   const digits = model.digits.map((joints, index) => measureDigit(joints, surface.vertices, index));
   writeFileSync(join(OUTPUT_DIRECTORY, "mesh.json"), serializeMesh(surface, digits));

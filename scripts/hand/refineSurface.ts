@@ -1,12 +1,16 @@
 import { Vector3 } from "three";
 import { computeSum } from "@/lib/common/math";
-import type { HandSurface, HandVertex } from "./readHandModel";
+import { getDigitWeight } from "./measureDigit";
+import type { HandModel, HandSurface, HandVertex } from "./readHandModel";
 
 const WRIST_CENTER = new Vector3(2, -88, -2);
 /** The normal of the plane that the source model's wrist is cut on. */
 const WRIST_CUT_NORMAL = new Vector3(0, -0.94, -0.33);
-const FOREARM_STRETCH = 2.6;
-const FOREARM_WIDENING_PER_MM = 0.007;
+/** How far the skin moves for each millimetre that it lies beyond the wrist. */
+const FOREARM_STRETCH = new Vector3(0, -4.2, -1.1);
+const FOREARM_WIDENING_PER_MM = 0.012;
+const LITTLE_FINGER = 4;
+const LITTLE_FINGER_SCALE = 1.1;
 
 function blendVertices(terms: [vertex: HandVertex, factor: number][]): HandVertex {
   const position = new Vector3();
@@ -74,14 +78,33 @@ export function extendForearm({ vertices, triangles }: HandSurface): HandSurface
     const offset = position.clone().sub(WRIST_CENTER);
     const distanceMm = Math.max(0, offset.dot(WRIST_CUT_NORMAL));
     const widening = distanceMm * FOREARM_WIDENING_PER_MM;
-    const shift = new Vector3(
-      offset.x * widening,
-      -distanceMm * FOREARM_STRETCH,
-      offset.z * widening,
-    );
+    const shift = offset
+      .setY(0)
+      .multiplyScalar(widening)
+      .addScaledVector(FOREARM_STRETCH, distanceMm);
     return { position: shift.add(position), weights };
   });
   return { vertices: extendedVertices, triangles };
+}
+
+/** The source's little finger is short; a typical one reaches the ring finger's last joint. */
+export function lengthenLittleFinger({ vertices, triangles, digits }: HandModel): HandModel {
+  const knuckle = digits[LITTLE_FINGER][0].position;
+  const scalePoint = (point: Vector3, weight: number): Vector3 =>
+    knuckle.clone().lerp(point, 1 + weight * (LITTLE_FINGER_SCALE - 1));
+  return {
+    triangles,
+    vertices: vertices.map((vertex) => ({
+      ...vertex,
+      position: scalePoint(vertex.position, getDigitWeight(vertex, LITTLE_FINGER)),
+    })),
+    digits: digits.map((joints, index) =>
+      joints.map((joint) => ({
+        ...joint,
+        position: scalePoint(joint.position, index === LITTLE_FINGER ? 1 : 0),
+      })),
+    ),
+  };
 }
 
 export function computeNormals({ vertices, triangles }: HandSurface): Vector3[] {

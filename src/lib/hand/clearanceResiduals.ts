@@ -18,8 +18,8 @@ import {
 } from "./pointResidual";
 import { FINGERS, type HandSkeleton, THUMB } from "./skeleton";
 
-const NECK_WEIGHT = 2.5;
-const OVERLAP_WEIGHT = 1.5;
+const NECK_WEIGHT = 4;
+const OVERLAP_WEIGHT = 1.2;
 const WOOD_CLEARANCE_MM = 1;
 /** How far an arched finger stays above the strings that it must not touch. */
 const STRING_CLEARANCE_MM = 2.5;
@@ -27,8 +27,9 @@ const STRING_CLEARANCE_MM = 2.5;
 const FLESH_COMPRESSION_MM = 0.5;
 
 const SAMPLE_LOCATIONS = [
-  { boneIndex: 0, fraction: 0.4 },
-  { boneIndex: 0, fraction: 0.7 },
+  { boneIndex: 0, fraction: 0.3 },
+  { boneIndex: 0, fraction: 0.53 },
+  { boneIndex: 0, fraction: 0.76 },
   { boneIndex: 0, fraction: 1 },
   { boneIndex: 1, fraction: 0.5 },
   { boneIndex: 1, fraction: 1 },
@@ -65,8 +66,10 @@ export function measureNeckDistance(
 
   const sideMm = Math.abs(y) - halfWidthMm;
   const heightMm = z - topZ;
+  if (heightMm <= 0 && sideMm > heightMm)
+    return { distanceMm: sideMm, normal: new Vector3(0, Math.sign(y), 0) };
   if (sideMm <= 0) return { distanceMm: heightMm, normal: new Vector3(0, 0, 1) };
-  const offset = new Vector3(0, Math.sign(y) * sideMm, Math.max(0, heightMm));
+  const offset = new Vector3(0, Math.sign(y) * sideMm, heightMm);
   return { distanceMm: offset.length(), normal: offset.normalize() };
 }
 
@@ -148,7 +151,7 @@ export function listClearanceResiduals(skeleton: HandSkeleton, grip: Grip): Resi
     const topZ = isFlat ? 0 : getStringZ(palm.position.x) + STRING_CLEARANCE_MM;
     residuals.push(...listNeckResiduals(skeleton, grip, points.slice(0, -1), topZ));
     for (const otherPoints of pointsByDigit.slice(finger + 1, finger + 3))
-      residuals.push(...listOverlapResiduals(skeleton, points.slice(1), otherPoints.slice(1)));
+      residuals.push(...listOverlapResiduals(skeleton, points.slice(2), otherPoints.slice(2)));
   }
   if (grip.capo > 0) residuals.push(...listCapoResiduals(skeleton, grip, pointsByDigit[1]));
   return residuals;

@@ -1,11 +1,17 @@
 import { clampToRange } from "@/lib/common/math";
-import { FRET_HEIGHT_MM, getHalfWidthMm, getStringY, getStringZ } from "@/lib/neck/dimensions";
+import {
+  FRET_HEIGHT_MM,
+  getHalfWidthMm,
+  getStringSpacingMm,
+  getStringY,
+  getStringZ,
+} from "@/lib/neck/dimensions";
 import { Vector3 } from "@/lib/neck/linearAlgebra";
 import { measureNeckDistance } from "./clearanceResiduals";
 import { type FingerContact, type Grip, isBarre } from "./grip";
 import type { Residual } from "./leastSquares";
 import { createPointResidual, getBonePoint, type HandPoint } from "./pointResidual";
-import { getThumbX } from "./posture";
+import { getHoverX, getThumbX } from "./posture";
 import {
   ANGLE_INDICES,
   ANGLES_PER_DIGIT,
@@ -15,17 +21,23 @@ import {
   THUMB,
 } from "./skeleton";
 
+const HEIGHT_WEIGHT = 5;
 const PRESS_WEIGHT = 3;
-const BARRE_ALIGNMENT_WEIGHT = 1.5;
-const POSTURE_WEIGHT = 0.5;
-const HINT_WEIGHT = 0.15;
+const BARRE_ALIGNMENT_WEIGHT = 2;
+const THUMB_WEIGHT = 1.5;
+const POSTURE_WEIGHT = 0.8;
+const HINT_WEIGHT = 0.18;
 const COUPLING_WEIGHT = 5;
 
 /** The last joint stands this far above the fingertip, so that the finger lands on its tip. */
-const MIN_END_JOINT_RISE_MM = 8.5;
-const MIN_HOVER_MM = 6;
-const MAX_HOVER_MM = 16;
-const MAX_BARRE_OVERHANG_MM = 12;
+const MIN_END_JOINT_RISE_MM = 10.3;
+const MIN_HOVER_MM = 9;
+const MAX_HOVER_MM = 18;
+/** By finger: unused fingers wait on the treble side, where they do not seem to be pressing. */
+const MIN_HOVER_Y_FRACTIONS: Record<number, number> = { 1: 0.2, 2: 0, 3: 0.4, 4: 0.75 };
+const THUMB_Y = -3;
+const THUMB_JOINT_GAP_MM = 2.5;
+const MAX_EDGE_OVERHANG_MM = 9;
 /** One tendon bends a finger's last two joints together, in about this ratio. */
 const END_TO_MIDDLE_FLEXION_RATIO = 0.62;
 
@@ -72,7 +84,7 @@ function listPressGoals(
   return [
     createExactGoal(tip, "x", x, PRESS_WEIGHT),
     createExactGoal(tip, "y", getStringY(grip.frets.length, stringIndices[0], x), PRESS_WEIGHT),
-    createExactGoal(tip, "z", tipZ, PRESS_WEIGHT),
+    createExactGoal(tip, "z", tipZ, HEIGHT_WEIGHT),
     {
       point: endJoint,
       axis: "z",
@@ -83,6 +95,14 @@ function listPressGoals(
   ];
 }
 
+/** A barre's tip may reach on over strings that are stopped higher up, and a little past the neck. */
+function getMaxOverhangMm(frets: readonly number[], lowestIndex: number, x: number): number {
+  let stringIndex = lowestIndex;
+  while (frets[stringIndex - 1] > frets[lowestIndex]) stringIndex--;
+  const coveredMm = (lowestIndex - stringIndex) * getStringSpacingMm(frets.length, x);
+  return coveredMm + (stringIndex === 0 ? MAX_EDGE_OVERHANG_MM : 0);
+}
+
 function listBarreGoals(
   skeleton: HandSkeleton,
   grip: Grip,
@@ -91,18 +111,24 @@ function listBarreGoals(
   const [lowestIndex] = stringIndices;
   const lowestY = getStringY(grip.frets.length, lowestIndex, x);
   const highestY = getStringY(grip.frets.length, Math.max(...stringIndices), x);
-  const canOverhang = lowestIndex === 0 || grip.frets[lowestIndex - 1] > grip.frets[lowestIndex];
-  const minTipY = lowestY - (canOverhang ? MAX_BARRE_OVERHANG_MM : 1);
+  const minTipY = lowestY - getMaxOverhangMm(grip.frets, lowestIndex, x);
 
   const tip = getTip(skeleton, finger);
   const tipY = clampToRange(tip.position.y, minTipY, lowestY);
   const ends = [lowestY, highestY].map((y) => getPointBehindTip(skeleton, finger, y - tipY));
   return [
     { point: tip, axis: "y", minimum: minTipY, maximum: lowestY, weight: PRESS_WEIGHT },
+    {
+      point: tip,
+      axis: "z",
+      minimum: FRET_HEIGHT_MM + tip.radiusMm,
+      maximum: Infinity,
+      weight: HEIGHT_WEIGHT,
+    },
     createExactGoal(tip, "y", lowestY, HINT_WEIGHT),
     ...ends.flatMap((point) => [
       createExactGoal(point, "x", x, BARRE_ALIGNMENT_WEIGHT),
-      createExactGoal(point, "z", FRET_HEIGHT_MM + point.radiusMm, PRESS_WEIGHT),
+      createExactGoal(point, "z", FRET_HEIGHT_MM + point.radiusMm, HEIGHT_WEIGHT),
     ]),
   ];
 }
@@ -112,6 +138,7 @@ function listHoverGoals(skeleton: HandSkeleton, grip: Grip, finger: number): Goa
   const touchingZ = getStringZ(point.position.x) + point.radiusMm;
   const halfWidthMm = getHalfWidthMm(grip.frets.length, point.position.x);
   return [
+    createExactGoal(point, "x", getHoverX(grip, finger), HINT_WEIGHT),
     { point, axis: "z", minimum: touchingZ + MIN_HOVER_MM, maximum: Infinity, weight: 1 },
     {
       point,
@@ -120,7 +147,13 @@ function listHoverGoals(skeleton: HandSkeleton, grip: Grip, finger: number): Goa
       maximum: touchingZ + MAX_HOVER_MM,
       weight: HINT_WEIGHT,
     },
-    { point, axis: "y", minimum: -halfWidthMm, maximum: halfWidthMm, weight: HINT_WEIGHT },
+    {
+      point,
+      axis: "y",
+      minimum: halfWidthMm * MIN_HOVER_Y_FRACTIONS[finger],
+      maximum: halfWidthMm,
+      weight: HINT_WEIGHT,
+    },
   ];
 }
 
@@ -136,15 +169,19 @@ function listThumbGoals(skeleton: HandSkeleton, grip: Grip): Goal[] {
   const tip = getTip(skeleton, THUMB);
   return [
     createExactGoal(tip, "x", getThumbX(grip), HINT_WEIGHT),
-    createExactGoal(tip, "y", -7, 0.2),
+    createExactGoal(tip, "y", THUMB_Y, HINT_WEIGHT),
   ];
 }
 
 /** Rests the thumb's pad on the back of the neck. */
 function listThumbPadResiduals(skeleton: HandSkeleton, grip: Grip): Residual[] {
   return [
-    { point: getTip(skeleton, THUMB), gapMm: 0, weight: BARRE_ALIGNMENT_WEIGHT },
-    { point: getBonePoint(skeleton, THUMB, 1, 1), gapMm: 3, weight: POSTURE_WEIGHT },
+    { point: getTip(skeleton, THUMB), gapMm: 0, weight: THUMB_WEIGHT },
+    {
+      point: getBonePoint(skeleton, THUMB, 1, 1),
+      gapMm: THUMB_JOINT_GAP_MM,
+      weight: POSTURE_WEIGHT,
+    },
   ].map(({ point, gapMm, weight }) => {
     const { distanceMm, normal } = measureNeckDistance(grip.frets.length, point.position, 0);
     return createPointResidual(

@@ -1,15 +1,16 @@
 import type { Fingering } from "@/lib/chords/types";
 import { clampToRange } from "@/lib/common/math";
 import { getFretX, getStringSpacingMm } from "@/lib/neck/dimensions";
+import { lerp } from "@/lib/neck/linearAlgebra";
 
 const FINGERS_FROM_BRIDGE = [4, 3, 2, 1];
 const IDEAL_FRET_DISTANCE_MM = 6;
-const MAX_FRET_DISTANCE_FRACTION = 0.22;
+const MAX_FRET_DISTANCE_FRACTION = 0.19;
 const MIN_PREVIOUS_FRET_DISTANCE_MM = 2.5;
-const FINGER_WIDTH_MM = 14;
+const MIN_GAP_MM = 7.5;
+const FINGER_WIDTH_MM = 15;
 /** Slanted fingers fit closer along the neck the further apart their strings are. */
-const FINGER_SLANT = 0.4;
-const SPACING_SCALES = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4, 0.3, 0.2];
+const FINGER_SLANT = 0.6;
 
 /** Where one finger presses. More than one string makes it a barre. */
 export interface FingerContact {
@@ -24,7 +25,7 @@ export interface FingerContact {
 /** A fingering laid out on the neck. */
 export interface Grip extends Fingering {
   capo: number;
-  /** In finger order. */
+  /** From the nut towards the bridge. */
   contacts: FingerContact[];
 }
 
@@ -52,35 +53,37 @@ function getRequiredGapMm(
 ): number {
   const stringGap = next.stringIndices[0] - Math.max(...contact.stringIndices);
   const slantMm = stringGap * getStringSpacingMm(stringCount, contact.x) * FINGER_SLANT;
-  return clampToRange(FINGER_WIDTH_MM - slantMm, FINGER_WIDTH_MM / 2, FINGER_WIDTH_MM);
+  return clampToRange(FINGER_WIDTH_MM - slantMm, MIN_GAP_MM, FINGER_WIDTH_MM);
 }
 
-/** Moves each finger back from its fret until it clears its neighbour on the bridge side. */
+/**
+ * Moves each finger on one fret back until it clears its neighbour on the bridge side. Where the
+ * fret is too narrow for that, all the distances shrink alike.
+ */
 function staggerContacts(
   contacts: FingerContact[],
+  neighbor: FingerContact | undefined,
   stringCount: number,
-  scale: number,
 ): FingerContact[] {
+  const [{ fret, x: idealX }] = contacts;
   const staggered: FingerContact[] = [];
   for (const contact of contacts) {
-    const next = staggered.at(0);
-    const maxX = next ? next.x - scale * getRequiredGapMm(contact, next, stringCount) : Infinity;
-    staggered.unshift({ ...contact, x: Math.min(contact.x, maxX) });
+    const next = staggered.at(0) ?? neighbor;
+    const maxX = next ? next.x - getRequiredGapMm(contact, next, stringCount) : idealX;
+    staggered.unshift({ ...contact, x: Math.min(idealX, maxX) });
   }
-  return staggered;
-}
-
-function isWithinFret({ x, fret }: FingerContact): boolean {
-  return x >= getFretX(fret - 1) + MIN_PREVIOUS_FRET_DISTANCE_MM;
+  const availableMm = idealX - getFretX(fret - 1) - MIN_PREVIOUS_FRET_DISTANCE_MM;
+  const scale = Math.min(1, availableMm / (idealX - staggered[0].x));
+  return staggered.map((contact) => ({ ...contact, x: lerp(idealX, contact.x, scale) }));
 }
 
 /** Puts each finger just behind its fret, or as close as the fingers beside it allow. */
 export function planGrip({ frets, fingers }: Fingering, capo: number): Grip {
   const idealContacts = listIdealContacts({ frets, fingers }, capo);
-  let contacts: FingerContact[] = [];
-  for (const scale of SPACING_SCALES) {
-    contacts = staggerContacts(idealContacts, frets.length, scale);
-    if (contacts.every(isWithinFret)) break;
+  const contacts: FingerContact[] = [];
+  for (const fret of new Set(idealContacts.map((contact) => contact.fret))) {
+    const fretContacts = idealContacts.filter((contact) => contact.fret === fret);
+    contacts.unshift(...staggerContacts(fretContacts, contacts.at(0), frets.length));
   }
   return { frets, fingers, capo, contacts };
 }

@@ -1,7 +1,7 @@
 // The posture that a teacher asks for, which the solver leaves only as far as a grip demands.
 import { computeSum } from "@/lib/common/math";
 import { getFretX, getHalfWidthMm } from "@/lib/neck/dimensions";
-import { degToRad } from "@/lib/neck/linearAlgebra";
+import { degToRad, lerp } from "@/lib/neck/linearAlgebra";
 import { type FingerContact, type Grip, isBarre } from "./grip";
 import type { Parameter } from "./leastSquares";
 import { FINGERS } from "./skeleton";
@@ -13,11 +13,12 @@ const LENGTH_STEP_COST = 1;
 
 /** By finger number: where a relaxed fingertip falls along the neck, from the middle knuckle. */
 const TIP_OFFSETS_MM = [0, -24, 0, 21, 42];
+const HOVER_SPACING_MM = 14;
 const SPREAD_RANGES_DEG: Record<number, Range> = {
-  1: [-30, -3, 18],
+  1: [-30, -3, 25],
   2: [-20, 0, 20],
   3: [-15, 2, 24],
-  4: [-18, 5, 40],
+  4: [-22, 3, 40],
 };
 
 /** `toleranceDeg` is the deviation from the preferred angle that costs one unit. */
@@ -51,6 +52,18 @@ export function getThumbX(grip: Grip): number {
   return Math.max(getFretX(grip.capo) + 14, getHandX(grip) - 16);
 }
 
+/** Returns where an unused finger waits: beside the nearest finger that is pressing. */
+export function getHoverX(grip: Grip, finger: number): number {
+  const lower = grip.contacts.filter((contact) => contact.finger < finger).at(-1);
+  const higher = grip.contacts.find((contact) => contact.finger > finger);
+  if (lower && higher)
+    return lerp(lower.x, higher.x, (finger - lower.finger) / (higher.finger - lower.finger));
+  const nearest = lower ?? higher;
+  return nearest
+    ? nearest.x + (finger - nearest.finger) * HOVER_SPACING_MM
+    : getHandX(grip) + TIP_OFFSETS_MM[finger];
+}
+
 function listThumbParameters(): Parameter[] {
   return [
     createAngle([-25, 15, 50], 18),
@@ -61,13 +74,17 @@ function listThumbParameters(): Parameter[] {
   ];
 }
 
-function listFingerParameters(finger: number, contact: FingerContact | undefined): Parameter[] {
+function listFingerParameters(
+  finger: number,
+  contact: FingerContact | undefined,
+  stringCount: number,
+): Parameter[] {
   const isFlat = contact !== undefined && isBarre(contact);
-  const isLong = isFlat && Math.max(...contact.stringIndices) - contact.stringIndices[0] >= 3;
+  const isLong = isFlat && finger === 1 && stringCount - contact.stringIndices[0] > 3;
   return [
     createAngle([-25, isLong ? 45 : 25, 90], 18),
     createAngle(SPREAD_RANGES_DEG[finger], 10),
-    createAngle([-15, 0, 15], 6),
+    createAngle([-20, 0, 20], 6),
     createAngle([0, isLong ? 20 : 65, 108], 20),
     isFlat ? createAngle([-28, 0, 30], 12) : createAngle([0, 40, 80], 25),
   ];
@@ -80,9 +97,9 @@ function listPalmParameters(grip: Grip): Parameter[] {
     createLength(hasIndexBarre ? x : x - 12, 40),
     createLength(getHalfWidthMm(grip.frets.length, x) + 28, 15),
     createLength(5, 12),
-    createAngle([-25, hasIndexBarre ? -3 : 10, 45], 7),
-    createAngle([-40, -10, 25], 7),
-    createAngle([75, 118, 160], 8),
+    createAngle([-18, hasIndexBarre ? -3 : 14, 40], 6),
+    createAngle([-28, -14, 8], 6),
+    createAngle([95, 121, 145], 7),
   ];
 }
 
@@ -94,6 +111,7 @@ export function listPoseParameters(grip: Grip): Parameter[] {
       listFingerParameters(
         finger,
         grip.contacts.find((contact) => contact.finger === finger),
+        grip.frets.length,
       ),
     ),
     ...listPalmParameters(grip),

@@ -10,7 +10,7 @@ export interface Surface {
 /** Rows of points. Seen from outside with each row running left to right, the rows run upwards. */
 export type Patch = Vector3[][];
 
-const LATHE_SEGMENT_COUNT = 14;
+const LATHE_SEGMENT_COUNT = 16;
 
 /** Joins patches into one mesh, smooth within each patch and sharp between them. */
 export function createSurface(patches: readonly Patch[]): Surface {

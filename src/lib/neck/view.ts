@@ -3,7 +3,7 @@ import { degToRad, lerp, Matrix4, Vector3 } from "./linearAlgebra";
 
 export const FIELD_OF_VIEW_DEG = 24;
 const FULL_TURN_DEG = 360;
-const MIN_ZOOM = 0.45;
+const MIN_ZOOM = 0.4;
 const MAX_ZOOM = 2.2;
 const MIN_TILT_DEG = -70;
 const MAX_TILT_DEG = 160;
@@ -13,8 +13,8 @@ const CAMERA_ELEVATION_DEG = 24;
 /** The headstock is raised, as a guitar is held. */
 const NECK_INCLINE_DEG = 11;
 /** At zoom 1, at least this much of the scene fits the stage. */
-const FRAME_WIDTH_MM = 200;
-const FRAME_HEIGHT_MM = 165;
+const FRAME_WIDTH_MM = 185;
+const FRAME_HEIGHT_MM = 150;
 
 export interface NeckView {
   /** The turn about the screen's y-axis; 0 faces the fretboard. */

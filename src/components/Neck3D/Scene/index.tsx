@@ -47,6 +47,7 @@ function SceneContent(props: SceneProps): ReactElement {
     root.updateMatrixWorld(true);
     setUniforms(root, {
       neckToView: new Float32Array(viewMatrix.elements),
+      lightMirror: [leftHanded ? -1 : 1, 1, 1],
       boneTransforms: new Float32Array(listBoneTransforms(skeleton)),
       jointSpheres: new Float32Array(listJointSpheres(skeleton)),
       stringStates,

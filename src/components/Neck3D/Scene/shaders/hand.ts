@@ -50,7 +50,7 @@ void main() {
   neckPoint = rotateVector(real, position) + translation;
   neckNormal = rotateVector(real, normalize(normal));
   skinDetail = detail;
-  forearmFade = smoothstep(-150.0, -100.0, position.y);
+  forearmFade = smoothstep(-175.0, -100.0, position.y);
   // Sampling just off the skin keeps a finger from shadowing itself.
   shadow = computeHandShadow(neckPoint + 2.5 * neckNormal, neckNormal) * computeNeckShadow();
   gl_Position = projectionMatrix * modelViewMatrix * vec4(neckPoint, 1.0);

@@ -5,22 +5,24 @@
  */
 export const LIGHTING = /* glsl */ `
 uniform mat4 neckToView;
+// Mirrors the lights along with a left-handed neck.
+uniform vec3 lightMirror;
 uniform vec4 jointSpheres[20];
 uniform float handOpacity;
 
-const vec3 KEY_DIRECTION = vec3(-0.36, 0.56, 0.746);
-const vec3 KEY_COLOR = vec3(0.86, 0.82, 0.76);
-const vec3 FILL_DIRECTION = vec3(0.75, -0.35, 0.56);
-const vec3 FILL_COLOR = vec3(0.15, 0.16, 0.18);
-const vec3 SKY_COLOR = vec3(0.42, 0.43, 0.46);
-const vec3 FLOOR_COLOR = vec3(0.24, 0.21, 0.19);
+const vec3 KEY_DIRECTION = vec3(0.47, 0.5, 0.727);
+const vec3 KEY_COLOR = vec3(1.0, 0.96, 0.9);
+const vec3 FILL_DIRECTION = vec3(-0.7, -0.4, 0.59);
+const vec3 FILL_COLOR = vec3(0.17, 0.19, 0.22);
+const vec3 SKY_COLOR = vec3(0.36, 0.38, 0.42);
+const vec3 FLOOR_COLOR = vec3(0.27, 0.23, 0.21);
 
 vec3 rotateToView(vec3 direction) {
-  return mat3(neckToView) * direction;
+  return lightMirror * (mat3(neckToView) * direction);
 }
 
 vec3 getKeyDirection() {
-  return KEY_DIRECTION * mat3(neckToView);
+  return (lightMirror * KEY_DIRECTION) * mat3(neckToView);
 }
 
 vec3 getEyeDirection(vec3 point) {
@@ -72,7 +74,7 @@ vec3 computeReflection(vec3 point, vec3 surfaceNormal, float blur, vec2 shadow) 
 
 float computeFresnel(vec3 point, vec3 surfaceNormal) {
   float facing = clamp(dot(surfaceNormal, getEyeDirection(point)), 0.0, 1.0);
-  return 0.045 + 0.5 * pow(1.0 - facing, 4.0);
+  return 0.035 + 0.3 * pow(1.0 - facing, 5.0);
 }
 
 vec3 shadeDielectric(vec3 albedo, float gloss, vec3 point, vec3 surfaceNormal, vec2 shadow) {
