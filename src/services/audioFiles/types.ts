@@ -1,3 +1,4 @@
+import type { LoopRange } from "@/lib/audio/loopRange";
 import type { PcmAudio } from "@/lib/audio/types";
 import type { Unsubscribe } from "@/lib/common/emitter";
 
@@ -11,17 +12,20 @@ export interface AudioDecoder {
 export interface FilePlayerStatus {
   isPlaying: boolean;
   positionSec: number;
-  hasFinished: boolean;
 }
 
-/** Streams a long file. It and the transport stop each other, so only one sounds at a time. */
+/**
+ * Streams a long file, and rewinds at its end. It and the transport stop each other, so only one
+ * sounds at a time. `startPlayback` and `seekTo` reject if the file cannot be loaded.
+ */
 export interface FilePlayer {
   startPlayback: () => Promise<void>;
   pausePlayback: () => void;
   seekTo: (positionSec: number) => Promise<void>;
   /** Changes the speed at the same pitch. */
   setPlaybackRate: (rate: number) => void;
-  getPositionSec: () => number;
+  setLoop: (loop: LoopRange | null) => void;
+  getStatus: () => FilePlayerStatus;
   addStatusListener: (listener: (status: FilePlayerStatus) => void) => Unsubscribe;
   releasePlayer: () => void;
 }
