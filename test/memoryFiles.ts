@@ -10,6 +10,7 @@ export function createMemoryFiles() {
       const { name, bytes } = files.nextPickedFile;
       return { name, uri: "picked", byteCount: bytes.length };
     },
+    openIncomingFile: () => files.pickFile(),
     releasePickedFile() {},
     readBytes: async (uri) =>
       uri === "picked" ? files.nextPickedFile.bytes : files.storedFiles.get(uri),

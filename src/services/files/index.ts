@@ -4,6 +4,12 @@ import { getAssetUri } from "./getAssetUri";
 import { pickFile } from "./pickFile";
 import type { FileService, StoredPath } from "./types";
 
+/**
+ * The picker copies into DocumentPicker, and iOS copies an incoming file into the app's Inbox.
+ * An incoming file on Android is a content URI of the original.
+ */
+const TEMPORARY_COPY_PATTERN = /^file:.*\/(DocumentPicker|Documents\/Inbox|[\w.]+-Inbox)\/[^/]+$/;
+
 /** Replaces the previous export, which the receiving app may read after the share sheet closes. */
 function createExportFile(name: string): File {
   const directory = new Directory(Paths.cache, "exports");
@@ -19,7 +25,13 @@ function getStoredFile(path: StoredPath): File {
 export const fileService: FileService = {
   pickFile,
 
+  async openIncomingFile(url) {
+    const { name, uri, size } = new File(url);
+    return { name, uri, byteCount: size };
+  },
+
   releasePickedFile({ uri }) {
+    if (!TEMPORARY_COPY_PATTERN.test(uri)) return;
     const file = new File(uri);
     if (file.exists) file.delete();
   },

@@ -36,6 +36,7 @@ function downloadBlob(blob: Blob, fileName: string): void {
 
 export const fileService: FileService = {
   pickFile,
+  openIncomingFile: () => Promise.reject(new Error("A browser receives no incoming files")),
   releasePickedFile: ({ uri }) => URL.revokeObjectURL(uri),
   readBytes,
   readAsset: async (assetModule) => readBytes(await getAssetUri(assetModule)),

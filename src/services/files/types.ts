@@ -24,7 +24,9 @@ export interface FileWriter {
 export interface FileService {
   /** Opens the system picker for a file of any type. Resolves to null if the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
-  /** Frees the temporary copy that `pickFile` made. */
+  /** Describes the file at a URL that another app handed over through "Open with". */
+  openIncomingFile: (url: string) => Promise<PickedFile>;
+  /** Frees the temporary copy of a picked or incoming file. It never deletes the user's original. */
   releasePickedFile: (file: PickedFile) => void;
   readBytes: (uri: string) => Promise<Uint8Array<ArrayBuffer>>;
   readAsset: (assetModule: number) => Promise<Uint8Array<ArrayBuffer>>;

@@ -1,0 +1,33 @@
+import { createId } from "@/lib/common/createId";
+import { getOpenPitches, type Tuning } from "@/lib/instrument/tuning";
+
+export function hasOpenPitches(tuning: Tuning, openPitches: readonly number[]): boolean {
+  return getOpenPitches(tuning).join() === openPitches.join();
+}
+
+function createUniqueName(name: string, tunings: readonly Tuning[]): string {
+  const usedNames = new Set(tunings.map((tuning) => tuning.name.toLowerCase()));
+  let uniqueName = name;
+  for (let suffix = 2; usedNames.has(uniqueName.toLowerCase()); suffix++) {
+    uniqueName = `${name} ${suffix}`;
+  }
+  return uniqueName;
+}
+
+/**
+ * Returns the one of `tunings` that has the strings of `incoming`, or else a new custom tuning
+ * whose id and name clash with none of them. An equal id is not enough: it may have been edited.
+ */
+export function resolveTuning(
+  incoming: Tuning,
+  tunings: readonly Tuning[],
+): { tuning: Tuning; isNew: boolean } {
+  const openPitches = getOpenPitches(incoming);
+  const matches = tunings.filter((tuning) => hasOpenPitches(tuning, openPitches));
+  const match = matches.find((tuning) => tuning.id === incoming.id) ?? matches.at(0);
+  if (match) return { tuning: match, isNew: false };
+
+  const id = tunings.some((tuning) => tuning.id === incoming.id) ? createId() : incoming.id;
+  const name = createUniqueName(incoming.name, tunings);
+  return { tuning: { id, name, builtIn: false, strings: incoming.strings }, isNew: true };
+}

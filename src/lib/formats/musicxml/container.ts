@@ -1,0 +1,22 @@
+import { decodeXML } from "entities";
+import { createSubJob, type Job } from "@/lib/jobs/job";
+import type { ZipArchive } from "../zip";
+import { decodeXmlBytes, findChild, parseXml } from "./xml";
+
+const CONTAINER_PATH = "META-INF/container.xml";
+
+async function readDeclaredPath(zip: ZipArchive, job: Job): Promise<string> {
+  const xml = decodeXmlBytes(await zip.readBytes(CONTAINER_PATH, job));
+  const container = await parseXml(xml, { namesWithAttributes: new Set(["rootfile"]), job });
+  const rootFile = findChild(findChild(container, "rootfiles"), "rootfile");
+  return decodeXML(rootFile?.attributes["full-path"] ?? "");
+}
+
+/** Finds the score in a compressed MusicXML file, or in a plain zip without a container file. */
+export async function findRootFilePath(zip: ZipArchive, job: Job): Promise<string | undefined> {
+  if (zip.paths.includes(CONTAINER_PATH)) {
+    const declaredPath = await readDeclaredPath(zip, createSubJob(job, 0, 0));
+    if (zip.paths.includes(declaredPath)) return declaredPath;
+  }
+  return zip.paths.find((path) => /\.(music)?xml$/i.test(path) && !path.endsWith(CONTAINER_PATH));
+}

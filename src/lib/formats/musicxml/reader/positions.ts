@@ -1,0 +1,107 @@
+import { type Instrument, MAX_FRET } from "@/lib/instrument/geometry";
+import type { BarSpan } from "@/lib/quantiser/types";
+import { assignStrings, NO_STRING } from "../../conversion/assignStrings";
+import { chooseInstrument } from "../../conversion/chooseInstrument";
+import { UnreadableFileError } from "../../errors";
+import type { ImportReport } from "../../types";
+import { findWrittenStrings, limitStrings } from "./tuning";
+import type { NoteEvent, Staff, WrittenNote } from "./types";
+import { compareEvents, type MeasureVoices } from "./voices";
+
+/** MusicXML's octaves are 0–9; this leaves a margin for transposition. */
+const MIN_WRITTEN_PITCH = -24;
+const MAX_WRITTEN_PITCH = 167;
+
+/**
+ * Believes each note's string and fret over its written pitch, and clears those that a track with
+ * `stringCount` strings cannot hold. Returns whether every note still has a position.
+ */
+function validatePositions(event: NoteEvent, written: Instrument, stringCount: number): boolean {
+  let isFullyPlaced = true;
+  let usedStringMask = 0;
+  for (const source of event.notes) {
+    const { note } = source;
+    if (note.dead && note.fret < 0) note.fret = 0;
+    const openPitch = written.openPitches[note.string - 1];
+    const hasPosition = openPitch !== undefined && Number.isInteger(note.fret) && note.fret >= 0;
+    if (hasPosition) source.pitch = openPitch + written.capo + note.fret;
+
+    const stringBit = 1 << note.string;
+    const isOnNeck = hasPosition && note.string <= stringCount && note.fret <= MAX_FRET;
+    if (isOnNeck && !(usedStringMask & stringBit)) {
+      usedStringMask |= stringBit;
+    } else if (source.pitch >= MIN_WRITTEN_PITCH && source.pitch <= MAX_WRITTEN_PITCH) {
+      note.string = NO_STRING;
+      isFullyPlaced = false;
+    } else {
+      throw new UnreadableFileError("invalidValue", { fieldName: "pitch", value: source.pitch });
+    }
+  }
+  return isFullyPlaced;
+}
+
+/** In tab, a slur between two frets of one string is a hammer-on or a pull-off. */
+function markLegato(events: readonly NoteEvent[]): void {
+  let previousNotes: readonly WrittenNote[] = [];
+  let isAfterLegatoStart = false;
+  for (const { notes } of events) {
+    let startsLegato = false;
+    for (const written of notes) {
+      startsLegato ||= written.startsLegato;
+      if (!isAfterLegatoStart && !written.endsSlur) continue;
+      const { note } = written;
+      const origin = previousNotes.find((previous) => previous.note.string === note.string);
+      if (origin && origin.note.fret !== note.fret && (origin.startsLegato || written.endsSlur)) {
+        note.technique ??= note.fret > origin.note.fret ? "hammer" : "pull";
+      }
+    }
+    previousNotes = notes;
+    isAfterLegatoStart = startsLegato;
+  }
+}
+
+/** Lists the events of all voices in time order, with ticks from the start of the score. */
+function listTimedEvents(
+  measures: readonly MeasureVoices[],
+  bars: readonly BarSpan[],
+): NoteEvent[] {
+  return measures.flatMap((voices, index) =>
+    voices
+      .flat()
+      .sort(compareEvents)
+      .map(({ startTick, endTick, notes, value }) => ({
+        startTick: bars[index].startTick + startTick,
+        endTick: bars[index].startTick + endTick,
+        notes,
+        value,
+      })),
+  );
+}
+
+/** Gives every note of a pitched staff its string and fret. Returns the staff's instrument. */
+export function placeNotes(
+  staff: Staff,
+  measures: readonly MeasureVoices[],
+  bars: readonly BarSpan[],
+  report: ImportReport,
+): Instrument {
+  const eventsByVoice = [0, 1].map((index) => measures.flatMap((voices) => voices[index] ?? []));
+  const events = eventsByVoice.flat();
+  const listNotes = (): WrittenNote[] => events.flatMap((event) => event.notes);
+  const writtenStrings = findWrittenStrings(staff, listNotes);
+  const openPitches = limitStrings(writtenStrings);
+  if (staff.hasFrets) eventsByVoice.forEach(markLegato);
+
+  const written = { openPitches: writtenStrings ?? [], capo: staff.capo };
+  let isFullyPlaced = true;
+  for (const event of events) {
+    if (!validatePositions(event, written, openPitches?.length ?? 0)) isFullyPlaced = false;
+  }
+
+  const listPitches = (): number[] => listNotes().map(({ pitch }) => pitch);
+  const instrument = openPitches
+    ? { openPitches, capo: staff.capo }
+    : chooseInstrument(listPitches(), staff.part.program);
+  if (!isFullyPlaced) assignStrings(listTimedEvents(measures, bars), instrument, report);
+  return instrument;
+}

@@ -1,0 +1,47 @@
+import { createId } from "@/lib/common/createId";
+import { findTuning, tuningSchema } from "@/lib/instrument/tuning";
+import { createSubJob } from "@/lib/jobs/job";
+import { decodeScore, encodeScore } from "@/lib/score/codec";
+import { createAppArchive, openAppArchive, parseContent } from "../appArchive";
+import { createImportReport } from "../conversion/assembleScore";
+import { resolveTuning } from "../conversion/resolveTuning";
+import { UnreadableFileError } from "../errors";
+import { assertUnzippedSize, MAX_SCORE_FILE_MEGABYTES } from "../limits";
+import type { ScoreFormat } from "../types";
+import { openZip } from "../zip";
+
+const SCORE_PATH = "score.json";
+const TUNING_PATH = "tuning.json";
+
+export const scorePackageFormat: ScoreFormat = {
+  extension: "fretwren",
+  mimeType: "application/vnd.fretwren.score+zip",
+
+  async readScore(bytes, { tunings, job }) {
+    const zip = await openZip(bytes);
+    const archive = await openAppArchive(zip, job);
+    if (!archive) throw new UnreadableFileError("unknownFormat");
+    if (archive.kind === "backup") throw new UnreadableFileError("isBackup");
+    assertUnzippedSize(zip.unzippedByteCount, MAX_SCORE_FILE_MEGABYTES);
+
+    const tuningJson = await archive.readText(TUNING_PATH, createSubJob(job, 0, 0));
+    const scoreJson = await archive.readText(SCORE_PATH, job);
+    const score = parseContent(() => decodeScore(scoreJson));
+    const packagedTuning = parseContent(() => tuningSchema.parse(JSON.parse(tuningJson)));
+    const { tuning, isNew } = resolveTuning(packagedTuning, tunings);
+    return {
+      // With a new id, the import can never replace the score that the package was made from.
+      score: { ...score, id: createId(), tuningId: tuning.id },
+      newTuning: isNew ? tuning : null,
+      report: createImportReport(),
+    };
+  },
+
+  writeScore(score, { tunings, job }) {
+    const textByPath = {
+      [TUNING_PATH]: JSON.stringify(findTuning(tunings, score.tuningId)),
+      [SCORE_PATH]: encodeScore(score),
+    };
+    return createAppArchive("score", textByPath, job);
+  },
+};

@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { JobProgressPopup } from "@/components/JobProgressPopup";
+import { ListRow } from "@/components/ui/ListRow";
+import { useFeedback } from "@/hooks/useFeedback";
+import { useLongJob } from "@/hooks/useLongJob";
+import { StorageUnavailableError } from "@/store/backup/storageUnavailableError";
+import { useAppDispatch } from "@/store/hooks";
+
+export function ExportBackupRow(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showDialog } = useFeedback();
+  const { progress, runJob, cancelJob } = useLongJob();
+
+  async function startExport(): Promise<void> {
+    try {
+      const unreadableCount = await runJob(async (job) => {
+        const { exportBackup } = await import("@/store/backup/exportBackup");
+        return dispatch(exportBackup(t("backup.fileTitle"), job));
+      });
+      if (!unreadableCount) return;
+      const message = t("backup.incompleteMessage", { count: unreadableCount });
+      void showDialog({ title: t("backup.incompleteTitle"), message });
+    } catch (error) {
+      const message =
+        error instanceof StorageUnavailableError
+          ? t(`backup.storageErrors.${error.operation}`)
+          : t("files.exportFailed");
+      void showDialog({ title: t("backup.storageErrorTitle"), message });
+    }
+  }
+
+  return (
+    <>
+      <ListRow
+        label={t("backup.export")}
+        description={t("backup.exportDescription")}
+        onPress={startExport}
+      />
+      <JobProgressPopup title={t("backup.exporting")} progress={progress} onCancel={cancelJob} />
+    </>
+  );
+}
