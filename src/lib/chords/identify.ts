@@ -6,7 +6,7 @@ import { getChordTones } from "./tones";
 import type { Chord } from "./types";
 
 /** The name with the lowest total cost comes first. */
-const NAME_COSTS = { qualityRank: 0.06, omittedTone: 0.7, inversion: 2.5, foreignBass: 3.6 };
+const NAME_COSTS = { qualityRank: 0.08, omittedTone: 0.7, inversion: 2.5, foreignBass: 3.6 };
 
 /** A quality on the root C, so that bit `n` of a mask is `n` semitones above the root. */
 interface Formula {

@@ -20,37 +20,60 @@ export function enumerateShapes(constraints: ShapeConstraints, lowestFret: numbe
   const frets = openPitches.map(() => MUTED_FRET);
   const shapes: Shape[] = [];
 
-  /** `fingerCount` is a lower bound: the held strings that an index barre cannot cover. */
+  /**
+   * `lowestCount` strings are held at `lowestFret` so far, and `upperCount` above it. `canBarre`
+   * is false once an open or skipped string lies in the way of an index barre.
+   */
   function visitString(
     index: number,
     missingMask: number,
-    heldCount: number,
-    fingerCount: number,
+    lowestCount: number,
+    upperCount: number,
+    canBarre: boolean,
     canSkip: boolean,
   ): void {
-    if (index >= stringCount || countPitchClasses(missingMask) > stringCount - index) return;
-    const options = fretOptions[index];
-    for (let optionIndex = 0; optionIndex < options.length; optionIndex++) {
-      const fret = options[optionIndex];
-      // No barre crosses an open string, so each held string below one needs its own finger.
-      const nextFingerCount = fret === 0 ? heldCount : fingerCount + Number(fret > lowestFret);
-      if (nextFingerCount > FINGER_COUNT) continue;
-      const nextHeldCount = fret === 0 ? heldCount : heldCount + 1;
-      const nextMissingMask = missingMask & ~getPitchMask(openPitches[index] + fret);
+    for (const fret of fretOptions[index]) {
+      const nextLowestCount = fret > 0 && fret === lowestFret ? lowestCount + 1 : lowestCount;
+      const nextUpperCount = fret > lowestFret ? upperCount + 1 : upperCount;
+      const nextCanBarre = canBarre && (fret > 0 || lowestCount === 0);
+      const fingerCount = nextUpperCount + (nextCanBarre ? 1 : nextLowestCount);
+      // With every finger in use, the last one can still lie across the next string.
+      if (fingerCount > FINGER_COUNT && fret !== frets[index - 1]) continue;
 
       frets[index] = fret;
-      if (nextMissingMask === 0 && frets.includes(lowestFret)) {
+      const nextMissingMask = missingMask & ~getPitchMask(openPitches[index] + fret);
+      if (nextMissingMask === 0 && (nextLowestCount > 0 || lowestFret === 0)) {
         const shape = matchShape(frets, constraints);
         if (shape) shapes.push(shape);
       }
-      visitString(index + 1, nextMissingMask, nextHeldCount, nextFingerCount, canSkip);
-      if (canSkip && fret > 0) {
-        visitString(index + 2, nextMissingMask, nextHeldCount, nextFingerCount, false);
+
+      const lastUsefulIndex = stringCount - Math.max(1, countPitchClasses(nextMissingMask));
+      if (index + 1 <= lastUsefulIndex) {
+        visitString(
+          index + 1,
+          nextMissingMask,
+          nextLowestCount,
+          nextUpperCount,
+          nextCanBarre,
+          canSkip,
+        );
+      }
+      if (index + 2 <= lastUsefulIndex && canSkip && fret > 0) {
+        visitString(
+          index + 2,
+          nextMissingMask,
+          nextLowestCount,
+          nextUpperCount,
+          nextLowestCount === 0,
+          false,
+        );
       }
     }
     frets[index] = MUTED_FRET;
   }
 
-  for (let index = 0; index < stringCount; index++) visitString(index, requiredMask, 0, 0, true);
+  for (let index = 0; index < stringCount; index++) {
+    visitString(index, requiredMask, 0, 0, true, true);
+  }
   return shapes;
 }
