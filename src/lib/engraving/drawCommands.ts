@@ -41,3 +41,11 @@ export interface TextCommand {
 }
 
 export type DrawCommand = LineCommand | ShapeCommand | TextCommand;
+
+export function roundCoordinate(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
+export function formatPoint(x: number, y: number): string {
+  return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
+}

@@ -1,11 +1,13 @@
 // Merges drawing commands into as few SVG nodes as possible, since each is a native view on a phone.
-import type {
-  DrawCommand,
-  Ink,
-  LineCommand,
-  ShapeCommand,
-  TextCommand,
-  TextStyle,
+import {
+  type DrawCommand,
+  formatPoint,
+  type Ink,
+  type LineCommand,
+  roundCoordinate,
+  type ShapeCommand,
+  type TextCommand,
+  type TextStyle,
 } from "./drawCommands";
 
 interface PathLayer {
@@ -28,14 +30,6 @@ interface TextLayer {
 interface SvgLayers {
   paths: PathLayer[];
   texts: TextLayer[];
-}
-
-export function roundCoordinate(value: number): number {
-  return Math.round(value * 100) / 100;
-}
-
-function formatPoint(x: number, y: number): string {
-  return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
 }
 
 function formatPathData(command: LineCommand | ShapeCommand): string {

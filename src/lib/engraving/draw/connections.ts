@@ -8,8 +8,6 @@ export interface Connection {
   origin: PlacedNote;
   target: PlacedNote;
   hasTwoVoices: boolean;
-  /** True when the target is in the next system, which draws the other half and the label. */
-  isOutgoing: boolean;
 }
 
 interface PlacedBeat {
@@ -20,8 +18,7 @@ interface PlacedBeat {
 }
 
 /** The length of a connector that has no origin in its system. */
-const LEAD_IN_LENGTH = 23;
-const LEAD_OUT_OVERHANG = 3;
+const LEAD_IN_LENGTH = 24;
 
 /** Lists the beats of one voice, with one more from each neighbouring system. */
 function listPlacedBeats(system: System, voiceIndex: number): PlacedBeat[] {
@@ -40,7 +37,7 @@ function listPlacedBeats(system: System, voiceIndex: number): PlacedBeat[] {
     if (beats.length === 0) addBeat(measure.plan, measure.left);
     for (const beat of beats) addBeat(measure.plan, getContentX(measure, beat), beat);
   }
-  addBeat(nextPlan, measures[measures.length - 1].right + LEAD_OUT_OVERHANG, getBeats(nextPlan)[0]);
+  addBeat(nextPlan, measures[measures.length - 1].right, getBeats(nextPlan)[0]);
   return placedBeats;
 }
 
@@ -60,14 +57,14 @@ export function findConnections(system: System, voiceIndex: number): Connection[
     const isOutgoing = index === placedBeats.length - 1;
     for (const writtenNote of writtenBeat.notes) {
       if (!hasConnector(writtenNote.note)) continue;
-      const target = { writtenBeat, writtenNote, x };
+      const target = { writtenBeat, writtenNote, x, isHidden: isOutgoing };
       const foundOrigin = findOrigin(placedBeats[index - 1], writtenNote);
       if (isOutgoing && !foundOrigin) continue;
       const origin =
         foundOrigin && index > 1
           ? foundOrigin
-          : { ...(foundOrigin ?? target), x: x - LEAD_IN_LENGTH };
-      connections.push({ origin, target, hasTwoVoices, isOutgoing });
+          : { ...(foundOrigin ?? target), x: x - LEAD_IN_LENGTH, isHidden: true };
+      connections.push({ origin, target, hasTwoVoices });
     }
   }
   return connections;

@@ -74,7 +74,7 @@ function getNotationArcSide({ target, hasTwoVoices }: Connection): Direction {
 export function drawConnectors(canvas: Canvas, system: System): void {
   const labelByX = new Map<number, string>();
   for (const connection of [...findConnections(system, 0), ...findConnections(system, 1)]) {
-    const { origin, target, isOutgoing } = connection;
+    const { origin, target } = connection;
     if (system.style.hasNotation) {
       const anchors = [getNotationAnchor(system, origin), getNotationAnchor(system, target)];
       drawConnector(canvas, connection, anchors, getNotationArcSide(connection));
@@ -85,7 +85,7 @@ export function drawConnectors(canvas: Canvas, system: System): void {
       drawConnector(canvas, connection, anchors, tieFromPrev ? -1 : 1);
     }
     const label = technique && TECHNIQUE_LABELS[technique];
-    if (label && !tieFromPrev && !isOutgoing) labelByX.set((origin.x + target.x) / 2, label);
+    if (label && !tieFromPrev && !target.isHidden) labelByX.set((origin.x + target.x) / 2, label);
   }
 
   const labelY = getTechniqueBandBottom(system) - LABEL_OFFSET_Y;

@@ -9,6 +9,8 @@ export interface PlacedNote {
   writtenBeat: WrittenBeat;
   writtenNote: WrittenNote;
   x: number;
+  /** True for the loose end of a connector whose other note is not in this system. */
+  isHidden?: boolean;
 }
 
 /** The centre and sides of a notehead or fret number. */
@@ -19,18 +21,19 @@ export interface NoteAnchor {
   right: number;
 }
 
-function createAnchor(x: number, y: number, width: number): NoteAnchor {
-  return { x, y, left: x - width / 2, right: x + width / 2 };
+function createAnchor({ x, isHidden }: PlacedNote, y: number, width: number): NoteAnchor {
+  const halfWidth = isHidden ? 0 : width / 2;
+  return { x, y, left: x - halfWidth, right: x + halfWidth };
 }
 
-export function getNotationAnchor(system: System, { writtenNote, x }: PlacedNote): NoteAnchor {
-  const y = system.bandTops.notation + getStaffStepY(writtenNote.staffStep);
-  return createAnchor(x, y, NOTEHEAD_WIDTH);
+export function getNotationAnchor(system: System, placedNote: PlacedNote): NoteAnchor {
+  const y = system.bandTops.notation + getStaffStepY(placedNote.writtenNote.staffStep);
+  return createAnchor(placedNote, y, NOTEHEAD_WIDTH);
 }
 
 export function getTabAnchor(system: System, placedNote: PlacedNote): NoteAnchor {
   const { note } = placedNote.writtenNote;
   const { size } = getFretStyle(placedNote.writtenBeat.beat);
   const width = getFretLabelWidth(formatFretLabel(note), size);
-  return createAnchor(placedNote.x, getStringY(system, note.string), width);
+  return createAnchor(placedNote, getStringY(system, note.string), width);
 }

@@ -101,7 +101,7 @@ export function drawBarlines(canvas: Canvas, system: System, measure: PlacedMeas
     canvas.drawLine(inset, extents[0].top, inset, bottom, STROKE_WIDTHS.thin);
   }
 
-  const isFinalMeasure = !system.nextPlan && measure === system.measures.at(-1);
+  const isFinalMeasure = system.isLast && measure === system.measures.at(-1);
   const barlineX = measure.right - inset;
   for (const extent of extents) {
     if (bar.repeatStart) drawRepeatSign(canvas, extent, measure.contentLeft - REPEAT_SIGN_WIDTH, 1);

@@ -1,4 +1,5 @@
 // Horizontal spacing within a measure, shared by the notation and the tab.
+import { computeSum } from "@/lib/common/math";
 import { getBendSemitones } from "@/lib/score/pitches";
 import { TICKS_PER_QUARTER } from "@/lib/score/time";
 import type { Note } from "@/lib/score/types";
@@ -23,7 +24,7 @@ export const NOTEHEAD_WIDTH = 12;
 export const BEND_WIDTH = 14;
 const QUARTER_NOTE_SPACING = 30;
 const MIN_COLUMN_GAP = 5;
-const BARLINE_GAP = 8;
+const BARLINE_GAP = 9;
 const ACCIDENTAL_WIDTH = 12;
 const MAX_ACCIDENTAL_COLUMN_COUNT = 4;
 const DOT_WIDTH = 7;
@@ -40,12 +41,12 @@ export function getColumnChordName(column: Column): string | undefined {
   return column.beats[0]?.beat.chordName || column.beats[1]?.beat.chordName;
 }
 
-/** Lists the columns of `voices` in time order, with their offsets still 0. */
+/** Lists the columns of `voices` in time order, with their positions still 0. */
 export function createColumns(voices: readonly WrittenVoice[], lengthTicks: number): Column[] {
   const columnByTick = new Map<number, Column>();
 
   function getColumn(tick: number): Column {
-    const column = columnByTick.get(tick) ?? { tick, offset: 0, beats: [] };
+    const column = columnByTick.get(tick) ?? { tick, offset: 0, extraWidthFraction: 0, beats: [] };
     columnByTick.set(tick, column);
     return column;
   }
@@ -129,30 +130,39 @@ function findFlaggedBeats(voices: readonly WrittenVoice[]): Set<WrittenBeat> {
   return flaggedBeats;
 }
 
-/** Sets the offset of each column and of its beats, and returns the width that they fill. */
-export function assignOffsets(
+/** Sets the position of each column and of its beats, and returns the width that they fill. */
+export function assignPositions(
   columns: readonly Column[],
   voices: readonly WrittenVoice[],
   lengthTicks: number,
   style: StaffStyle,
 ): number {
   const flaggedBeats = findFlaggedBeats(voices);
+  const spacings = columns.map(({ tick }, index) =>
+    getDurationSpacing((columns[index + 1]?.tick ?? lengthTicks) - tick),
+  );
+  const totalSpacing = computeSum(spacings);
+  let extraWidthFraction = 0;
   let notesEnd = BARLINE_GAP;
   let durationEnd = 0;
   let chordNameEnd = 0;
   columns.forEach((column, index) => {
     const margins = getColumnMargins(column, flaggedBeats, style);
     const chordName = getColumnChordName(column);
-    column.offset = Math.max(notesEnd + margins.left, durationEnd, chordName ? chordNameEnd : 0);
-    for (const writtenBeat of column.beats) writtenBeat.offset = column.offset;
+    const offset = Math.max(notesEnd + margins.left, durationEnd, chordName ? chordNameEnd : 0);
+    for (const position of [column, ...column.beats]) {
+      position.offset = offset;
+      position.extraWidthFraction = extraWidthFraction;
+    }
 
-    const nextTick = columns[index + 1]?.tick ?? lengthTicks;
-    notesEnd = column.offset + margins.right + MIN_COLUMN_GAP;
-    durationEnd = column.offset + getDurationSpacing(nextTick - column.tick);
+    extraWidthFraction += spacings[index] / totalSpacing;
+    notesEnd = offset + margins.right + MIN_COLUMN_GAP;
+    durationEnd = offset + spacings[index];
     if (chordName) {
       const labelWidth = estimateTextWidth(formatChordLabel(chordName), CHORD_FONT_SIZE);
-      chordNameEnd = column.offset + labelWidth + MIN_COLUMN_GAP;
+      chordNameEnd = offset + labelWidth + MIN_COLUMN_GAP;
     }
   });
-  return Math.max(notesEnd, durationEnd - BARLINE_GAP, chordNameEnd - BARLINE_GAP);
+  const nextNoteLeft = Math.max(durationEnd, chordNameEnd) - NOTEHEAD_WIDTH / 2;
+  return Math.max(nextNoteLeft, notesEnd - MIN_COLUMN_GAP + BARLINE_GAP);
 }

@@ -1,7 +1,7 @@
 import { getBeatTicks, getTimeSignatureTicks } from "@/lib/score/time";
 import type { Beat, KeySignature, Measure } from "@/lib/score/types";
 import { getBandHeights } from "./bands";
-import { assignOffsets, createColumns } from "./columns";
+import { assignPositions, createColumns } from "./columns";
 import { findStemGroups, findTupletGroups } from "./rhythmGroups";
 import type { Direction, MeasureContent, StaffStyle, WrittenBeat, WrittenVoice } from "./types";
 import { assignWrittenNotes } from "./writtenNotes";
@@ -24,7 +24,7 @@ function createVoice(beats: Beat[], stemDirection: Direction, timeSig: string): 
   const writtenBeats = beats.map((beat): WrittenBeat => {
     const tick = endTick;
     endTick += getBeatTicks(beat);
-    return { beat, tick, notes: [], stemDirection, offset: 0 };
+    return { beat, tick, notes: [], stemDirection, offset: 0, extraWidthFraction: 0 };
   });
   const tupletGroups = findTupletGroups(writtenBeats);
   const stemGroups = findStemGroups(writtenBeats, tupletGroups, timeSig);
@@ -61,12 +61,13 @@ function createContent({ measure, key, isPickup, style }: ContentInput): Measure
   const beatsInTimeOrder = columns.flatMap((column) => column.beats);
   assignWrittenNotes(beatsInTimeOrder, key, style);
   if (voices.length === 1 && style.clef !== "percussion") assignStemDirections(voices[0]);
-  const filledWidth = assignOffsets(columns, voices, lengthTicks, style);
+  const filledWidth = assignPositions(columns, voices, lengthTicks, style);
 
   return {
     voices,
     columns,
     lengthTicks,
+    end: { offset: filledWidth, extraWidthFraction: 1 },
     naturalWidth: Math.max(filledWidth, isPickup ? MIN_PICKUP_WIDTH : MIN_MEASURE_WIDTH),
     bandHeights: getBandHeights(voices, style),
     isOverfull: contentTicks > fullTicks,

@@ -1,4 +1,4 @@
-// Converts between places in the music and coordinates of a whole layout, in staff units.
+// Converts between positions in the music and coordinates of a whole layout, in staff units.
 import { clampToRange } from "@/lib/common/math";
 import type { BeatAddress } from "@/lib/score/types";
 import { getStaffStepY, STRING_SPACING } from "./bands";
@@ -33,12 +33,12 @@ function locateInMeasure(
 }
 
 function getTickX(measure: PlacedMeasure, tick: number): number {
-  const { columns, lengthTicks, naturalWidth } = measure.plan.content;
+  const { columns, lengthTicks, end } = measure.plan.content;
   const columnIndex = findFloorIndex(columns.length, (index) => columns[index].tick, tick);
-  const start = columns[columnIndex];
-  const end = columns[columnIndex + 1] ?? { tick: lengthTicks, offset: naturalWidth };
-  const fraction = clampToRange((tick - start.tick) / (end.tick - start.tick), 0, 1);
-  return getContentX(measure, { offset: start.offset + fraction * (end.offset - start.offset) });
+  const column = columns[columnIndex];
+  const next = columns[columnIndex + 1] ?? { ...end, tick: lengthTicks };
+  const fraction = clampToRange((tick - column.tick) / (next.tick - column.tick), 0, 1);
+  return (1 - fraction) * getContentX(measure, column) + fraction * getContentX(measure, next);
 }
 
 function getBeatX(measure: PlacedMeasure, voiceIndex: number, beatIndex: number): number {

@@ -1,5 +1,6 @@
 import { getTabHeight, NOTATION_HEIGHT, stackBands, STRING_SPACING } from "./bands";
-import type { MeasurePlan, PlacedMeasure, StaffStyle, System } from "./types";
+import { hasConnector } from "./columns";
+import type { ContentPosition, MeasurePlan, PlacedMeasure, StaffStyle, System } from "./types";
 
 /** The widths of the signs that open a measure, in order; 0 for a sign that is not shown. */
 interface SignWidths {
@@ -60,6 +61,13 @@ function getClosingWidth(plan: MeasurePlan, measureCount: number): number {
   return plan.measureIndex === measureCount - 1 ? SIGN_GAP : 0;
 }
 
+function continuesPreviousMeasure({ bar, content }: MeasurePlan): boolean {
+  const startsWithConnector = content.voices.some(({ beats }) =>
+    beats[0]?.beat.notes.some(hasConnector),
+  );
+  return startsWithConnector || bar.endings !== undefined;
+}
+
 /** Fills one system with as many of `plans` from `startIndex` as fit, and justifies it. */
 export function createSystem(
   plans: readonly MeasurePlan[],
@@ -81,23 +89,26 @@ export function createSystem(
   }
 
   const fullStretch = Math.max(1, (style.width - signsWidth) / contentWidth);
-  const isShort = endIndex === plans.length && fullStretch > MAX_LAST_SYSTEM_STRETCH;
+  const isLast = endIndex === plans.length;
+  const isShort = isLast && fullStretch > MAX_LAST_SYSTEM_STRETCH;
   const stretch = isShort ? SHORT_SYSTEM_STRETCH : fullStretch;
   const systemPlans = plans.slice(startIndex, endIndex);
   let right = 0;
   const measures = systemPlans.map((plan, index): PlacedMeasure => {
     const left = right;
     const contentLeft = left + getOpeningWidth(plan, index === 0, style);
-    right = contentLeft + plan.content.naturalWidth * stretch + getClosingWidth(plan, plans.length);
-    return { plan, left, right, contentLeft, stretch };
+    const width = plan.content.naturalWidth * stretch;
+    right = contentLeft + width + getClosingWidth(plan, plans.length);
+    return { plan, left, right, contentLeft, extraWidth: width - plan.content.end.offset };
   });
 
   const { bandTops, height } = stackBands(systemPlans, style);
   return {
     style,
     measures,
-    previousPlan: plans[startIndex - 1],
-    nextPlan: plans[endIndex],
+    previousPlan: continuesPreviousMeasure(plans[startIndex]) ? plans[startIndex - 1] : undefined,
+    nextPlan: !isLast && continuesPreviousMeasure(plans[endIndex]) ? plans[endIndex] : undefined,
+    isLast,
     bandTops,
     height,
     scale: Math.min(1, style.width / (signsWidth + contentWidth)),
@@ -105,8 +116,8 @@ export function createSystem(
 }
 
 /** Returns the x within its system of a beat or column of `measure`. */
-export function getContentX(measure: PlacedMeasure, item: { offset: number }): number {
-  return measure.contentLeft + item.offset * measure.stretch;
+export function getContentX(measure: PlacedMeasure, position: ContentPosition): number {
+  return measure.contentLeft + position.offset + position.extraWidthFraction * measure.extraWidth;
 }
 
 export function getStringY(system: System, string: number): number {

@@ -109,22 +109,33 @@ export function findSystemIndex(systems: readonly System[], measureIndex: number
   return findFloorIndex(systems.length, getValue, measureIndex);
 }
 
-/** A system also draws ties and endings from its neighbours, so a change reaches one further. */
+function isSameSystem(oldSystem: System, system: System): boolean {
+  return (
+    oldSystem.previousPlan === system.previousPlan &&
+    oldSystem.nextPlan === system.nextPlan &&
+    oldSystem.isLast === system.isLast &&
+    oldSystem.measures.length === system.measures.length &&
+    oldSystem.measures.every(({ plan }, index) => plan === system.measures[index].plan)
+  );
+}
+
+/** Breaks lines from just before the change until a break falls where it did in `previous`. */
 function updateSystems(update: PlanUpdate, previous: TrackLayout): System[] {
   const { plans, firstChangedIndex, lastChangedIndex } = update;
-  const keptCount = findSystemIndex(previous.systems, firstChangedIndex - 1);
+  // Appending a measure narrows the barline before it, so that measure may move up a line too.
+  const keptCount = findSystemIndex(previous.systems, firstChangedIndex - 2);
   const systems = previous.systems.slice(0, keptCount);
   let startIndex = keptCount > 0 ? getFirstMeasureIndex(previous.systems[keptCount]) : 0;
 
   while (startIndex < plans.length) {
-    if (startIndex > lastChangedIndex + 1) {
-      const oldIndex = findSystemIndex(previous.systems, startIndex);
-      if (getFirstMeasureIndex(previous.systems[oldIndex]) === startIndex) {
-        return systems.concat(previous.systems.slice(oldIndex));
-      }
-    }
     const system = createSystem(plans, startIndex, previous.style);
-    systems.push(system);
+    const oldIndex = findSystemIndex(previous.systems, startIndex);
+    const oldSystem = previous.systems.at(oldIndex);
+    const isUnchanged = oldSystem && isSameSystem(oldSystem, system);
+    if (isUnchanged && startIndex > lastChangedIndex) {
+      return systems.concat(previous.systems.slice(oldIndex));
+    }
+    systems.push(isUnchanged ? oldSystem : system);
     startIndex += system.measures.length;
   }
   return systems;

@@ -25,14 +25,20 @@ export interface WrittenNote {
   accidental: number | null;
 }
 
-export interface WrittenBeat {
+/** Where the centre of a beat or column lies within the content of its measure. */
+export interface ContentPosition {
+  /** The x when the measure is as narrow as it can be. */
+  offset: number;
+  /** The fraction of any extra width that goes before it. */
+  extraWidthFraction: number;
+}
+
+export interface WrittenBeat extends ContentPosition {
   beat: Beat;
   tick: number;
   /** Lowest on the notation staff first. */
   notes: WrittenNote[];
   stemDirection: Direction;
-  /** The centre of the beat from the start of the measure's content, before stretching. */
-  offset: number;
 }
 
 export interface WrittenVoice {
@@ -44,10 +50,9 @@ export interface WrittenVoice {
 }
 
 /** The beats that start together. A column without beats is where a short voice continues. */
-export interface Column {
+export interface Column extends ContentPosition {
   /** A grace column lies a fraction of a tick before its main beat. */
   tick: number;
-  offset: number;
   beats: WrittenBeat[];
 }
 
@@ -74,6 +79,9 @@ export interface MeasureContent {
   voices: WrittenVoice[];
   columns: Column[];
   lengthTicks: number;
+  /** The position of the closing barline. */
+  end: ContentPosition;
+  /** The width before justification. */
   naturalWidth: number;
   bandHeights: BandHeights;
   isOverfull: boolean;
@@ -96,16 +104,18 @@ export interface PlacedMeasure {
   left: number;
   right: number;
   contentLeft: number;
-  /** The factor applied to the content's offsets to justify the system. */
-  stretch: number;
+  /** What the content has beyond its narrowest width, shared out by duration. */
+  extraWidth: number;
 }
 
 /** One line of music. It holds all that its drawing depends on, and is never mutated. */
 export interface System {
   style: StaffStyle;
   measures: PlacedMeasure[];
+  /** The neighbouring measures, each only if a tie, slur, slide or ending crosses that line break. */
   previousPlan: MeasurePlan | undefined;
   nextPlan: MeasurePlan | undefined;
+  isLast: boolean;
   bandTops: Record<Band, number>;
   /** Before `scale`. */
   height: number;

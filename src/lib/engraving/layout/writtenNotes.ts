@@ -1,7 +1,7 @@
 import { getNotePitch } from "@/lib/score/pitches";
 import type { KeySignature, Note } from "@/lib/score/types";
 import { getDrumNotation } from "../drumNotation";
-import { getKeyAlteration, spellPitch, STEPS } from "../spelling";
+import { getKeyAlteration, spellPitches, STEPS } from "../spelling";
 import type { Notehead, StaffStyle, WrittenBeat, WrittenNote } from "./types";
 
 /** Guitar and bass are written an octave above their sound. */
@@ -29,28 +29,30 @@ export function assignWrittenNotes(
     return octave * STEPS.length + STEPS.indexOf(step) - MIDDLE_LINE_STEPS[style.clef];
   }
 
-  function createWrittenNote(note: Note): WrittenNote {
-    if (note.drumPitch !== undefined) {
-      const { step, octave, notehead } = getDrumNotation(note.drumPitch);
+  function createDrumNotes(notes: readonly Note[]): WrittenNote[] {
+    return notes.map((note) => {
+      const { step, octave, notehead } = getDrumNotation(getNotePitch(note, style.instrument));
       return { note, staffStep: getStaffStep(step, octave), notehead, accidental: null };
-    }
-    const pitch = getNotePitch(note, style.instrument) + WRITTEN_OFFSET_SEMITONES;
-    const { step, alter, octave } = spellPitch(pitch, key);
-    const staffStep = getStaffStep(step, octave);
-    const currentAlter = alterationByStaffStep.get(staffStep) ?? getKeyAlteration(step, key);
-    const hasAccidental = alter !== currentAlter && !note.tieFromPrev && !note.dead;
-    if (hasAccidental) alterationByStaffStep.set(staffStep, alter);
-    return {
-      note,
-      staffStep,
-      notehead: getNotehead(note),
-      accidental: hasAccidental ? alter : null,
-    };
+    });
   }
 
+  function createPitchedNotes(notes: readonly Note[]): WrittenNote[] {
+    const pitches = notes.map(
+      (note) => getNotePitch(note, style.instrument) + WRITTEN_OFFSET_SEMITONES,
+    );
+    return spellPitches(pitches, key).map(({ step, alter, octave }, index) => {
+      const note = notes[index];
+      const staffStep = getStaffStep(step, octave);
+      const currentAlter = alterationByStaffStep.get(staffStep) ?? getKeyAlteration(step, key);
+      const accidental = alter === currentAlter || note.tieFromPrev || note.dead ? null : alter;
+      if (accidental !== null) alterationByStaffStep.set(staffStep, accidental);
+      return { note, staffStep, notehead: getNotehead(note), accidental };
+    });
+  }
+
+  const createNotes = style.clef === "percussion" ? createDrumNotes : createPitchedNotes;
   for (const writtenBeat of beats) {
-    writtenBeat.notes = writtenBeat.beat.notes
-      .map(createWrittenNote)
-      .sort((lower, upper) => lower.staffStep - upper.staffStep);
+    const notes = createNotes(writtenBeat.beat.notes);
+    writtenBeat.notes = notes.sort((lower, upper) => lower.staffStep - upper.staffStep);
   }
 }

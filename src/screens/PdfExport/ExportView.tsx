@@ -1,0 +1,107 @@
+import FileMusic from "lucide-react-native/icons/file-music";
+import Share from "lucide-react-native/icons/share";
+import { type ReactElement, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { JobProgressPopup } from "@/components/JobProgressPopup";
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { ControlRow } from "@/components/ui/ControlRow";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { PickerPill } from "@/components/ui/PickerPill";
+import { PillButton } from "@/components/ui/PillButton";
+import { Screen } from "@/components/ui/Screen";
+import { useLayout } from "@/hooks/useLayout";
+import { useSetting } from "@/hooks/useSetting";
+import { layOutDocument } from "@/lib/pdf/layout/documentLayout";
+import { getDefaultPdfSettings } from "@/lib/pdf/settings";
+import type { Score } from "@/lib/score/types";
+import { useAppSelector } from "@/store/hooks";
+import { selectTunings } from "@/store/tunings/selectors";
+import { SPACING } from "@/themes";
+import { OptionsForm } from "./OptionsForm";
+import { PageList } from "./PageList";
+import { usePdfExport } from "./usePdfExport";
+
+const OPTIONS_COLUMN_WIDTH = 300;
+
+export function ExportView({ score }: { score: Score }): ReactElement {
+  const { t } = useTranslation();
+  const { hasTwoColumns } = useLayout();
+  const tunings = useAppSelector(selectTunings);
+  const leftHanded = useSetting("leftHanded");
+  const { progress, exportPdf, cancelExport } = usePdfExport();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [settings, setSettings] = useState(() =>
+    getDefaultPdfSettings(score, new Intl.DateTimeFormat().resolvedOptions().locale),
+  );
+  const layout = useMemo(
+    () => layOutDocument({ ...settings, score, tunings, leftHanded, t }),
+    [settings, score, tunings, leftHanded, t],
+  );
+  const pageCount = layout.pages.length;
+
+  const optionsForm = (
+    <OptionsForm
+      tracks={score.tracks}
+      settings={settings}
+      onChange={(changes) => setSettings({ ...settings, ...changes })}
+    />
+  );
+  const exportButton = (
+    <PillButton
+      large
+      variant="primary"
+      icon={Share}
+      label={t("pdf.export", { count: pageCount })}
+      disabled={pageCount === 0}
+      onPress={() => void exportPdf(layout)}
+    />
+  );
+
+  return (
+    <Screen title={t("pdf.title")} scrollable={false} footer={exportButton}>
+      <View style={[styles.body, hasTwoColumns && styles.columns]}>
+        {hasTwoColumns ? (
+          <ScrollView style={styles.optionsColumn} contentContainerStyle={styles.options}>
+            {optionsForm}
+          </ScrollView>
+        ) : (
+          <ControlRow>
+            <PickerPill
+              caption={t("pdf.options")}
+              value={t("pdf.summary", {
+                paperSize: t(`pdf.paperSizes.${settings.paperSize}`),
+                count: settings.trackIndices.length,
+              })}
+              onPress={() => setIsSheetVisible(true)}
+            />
+          </ControlRow>
+        )}
+        {pageCount > 0 ? (
+          <PageList layout={layout} />
+        ) : (
+          <EmptyState
+            icon={FileMusic}
+            title={t("pdf.noTracksTitle")}
+            message={t("pdf.noTracksMessage")}
+          />
+        )}
+      </View>
+      <BottomSheet
+        visible={isSheetVisible && !hasTwoColumns}
+        title={t("pdf.options")}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        {optionsForm}
+      </BottomSheet>
+      <JobProgressPopup title={t("pdf.creating")} progress={progress} onCancel={cancelExport} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: SPACING.cardGap, paddingHorizontal: SPACING.page },
+  columns: { flexDirection: "row" },
+  optionsColumn: { flexGrow: 0, flexShrink: 0, width: OPTIONS_COLUMN_WIDTH },
+  options: { gap: SPACING.cardGap },
+});
