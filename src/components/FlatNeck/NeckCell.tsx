@@ -1,60 +1,72 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Text, View, type ViewStyle } from "react-native";
+import { Text, View } from "react-native";
+import { shallowEqual } from "react-redux";
 import { Touchable } from "@/components/ui/Touchable";
 import type { FretPosition } from "@/lib/instrument/geometry";
 import { createStyles, FONTS } from "@/themes";
+import { DotStack } from "./DotStack";
 import { getCellX, getRowTop, type NeckLayout } from "./layout";
 import type { NeckDot } from "./types";
 
 const MAX_DOT_SIZE = 36;
-const RING_STEP = 5;
+const HALO_WIDTH = 4;
 
 interface NeckCellProps extends FretPosition {
   layout: NeckLayout;
-  dots: readonly NeckDot[] | undefined;
+  dots: readonly NeckDot[];
   label: string | undefined;
+  isLit: boolean;
+  isDimmed: boolean;
   onPress: ((position: FretPosition) => void) | undefined;
 }
 
-function getDotStyle({ color, shape }: NeckDot, size: number): ViewStyle {
-  const geometry = {
-    width: size,
-    height: size,
-    borderRadius: shape === "root" ? size / 5 : size / 2,
-  };
-  if (shape === "ring") return { ...geometry, borderColor: color, borderWidth: 2.5 };
-  return { ...geometry, backgroundColor: color, opacity: shape === "ghost" ? 0.3 : 1 };
+/** Compares dots by value, so that a new list of dots redraws only the cells that changed. */
+function areCellPropsEqual(
+  { dots: previousDots, ...previousProps }: NeckCellProps,
+  { dots, ...props }: NeckCellProps,
+): boolean {
+  return (
+    shallowEqual(previousProps, props) &&
+    previousDots.length === dots.length &&
+    dots.every((dot, index) => shallowEqual(dot, previousDots[index]))
+  );
 }
 
-export const NeckCell = memo(function NeckCell({
-  string,
-  fret,
-  layout,
-  dots = [],
-  label,
-  onPress,
-}: NeckCellProps): ReactElement {
+export const NeckCell = memo(function NeckCell(props: NeckCellProps): ReactElement {
+  const { string, fret, layout, dots, label, isLit, isDimmed, onPress } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const text = dots.at(-1)?.label ?? label;
+  const verdict = dots.at(-1)?.verdict;
   const isFilled = dots.some(({ shape }) => shape !== "ring" && shape !== "ghost");
   const dotSize = Math.min(MAX_DOT_SIZE, layout.cellWidth - 3, layout.cellHeight - 3);
+  const haloSize = dotSize + 2 * HALO_WIDTH;
+  const haloRadius = dots.at(0)?.shape === "root" ? haloSize / 4 : haloSize / 2;
   const bounds = {
     left: getCellX(layout, fret, 0.5) - layout.cellWidth / 2,
     top: getRowTop(layout, string),
     width: layout.cellWidth,
     height: layout.cellHeight,
   };
+  const labelStyle = [
+    styles.cellLabel,
+    dots.length > 0 && styles.faintDotLabel,
+    isFilled && styles.dotLabel,
+    verdict && styles.verdictLabel,
+  ];
 
   const content = (
     <>
       {text && !isFilled ? <View style={styles.labelBackdrop} /> : null}
-      {dots.map((dot, index) => (
-        <View key={index} style={[styles.dot, getDotStyle(dot, dotSize - index * RING_STEP)]} />
-      ))}
+      {isLit && (
+        <View
+          style={[styles.halo, { width: haloSize, height: haloSize, borderRadius: haloRadius }]}
+        />
+      )}
+      {dots.length > 0 && <DotStack dots={dots} size={dotSize} />}
       {text ? (
-        <Text allowFontScaling={false} style={isFilled ? styles.dotLabel : styles.cellLabel}>
+        <Text allowFontScaling={false} style={labelStyle}>
           {text}
         </Text>
       ) : null}
@@ -62,14 +74,17 @@ export const NeckCell = memo(function NeckCell({
   );
 
   const unmarkedKey = text ? "neck.positionWithLabel" : "neck.position";
-  const description = t(isFilled ? "neck.markedPosition" : unmarkedKey, {
-    string,
-    fret,
-    label: text ?? "",
-  });
+  const descriptionParts = [
+    t(isFilled ? "neck.markedPosition" : unmarkedKey, { string, fret, label: text ?? "" }).trim(),
+  ];
+  if (verdict) descriptionParts.push(t(`neck.${verdict}`));
+  if (isLit) descriptionParts.push(t("neck.lit"));
+  const description = descriptionParts.join(", ");
+
   return onPress ? (
     <Touchable
       aria-label={description}
+      disabled={isDimmed}
       onPress={() => onPress({ string, fret })}
       style={[styles.cell, bounds]}
     >
@@ -80,12 +95,14 @@ export const NeckCell = memo(function NeckCell({
       {content}
     </View>
   );
-});
+}, areCellPropsEqual);
 
 const useStyles = createStyles((colors) => ({
   cell: { position: "absolute", alignItems: "center", justifyContent: "center" },
-  dot: { position: "absolute", borderWidth: 1.5, borderColor: colors.layerRim },
+  halo: { position: "absolute", borderWidth: HALO_WIDTH - 1, borderColor: colors.text },
   labelBackdrop: { position: "absolute", width: 24, height: 8, backgroundColor: colors.page },
   cellLabel: { fontFamily: FONTS.regular, fontSize: 14, color: colors.textSecondary },
-  dotLabel: { fontFamily: FONTS.bold, fontSize: 13, color: colors.onLayer },
+  faintDotLabel: { fontSize: 13, color: colors.text },
+  dotLabel: { fontFamily: FONTS.bold, color: colors.onLayer },
+  verdictLabel: { color: colors.onStatusFill },
 }));

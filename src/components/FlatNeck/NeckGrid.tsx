@@ -3,14 +3,30 @@ import Svg, { Circle, Line, Text } from "react-native-svg";
 import { createRange } from "@/lib/common/math";
 import { getInlayCount } from "@/lib/instrument/geometry";
 import { FONTS, useTheme } from "@/themes";
-import { getCellX, getNeckWidth, getRowTop, type NeckLayout, RULER_HEIGHT } from "./layout";
+import {
+  getCellX,
+  getNeckWidth,
+  getRowTop,
+  isStringDimmed,
+  type NeckLayout,
+  RULER_HEIGHT,
+} from "./layout";
 
 const STRING_WIDTHS = [1, 1, 1.5, 1.5, 2, 2.5, 3];
 const NUT_WIDTH = 4;
 const INLAY_OFFSETS = [[], [0], [-4, 4]];
+const DIMMED_STRING_OPACITY = 0.3;
 
-/** The part of the neck that never changes: numbers, inlays, frets and strings. */
-export const NeckGrid = memo(function NeckGrid(layout: NeckLayout): ReactElement {
+interface NeckGridProps {
+  layout: NeckLayout;
+  activeString: number | undefined;
+}
+
+/** The neck beneath the notes: numbers, inlays, frets and strings. */
+export const NeckGrid = memo(function NeckGrid({
+  layout,
+  activeString,
+}: NeckGridProps): ReactElement {
   const { colors } = useTheme();
   const width = getNeckWidth(layout);
   const height = getRowTop(layout, layout.stringCount + 1);
@@ -55,7 +71,8 @@ export const NeckGrid = memo(function NeckGrid(layout: NeckLayout): ReactElement
             x2={width}
             y1={y}
             y2={y}
-            stroke={colors.line}
+            stroke={string === activeString ? colors.text : colors.line}
+            strokeOpacity={isStringDimmed(string, activeString) ? DIMMED_STRING_OPACITY : 1}
             strokeWidth={STRING_WIDTHS[string - 1]}
           />
         );

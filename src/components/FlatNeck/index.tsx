@@ -7,7 +7,14 @@ import { useStableCallback } from "@/hooks/useStableCallback";
 import { createRange } from "@/lib/common/math";
 import type { FretPosition } from "@/lib/instrument/geometry";
 import { MIN_TARGET_SIZE } from "@/themes";
-import { getCellX, getNeckWidth, getRowTop, type NeckLayout } from "./layout";
+import {
+  FRAME_LETTER_HEIGHT,
+  getCellX,
+  getNeckWidth,
+  getRowTop,
+  isStringDimmed,
+  type NeckLayout,
+} from "./layout";
 import { NeckCell } from "./NeckCell";
 import { NeckGrid } from "./NeckGrid";
 import { ShapeFrame } from "./ShapeFrame";
@@ -15,7 +22,6 @@ import type { NeckDot, NeckFrame } from "./types";
 
 const DISPLAY_CELL_SIZE = { width: 34, height: 28 };
 const TAPPABLE_CELL_SIZE = { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE };
-const FRAME_LETTER_HEIGHT = 20;
 
 interface FlatNeckProps {
   stringCount: number;
@@ -29,6 +35,10 @@ interface FlatNeckProps {
   /** The fret kept in view when the neck is wider than the screen; the first by default. */
   focusFret?: number;
   cellHeight?: number;
+  /** The notes that are sounding now. */
+  litPositions?: readonly FretPosition[];
+  /** Fades every other string and ignores taps on it. */
+  activeString?: number;
 }
 
 function getCellKey({ string, fret }: FretPosition): string {
@@ -45,6 +55,8 @@ export function FlatNeck(props: FlatNeckProps): ReactElement {
     frames = [],
     getCellLabel,
     onPressPosition,
+    litPositions = [],
+    activeString,
   } = props;
   const { t } = useTranslation();
   const leftHanded = useSetting("leftHanded");
@@ -71,6 +83,7 @@ export function FlatNeck(props: FlatNeckProps): ReactElement {
   const dotsByCell = new Map<string, NeckDot[]>();
   for (const dot of dots)
     dotsByCell.set(getCellKey(dot), [...(dotsByCell.get(getCellKey(dot)) ?? []), dot]);
+  const litCellKeys = new Set(litPositions.map(getCellKey));
 
   function renderCell(position: FretPosition): ReactElement | null {
     const cellKey = getCellKey(position);
@@ -81,8 +94,10 @@ export function FlatNeck(props: FlatNeckProps): ReactElement {
         key={cellKey}
         {...position}
         layout={layout}
-        dots={dotsByCell.get(cellKey)}
+        dots={dotsByCell.get(cellKey) ?? []}
         label={label}
+        isLit={litCellKeys.has(cellKey)}
+        isDimmed={isStringDimmed(position.string, activeString)}
         onPress={onPressPosition && handlePress}
       />
     );
@@ -107,7 +122,7 @@ export function FlatNeck(props: FlatNeckProps): ReactElement {
         onContentSizeChange={(width) => setContentWidth(width)}
       >
         <View style={neckSize}>
-          <NeckGrid {...layout} />
+          <NeckGrid layout={layout} activeString={activeString} />
           {frames.map((frame, index) => (
             <ShapeFrame key={index} frame={frame} layout={layout} />
           ))}

@@ -1,12 +1,7 @@
 import cagedShapes from "@/data/cagedShapes.json";
-import {
-  type FretPosition,
-  getPitchAt,
-  type Instrument,
-  isSamePosition,
-} from "@/lib/instrument/geometry";
-import { getPitchClass } from "@/lib/instrument/pitch";
-import { shiftPositions } from "./positions";
+import { type FretPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
+import { formatNoteName, getPitchClass } from "@/lib/instrument/pitch";
+import { includesPosition, shiftPositions } from "./positions";
 import { getNotePitchClass, type KeyMode } from "./spelling";
 
 export interface CagedShape {
@@ -19,7 +14,6 @@ export interface CagedShape {
   scaleAnchorFret: number;
 }
 
-export const CAGED_SHAPE_COUNT = 5;
 export const TRIAD_INTERVALS: Record<KeyMode, readonly string[]> = {
   major: ["1P", "3M", "5P"],
   minor: ["1P", "3m", "5P"],
@@ -35,8 +29,12 @@ export function isCagedTuning({ openPitches }: Instrument): boolean {
   );
 }
 
+export function formatTriadName(root: string, mode: KeyMode): string {
+  return formatNoteName(mode === "minor" ? `${root}m` : root);
+}
+
 export function listCagedShapeNames(mode: KeyMode): string[] {
-  return cagedShapes[mode].map(({ letter }) => (mode === "minor" ? `${letter}m` : letter));
+  return cagedShapes[mode].map(({ letter }) => formatTriadName(letter, mode));
 }
 
 function shiftShape(shape: CagedShape, fretOffset: number): CagedShape {
@@ -68,7 +66,5 @@ export function listCagedShapes(instrument: Instrument, root: string, mode: KeyM
 }
 
 export function listSharedPositions(shape: CagedShape, nextShape: CagedShape): FretPosition[] {
-  return shape.positions.filter((position) =>
-    nextShape.positions.some((nextPosition) => isSamePosition(position, nextPosition)),
-  );
+  return shape.positions.filter((position) => includesPosition(nextShape.positions, position));
 }

@@ -13,6 +13,7 @@ import {
   getFretSpan,
   getPitchClassAt,
   isInWindow,
+  isShapeInWindow,
   listNoteSetPositions,
   shiftPositions,
   WHOLE_NECK,
@@ -89,30 +90,49 @@ export function listThreeNoteFingerings(
 }
 
 /** Sorts `positions` by pitch, keeping the first position of each pitch. */
-function sortByPitch(instrument: Instrument, positions: readonly FretPosition[]): FretPosition[] {
+export function sortByPitch(
+  instrument: Instrument,
+  positions: readonly FretPosition[],
+): FretPosition[] {
   const pitches = positions.map((position) => getPitchAt(instrument, position));
   return [...new Set(pitches)]
     .sort((left, right) => left - right)
     .map((pitch) => positions[pitches.indexOf(pitch)]);
 }
 
-/**
- * Creates a fingering inside `fretWindow` that starts on the lowest root. It ends on the highest
- * root if there are two or more.
- */
+/** Starts `fingering` on its lowest root, and ends it on its highest if it has two or more. */
+function trimToRoots(
+  instrument: Instrument,
+  fingering: readonly FretPosition[],
+  root: string,
+): FretPosition[] {
+  const pitchClasses = fingering.map((position) => getPitchClassAt(instrument, position));
+  const firstRootIndex = pitchClasses.indexOf(getNotePitchClass(root));
+  const lastRootIndex = pitchClasses.lastIndexOf(getNotePitchClass(root));
+  if (lastRootIndex > firstRootIndex) return fingering.slice(firstRootIndex, lastRootIndex + 1);
+  return fingering.slice(Math.max(0, firstRootIndex));
+}
+
+/** Creates a fingering from root to root inside `fretWindow`, in a box if one holds an octave. */
 export function createAscendingRun(
   instrument: Instrument,
   noteSet: NoteSet,
   fretWindow: FretWindow = WHOLE_NECK,
 ): FretPosition[] {
-  const fingering =
-    listBoxes(instrument, noteSet).find((box) =>
-      box.every((position) => isInWindow(position, fretWindow)),
-    ) ?? sortByPitch(instrument, listNoteSetPositions(instrument, noteSet, fretWindow));
+  const boxRun = listBoxes(instrument, noteSet)
+    .map((box) => trimToRoots(instrument, box, noteSet.root))
+    .find((run) => run.length > noteSet.intervals.length && isShapeInWindow(run, fretWindow));
+  if (boxRun) return boxRun;
 
-  const pitchClasses = fingering.map((position) => getPitchClassAt(instrument, position));
-  const firstRootIndex = pitchClasses.indexOf(getNotePitchClass(noteSet.root));
-  const lastRootIndex = pitchClasses.lastIndexOf(getNotePitchClass(noteSet.root));
-  if (lastRootIndex > firstRootIndex) return fingering.slice(firstRootIndex, lastRootIndex + 1);
-  return fingering.slice(Math.max(0, firstRootIndex));
+  const positions = listNoteSetPositions(instrument, noteSet, fretWindow);
+  return trimToRoots(instrument, sortByPitch(instrument, positions), noteSet.root);
+}
+
+/** Returns the lowest root of `fretWindow` and the note above it, for a two-note `interval`. */
+export function createIntervalPair(
+  instrument: Instrument,
+  interval: NoteSet,
+  fretWindow: FretWindow,
+): FretPosition[] {
+  return createAscendingRun(instrument, interval, fretWindow).slice(0, 2);
 }

@@ -2,9 +2,10 @@ import { Key } from "tonal";
 import keyChords from "@/data/keyChords.json";
 import { type ResolvedChord, resolveStep } from "./progressions";
 import type { ProgressionStep } from "./progressionSchema";
-import { type KeyMode, PITCH_CLASSES, TONICS, transposeNote } from "./spelling";
+import { getNotePitchClass, type KeyMode, PITCH_CLASSES, TONICS, transposeNote } from "./spelling";
 
-export type HarmonicFunction = "tonic" | "subdominant" | "dominant";
+export const HARMONIC_FUNCTIONS = ["tonic", "subdominant", "dominant"] as const;
+export type HarmonicFunction = (typeof HARMONIC_FUNCTIONS)[number];
 
 export const CHORD_SIZES = ["triads", "sevenths"] as const;
 export type ChordSize = (typeof CHORD_SIZES)[number];
@@ -15,10 +16,13 @@ export interface KeyChord extends ResolvedChord {
   description: string;
 }
 
-interface KeySignature {
-  tonics: Record<KeyMode, string>;
+interface KeyDescription {
+  /** An index into CIRCLE_OF_FIFTHS. */
+  circleIndex: number;
   /** The number of sharps; negative for flats. */
   alteration: number;
+  relativeTonic: string;
+  relativeMode: KeyMode;
 }
 
 const FIFTH_SEMITONES = 7;
@@ -37,11 +41,20 @@ export function listKeyChords(tonic: string, mode: KeyMode, size: ChordSize): Ke
   });
 }
 
-/** The twelve key signatures, clockwise from C major. */
-export const CIRCLE_OF_FIFTHS: readonly KeySignature[] = PITCH_CLASSES.map((index) => {
-  const majorTonic = TONICS.major[(index * FIFTH_SEMITONES) % 12];
-  return {
-    tonics: { major: majorTonic, minor: transposeNote(majorTonic, "6M") },
-    alteration: Key.majorKey(majorTonic).alteration,
-  };
+/** The tonics of the twelve pairs of relative keys, clockwise from C major. */
+export const CIRCLE_OF_FIFTHS: readonly Record<KeyMode, string>[] = PITCH_CLASSES.map((index) => {
+  const major = TONICS.major[(index * FIFTH_SEMITONES) % 12];
+  return { major, minor: transposeNote(major, "6M") };
 });
+
+export function describeKey(tonic: string, mode: KeyMode): KeyDescription {
+  const key = mode === "major" ? Key.majorKey(tonic) : Key.minorKey(tonic);
+  return {
+    circleIndex: CIRCLE_OF_FIFTHS.findIndex(
+      (tonics) => getNotePitchClass(tonics[mode]) === getNotePitchClass(tonic),
+    ),
+    alteration: key.alteration,
+    relativeTonic: key.type === "major" ? key.minorRelative : key.relativeMajor,
+    relativeMode: mode === "major" ? "minor" : "major",
+  };
+}

@@ -54,3 +54,15 @@ export function findArpeggio(chordSuffix: string): Arpeggio {
 export function formatPatternName(root: string, pattern: Pattern): string {
   return `${formatNoteName(root)} ${pattern.name}`;
 }
+
+/** Splits a positive `semitoneCount` into a simple interval and the octaves added to it. */
+export function splitCompoundInterval(semitoneCount: number): {
+  interval: Pattern;
+  octaveCount: number;
+} {
+  const index = semitoneCount - 1;
+  return {
+    interval: INTERVALS[index % INTERVALS.length],
+    octaveCount: Math.floor(index / INTERVALS.length),
+  };
+}

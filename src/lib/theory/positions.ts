@@ -3,6 +3,7 @@ import {
   type FretPosition,
   getPitchAt,
   type Instrument,
+  isSamePosition,
   MAX_FRET,
 } from "@/lib/instrument/geometry";
 import { getPitchClass } from "@/lib/instrument/pitch";
@@ -16,9 +17,31 @@ export interface FretWindow {
 
 export const WHOLE_NECK: FretWindow = { firstFret: 0, lastFret: MAX_FRET };
 export const FIRST_OCTAVE: FretWindow = { firstFret: 0, lastFret: 12 };
+export const SECOND_OCTAVE: FretWindow = { firstFret: 12, lastFret: MAX_FRET };
 
 export function isInWindow({ fret }: FretPosition, fretWindow: FretWindow): boolean {
   return fret >= fretWindow.firstFret && fret <= fretWindow.lastFret;
+}
+
+export function isShapeInWindow(
+  positions: readonly FretPosition[],
+  fretWindow: FretWindow,
+): boolean {
+  return positions.every((position) => isInWindow(position, fretWindow));
+}
+
+export function includesPosition(
+  positions: readonly FretPosition[],
+  position: FretPosition,
+): boolean {
+  return positions.some((candidate) => isSamePosition(candidate, position));
+}
+
+export function excludePositions<Position extends FretPosition>(
+  positions: readonly Position[],
+  excludedPositions: readonly FretPosition[],
+): Position[] {
+  return positions.filter((position) => !includesPosition(excludedPositions, position));
 }
 
 export function getCenterFret({ firstFret, lastFret }: FretWindow): number {

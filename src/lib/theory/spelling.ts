@@ -42,6 +42,10 @@ export function getNotePitchClass(noteName: string): number {
   return Note.get(noteName).chroma;
 }
 
+export function getSemitoneCount(interval: string): number {
+  return Interval.get(interval).semitones;
+}
+
 export function listPitchClasses({ root, intervals }: NoteSet): number[] {
   const rootPitchClass = getNotePitchClass(root);
   return intervals.map((interval) => getPitchClass(rootPitchClass + Interval.get(interval).chroma));

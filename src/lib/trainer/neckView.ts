@@ -1,8 +1,14 @@
 // What the Fretboard tab remembers. The store imports this at start-up, so it loads no bundled data.
 import { z } from "zod";
 import { MAX_FRET, MAX_STRING_COUNT } from "@/lib/instrument/geometry";
-import { FIRST_OCTAVE, type FretWindow, WHOLE_NECK } from "@/lib/theory/positions";
-import { isTonicName, KEY_MODES } from "@/lib/theory/spelling";
+import { FIRST_OCTAVE, type FretWindow, SECOND_OCTAVE, WHOLE_NECK } from "@/lib/theory/positions";
+import {
+  createNoteSet,
+  isTonicName,
+  KEY_INTERVALS,
+  KEY_MODES,
+  type NoteSet,
+} from "@/lib/theory/spelling";
 
 export const TRAINER_MODES = ["notes", "intervals", "scales", "caged", "ear"] as const;
 export type TrainerMode = (typeof TRAINER_MODES)[number];
@@ -39,7 +45,7 @@ export const FRET_WINDOWS: readonly FretWindow[] = [
   { firstFret: 7, lastFret: 11 },
   { firstFret: 8, lastFret: 12 },
   FIRST_OCTAVE,
-  { firstFret: 12, lastFret: MAX_FRET },
+  SECOND_OCTAVE,
   WHOLE_NECK,
 ];
 
@@ -88,6 +94,10 @@ export const neckViewSchema = z.object({
 
 export type Layer = z.infer<typeof layerSchema>;
 export type NeckView = z.infer<typeof neckViewSchema>;
+
+export function getViewKey({ tonic, keyMode }: NeckView): NoteSet {
+  return createNoteSet(tonic, KEY_INTERVALS[keyMode]);
+}
 
 /** Creates a layer in the first unused colour: a scale, or an arpeggio over an existing scale. */
 export function createLayer(id: string, existingLayers: readonly Layer[]): Layer {

@@ -1,41 +1,79 @@
-import { type ReactElement, useMemo, useState } from "react";
+import Maximize2 from "lucide-react-native/icons/maximize-2";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatNeck } from "@/components/FlatNeck";
+import { LabelStyleControl } from "@/components/NeckControls/LabelStyleControl";
+import { PlayButton } from "@/components/NeckControls/PlayButton";
+import { SceneNeck } from "@/components/SceneNeck";
+import { ControlRow } from "@/components/ui/ControlRow";
+import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
+import { TwoColumns } from "@/components/ui/TwoColumns";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useModeScene } from "@/hooks/useModeScene";
+import { useNeckView } from "@/hooks/useNeckView";
 import { usePluck } from "@/hooks/usePluck";
-import { useSetting } from "@/hooks/useSetting";
-import { type FretPosition, getPitchAt } from "@/lib/instrument/geometry";
-import { formatPitchClass } from "@/lib/instrument/pitch";
-import { createInstrument } from "@/lib/instrument/tuning";
-import { useAppSelector } from "@/store/hooks";
-import { selectDefaultTuning } from "@/store/tunings/selectors";
-import { LAYER_COLORS } from "@/themes";
+import type { FretPosition } from "@/lib/instrument/geometry";
+import type { ModeScene } from "@/lib/trainer/modeScenes";
+import { SLOW_NOTE_SEC } from "@/lib/trainer/playbackSteps";
+import { CagedPanel } from "./CagedPanel";
+import { EarPanel } from "./EarPanel";
+import { IntervalsPanel } from "./IntervalsPanel";
+import { LayersPanel } from "./LayersPanel";
+import { NeckPickers } from "./NeckPickers";
+import { ScalesPanel } from "./ScalesPanel";
+import { TrainerLinks } from "./TrainerLinks";
 
 export default function FretboardScreen(): ReactElement {
   const { t } = useTranslation();
-  const tuning = useAppSelector(selectDefaultTuning);
-  const accidentalStyle = useSetting("accidentalStyle");
-  const instrument = useMemo(() => createInstrument(tuning), [tuning]);
+  const navigation = useAppNavigation();
+  const { view, instrument } = useNeckView();
+  const { scene, playback } = useModeScene("fretboard");
   const pluckPositions = usePluck(instrument);
-  const [tappedPosition, setTappedPosition] = useState<FretPosition | null>(null);
+  const [lastTap, setLastTap] = useState<{ scene: ModeScene; position: FretPosition }>();
+  const tappedPosition = lastTap?.scene === scene ? lastTap.position : undefined;
 
   function soundPosition(position: FretPosition): void {
-    void pluckPositions([position]);
-    setTappedPosition(position);
+    const positions = scene.reference ? [scene.reference, position] : [position];
+    void pluckPositions(positions, SLOW_NOTE_SEC);
+    setLastTap({ scene, position });
   }
+
+  const controls = (
+    <>
+      <ControlRow>
+        <LabelStyleControl />
+        <PlayButton playback={playback} steps={scene.steps} />
+        <IconButton
+          icon={Maximize2}
+          label={t("fretboard.landscape")}
+          onPress={() => navigation.navigate("NeckLandscape")}
+        />
+      </ControlRow>
+      {view.mode === "notes" && <LayersPanel sceneKey={scene.key} />}
+      {view.mode === "intervals" && <IntervalsPanel scene={scene} />}
+      {view.mode === "scales" && <ScalesPanel scene={scene} />}
+      {view.mode === "caged" && <CagedPanel scene={scene} />}
+      {scene.reference && (
+        <EarPanel
+          sceneKey={scene.key}
+          reference={scene.reference}
+          tappedPosition={tappedPosition}
+        />
+      )}
+    </>
+  );
 
   return (
     <Screen title={t("navigation.Fretboard")} wide>
-      <FlatNeck
-        stringCount={instrument.openPitches.length}
-        firstFret={0}
-        lastFret={12}
-        dots={tappedPosition ? [{ ...tappedPosition, color: LAYER_COLORS.pink }] : []}
-        getCellLabel={(position) =>
-          formatPitchClass(getPitchAt(instrument, position), accidentalStyle)
-        }
+      <NeckPickers scene={scene} />
+      <SceneNeck
+        scene={scene}
+        labelStyle={view.labelStyle}
+        playback={playback}
+        selectedPosition={tappedPosition}
         onPressPosition={soundPosition}
       />
+      <TwoColumns first={controls} second={<TrainerLinks />} />
     </Screen>
   );
 }

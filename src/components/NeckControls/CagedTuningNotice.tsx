@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/ui/Notice";
+import { PillButton } from "@/components/ui/PillButton";
+import { STANDARD_TUNING } from "@/lib/instrument/tuning";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { updateSettings } from "@/store/settings/settingsSlice";
+import { selectDefaultTuning } from "@/store/tunings/selectors";
+
+/** Says that CAGED does not hold in the default tuning, and offers standard tuning. */
+export function CagedTuningNotice(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const tuning = useAppSelector(selectDefaultTuning);
+  return (
+    <Notice message={t("fretboard.caged.unsupported", { tuning: tuning.name })}>
+      <PillButton
+        label={t("fretboard.caged.useStandard")}
+        onPress={() => dispatch(updateSettings({ defaultTuningId: STANDARD_TUNING.id }))}
+      />
+    </Notice>
+  );
+}

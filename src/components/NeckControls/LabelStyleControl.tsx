@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useNeckView } from "@/hooks/useNeckView";
+import { LABEL_STYLES } from "@/lib/trainer/neckView";
+
+export function LabelStyleControl(): ReactElement {
+  const { t } = useTranslation();
+  const { view, updateView } = useNeckView();
+  return (
+    <SegmentedControl
+      label={t("fretboard.labels")}
+      options={LABEL_STYLES.map((value) => ({ value, label: t(`fretboard.labelStyles.${value}`) }))}
+      value={view.labelStyle}
+      onChange={(labelStyle) => updateView({ labelStyle })}
+      segmentWidth={62}
+    />
+  );
+}

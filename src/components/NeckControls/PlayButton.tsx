@@ -1,0 +1,27 @@
+import Play from "lucide-react-native/icons/play";
+import Square from "lucide-react-native/icons/square";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "@/components/ui/IconButton";
+import { PillButton } from "@/components/ui/PillButton";
+import type { StepPlayback } from "@/hooks/useStepPlayback";
+import type { PlaybackStep } from "@/lib/trainer/playbackSteps";
+
+interface PlayButtonProps {
+  playback: StepPlayback;
+  steps: readonly PlaybackStep[];
+  isIconOnly?: boolean;
+}
+
+export function PlayButton({ playback, steps, isIconOnly }: PlayButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const action = playback.isPlaying
+    ? { icon: Square, label: t("common.stop"), onPress: playback.stopPlayback }
+    : { icon: Play, label: t("common.play"), onPress: () => playback.playSteps(steps) };
+  const disabled = steps.length === 0;
+  return isIconOnly ? (
+    <IconButton variant="solid" disabled={disabled} {...action} />
+  ) : (
+    <PillButton variant="primary" disabled={disabled} {...action} />
+  );
+}

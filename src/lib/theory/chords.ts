@@ -1,0 +1,25 @@
+// The theory screens' view of the Chord Finder's names and voicings.
+import { parseChordName } from "@/lib/chords/chordName";
+import { findVoicings } from "@/lib/chords/findVoicings";
+import { getBassPitchClass, getChordTones } from "@/lib/chords/tones";
+import type { Chord, ChordVoicing } from "@/lib/chords/types";
+import type { Instrument } from "@/lib/instrument/geometry";
+import { getPitchClass } from "@/lib/instrument/pitch";
+import { CHROMATIC_INTERVALS, getNotePitchClass, type NoteSet } from "./spelling";
+
+/** Lists the voicings of a stored chord name, the usual shape first. A tuning may have none. */
+export function listNamedVoicings(chordName: string, instrument: Instrument): ChordVoicing[] {
+  const chord = parseChordName(chordName);
+  if (!chord) throw new Error(`chordName "${chordName}" is not a valid chord name`);
+  return findVoicings(chord, instrument);
+}
+
+/** Converts the tones of `chord`, including a slash chord's bass. */
+export function convertChordToNoteSet(chord: Chord): NoteSet {
+  const tonePitchClasses = getChordTones(chord).map((tone) => tone.pitchClass);
+  const pitchClasses = new Set([...tonePitchClasses, getBassPitchClass(chord)]);
+  const intervals = [...pitchClasses].map(
+    (pitchClass) => CHROMATIC_INTERVALS[getPitchClass(pitchClass - getNotePitchClass(chord.root))],
+  );
+  return { root: chord.root, intervals };
+}

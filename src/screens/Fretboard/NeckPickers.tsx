@@ -1,0 +1,74 @@
+import Guitar from "lucide-react-native/icons/guitar";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { KeyPicker } from "@/components/KeyPicker";
+import { FretWindowPicker } from "@/components/NeckControls/FretWindowPicker";
+import { ModePicker } from "@/components/NeckControls/ModePicker";
+import { TuningSheet } from "@/components/TuningSheet";
+import { ControlRow } from "@/components/ui/ControlRow";
+import { PillButton } from "@/components/ui/PillButton";
+import { useLayout } from "@/hooks/useLayout";
+import { useNeckView } from "@/hooks/useNeckView";
+import type { FretWindow } from "@/lib/theory/positions";
+import { getKeyMode } from "@/lib/theory/spelling";
+import { findNearestShapeIndex, type ModeScene } from "@/lib/trainer/modeScenes";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { updateSettings } from "@/store/settings/settingsSlice";
+import { selectDefaultTuning } from "@/store/tunings/selectors";
+import { SPACING } from "@/themes";
+
+/** The mode, key, position and tuning above the neck. */
+export function NeckPickers({ scene }: { scene: ModeScene }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { hasTwoColumns } = useLayout();
+  const { view, updateView } = useNeckView();
+  const tuning = useAppSelector(selectDefaultTuning);
+  const [isTuningOpen, setIsTuningOpen] = useState(false);
+  const { series } = scene;
+
+  function chooseFretWindow(fretWindow: FretWindow): void {
+    const nearestShape = series && {
+      [series.indexField]: findNearestShapeIndex(series, fretWindow),
+    };
+    updateView({ fretWindow, ...nearestShape });
+  }
+
+  return (
+    <View style={[styles.pickers, hasTwoColumns && styles.wide]}>
+      <ModePicker mode={view.mode} onChange={(mode) => updateView({ mode })} />
+      <ControlRow>
+        <KeyPicker
+          tonic={scene.key.root}
+          mode={getKeyMode(scene.key.intervals)}
+          onChange={(tonic) => updateView({ tonic })}
+        />
+        <FretWindowPicker
+          fretWindow={series?.fretSpans[series.index] ?? view.fretWindow}
+          onChange={chooseFretWindow}
+        />
+        <PillButton
+          icon={Guitar}
+          label={tuning.name}
+          aria-label={t("fretboard.tuning", { name: tuning.name })}
+          onPress={() => setIsTuningOpen(true)}
+          style={styles.tuning}
+        />
+      </ControlRow>
+      <TuningSheet
+        visible={isTuningOpen}
+        title={t("fretboard.tuningTitle")}
+        selectedTuningId={tuning.id}
+        onSelect={({ id }) => dispatch(updateSettings({ defaultTuningId: id }))}
+        onClose={() => setIsTuningOpen(false)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pickers: { gap: SPACING.controlGap },
+  wide: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  tuning: { flexShrink: 1 },
+});

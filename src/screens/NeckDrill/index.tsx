@@ -1,0 +1,55 @@
+import Target from "lucide-react-native/icons/target";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { CagedTuningNotice } from "@/components/NeckControls/CagedTuningNotice";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { PillButton } from "@/components/ui/PillButton";
+import { Screen } from "@/components/ui/Screen";
+import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
+import { useNeckView } from "@/hooks/useNeckView";
+import { isCagedTuning } from "@/lib/theory/caged";
+import { DRILL_IDS, DRILL_MODES } from "@/lib/trainer/drills";
+import { DrillRun } from "./DrillRun";
+import { DrillSummary } from "./DrillSummary";
+
+export default function NeckDrillScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const params = useRouteParams<"NeckDrill">();
+  const { instrument } = useNeckView();
+  const [isFinished, setIsFinished] = useState(false);
+  const [isListening, setIsListening] = useState(false);
+  const drillId = DRILL_IDS.find((id) => id === params.drillId);
+
+  if (!drillId) {
+    return (
+      <Screen title={t("fretboard.drillList.title")}>
+        <EmptyState icon={Target} title={t("fretboard.drill.missingTitle")}>
+          <PillButton
+            variant="primary"
+            label={t("fretboard.drill.chooseDrill")}
+            onPress={() => navigation.replace("NeckDrills")}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  if (DRILL_MODES[drillId] === "caged" && !isCagedTuning(instrument)) {
+    return (
+      <Screen title={t(`fretboard.drills.${drillId}.title`)}>
+        <CagedTuningNotice />
+      </Screen>
+    );
+  }
+  if (isFinished) return <DrillSummary drillId={drillId} onRepeat={() => setIsFinished(false)} />;
+  return (
+    <DrillRun
+      key={drillId}
+      drillId={drillId}
+      weakSpotsOnly={params.focus === "weak"}
+      isListening={isListening}
+      onListeningChange={setIsListening}
+      onFinish={() => setIsFinished(true)}
+    />
+  );
+}

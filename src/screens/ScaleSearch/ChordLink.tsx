@@ -1,0 +1,19 @@
+import Guitar from "lucide-react-native/icons/guitar";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { PillButton } from "@/components/ui/PillButton";
+import { useTheoryLinks } from "@/hooks/useTheoryLinks";
+import { formatChordName, getChordName } from "@/lib/chords/chordName";
+import type { Chord } from "@/lib/chords/types";
+
+export function ChordLink({ chord }: { chord: Chord }): ReactElement {
+  const { t } = useTranslation();
+  const { openInChordFinder } = useTheoryLinks();
+  return (
+    <PillButton
+      icon={Guitar}
+      label={t("theory.scaleSearch.openChord", { chord: formatChordName(chord) })}
+      onPress={() => openInChordFinder(getChordName(chord))}
+    />
+  );
+}
