@@ -1,7 +1,7 @@
 import type { Instrument } from "@/lib/instrument/geometry";
 import type { Tuning } from "@/lib/instrument/tuning";
 import { insertBeat, listBeats } from "@/lib/score/edits/beats";
-import { countNotes, extendScore, insertMeasures } from "@/lib/score/edits/measures";
+import { extendScore, hasNotes, insertMeasures } from "@/lib/score/edits/measures";
 import { EditRejectedError } from "@/lib/score/edits/rejection";
 import { repitchMeasures } from "@/lib/score/edits/repitch";
 import { getVoice, mergeFields, replaceMeasures } from "@/lib/score/edits/voices";
@@ -40,16 +40,15 @@ function targetsWholeMeasures(session: EditSession): boolean {
   return !session.anchor || (start.beatIndex === 0 && reachesBarLine);
 }
 
-export function createClip(session: EditSession, tunings: readonly Tuning[]): Clip {
+/** Returns null when there is nothing to copy. */
+export function createClip(session: EditSession, tunings: readonly Tuning[]): Clip | null {
   const instrument = getCursorInstrument(session, tunings);
   const isWholeMeasures = targetsWholeMeasures(session);
   const beats = listBeats(session.score, getTargetRange(session));
   const measures = isWholeMeasures
     ? listTargetMeasures(session)
     : [{ index: 0, timeSig: session.score.timeSig, beats }];
-  if (beats.length === 0 && countNotes(measures) === 0) {
-    throw new EditRejectedError("nothingToCopy");
-  }
+  if (beats.length === 0 && !hasNotes(measures)) return null;
   return { instrument, isWholeMeasures, measures };
 }
 
@@ -82,7 +81,7 @@ export function removeClipSource(session: EditSession): CommandResult {
 
 function hasNotesFrom(session: EditSession, firstMeasureIndex: number, count: number): boolean {
   const { measures } = session.score.tracks[session.cursor.trackIndex];
-  return countNotes(measures.slice(firstMeasureIndex, firstMeasureIndex + count)) > 0;
+  return hasNotes(measures.slice(firstMeasureIndex, firstMeasureIndex + count));
 }
 
 /** Returns whether the user has to choose a PasteMode. */

@@ -1,8 +1,8 @@
 import { clampToRange } from "@/lib/common/math";
-import { extendScore } from "@/lib/score/edits/measures";
+import { extendScore, hasNotes } from "@/lib/score/edits/measures";
 import { EditRejectedError } from "@/lib/score/edits/rejection";
 import { getVoice, isVoiceFull, type VoiceAddress } from "@/lib/score/edits/voices";
-import type { Score } from "@/lib/score/types";
+import type { BeatAddress, Score } from "@/lib/score/types";
 import type { CommandResult, Cursor, EditSession } from "./session";
 
 /** A voice that is not full has a slot after its last beat. */
@@ -20,6 +20,15 @@ export function clampCursor(score: Score, cursor: Cursor): Cursor {
     beatIndex: clampToRange(cursor.beatIndex, 0, getLastSlotIndex(score, voiceAddress)),
     string: clampToRange(cursor.string, 1, score.tracks[trackIndex].stringCount),
   };
+}
+
+/** Returns whether the cursor's voice, or a later measure of any track, has notes after it. */
+export function hasNotesAfterCursor(score: Score, cursor: BeatAddress): boolean {
+  const laterBeats = getVoice(score, cursor).slice(cursor.beatIndex + 1);
+  return (
+    laterBeats.some((beat) => beat.notes.length > 0) ||
+    score.tracks.some(({ measures }) => hasNotes(measures.slice(cursor.measureIndex + 1)))
+  );
 }
 
 /** Steps to the next beat or slot. Stepping past the end of the score adds a measure. */

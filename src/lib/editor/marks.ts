@@ -10,7 +10,7 @@ import { type Beat, DURATIONS, type Note, type Tuplet } from "@/lib/score/types"
 import { fillSlot } from "./entry";
 import { type CommandResult, type EditSession, getTargetRange, type Rhythm } from "./session";
 
-export const NOTE_MARKS = [
+const NOTE_MARKS = [
   "hammer",
   "pull",
   "slide",
@@ -20,7 +20,7 @@ export const NOTE_MARKS = [
   "dead",
   "harmonic",
 ] as const;
-export type NoteMark = (typeof NOTE_MARKS)[number];
+type NoteMark = (typeof NOTE_MARKS)[number];
 
 const WHOLE_STEP_SEMITONES = 2;
 const TRIPLET: Tuplet = { actual: 3, normal: 2 };
@@ -43,11 +43,14 @@ function hasMark(note: Note, mark: NoteMark): boolean {
   return isLegatoMark(mark) ? note.technique === mark : note[mark] === true;
 }
 
-/** Lists the marks that every target note has. */
-export function listActiveMarks(target: Target): NoteMark[] {
+export function isNoteMark(name: string): name is NoteMark {
+  return NOTE_MARKS.some((mark) => mark === name);
+}
+
+/** Returns whether every target note has `mark`. */
+export function isMarkActive(target: Target, mark: NoteMark): boolean {
   const notes = listTargetNotes(target);
-  if (notes.length === 0) return [];
-  return NOTE_MARKS.filter((mark) => notes.every((note) => hasMark(note, mark)));
+  return notes.length > 0 && notes.every((note) => hasMark(note, mark));
 }
 
 function updateTargetNotes(
@@ -77,7 +80,7 @@ export function setBend(session: EditSession, semitones: number): CommandResult 
 }
 
 export function toggleMark(session: EditSession, mark: NoteMark): CommandResult {
-  const isActive = listActiveMarks(session).includes(mark);
+  const isActive = isMarkActive(session, mark);
   if (mark === "bend") return setBend(session, isActive ? 0 : WHOLE_STEP_SEMITONES);
   if (!isLegatoMark(mark)) {
     return updateTargetNotes(session, () => ({ [mark]: isActive ? undefined : true }));

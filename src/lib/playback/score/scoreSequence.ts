@@ -86,8 +86,13 @@ export function createScoreSequence(timeline: ScoreTimeline, mix: MixOptions): S
     return [...noteEvents, ...clickEvents].sort((left, right) => left.timeSec - right.timeSec);
   }
 
-  const sounds = listScoreSounds(timeline.score, guitarSound);
-  return { sounds, durationSec: timeline.durationSec, getEvents };
+  return {
+    sounds: listScoreSounds(timeline.score, guitarSound),
+    getEvents,
+    get durationSec() {
+      return timeline.durationSec;
+    },
+  };
 }
 
 /** Creates the events that sound `notes` at once, as when they are entered. */

@@ -1,5 +1,5 @@
 import { getBeatTicks, getVoices } from "@/lib/score/time";
-import type { Beat, BeatAddress } from "@/lib/score/types";
+import type { Beat, BeatAddress, Note } from "@/lib/score/types";
 import { findBarAt, getTickTimeSec, type ScoreTimeline, type TimedBar } from "./timeline";
 
 const GRACE_DURATION_SEC = 0.06;
@@ -65,4 +65,17 @@ export function findBeatAt(
   if (!bar || trackIndex >= timeline.score.tracks.length) return null;
   const timedBeats = listTimedBeats(timeline, bar, { trackIndex, voiceIndex });
   return timedBeats.filter((timedBeat) => timedBeat.timeSec <= timeSec).at(-1) ?? null;
+}
+
+/** Lists the notes of both voices of a track that are held at `timeSec`. */
+export function listSoundingNotes(
+  timeline: ScoreTimeline,
+  timeSec: number,
+  trackIndex: number,
+): Note[] {
+  return ([0, 1] as const).flatMap((voiceIndex) => {
+    const timedBeat = findBeatAt(timeline, timeSec, trackIndex, voiceIndex);
+    const isHeld = timedBeat && timeSec < timedBeat.timeSec + timedBeat.durationSec;
+    return isHeld ? timedBeat.beat.notes : [];
+  });
 }

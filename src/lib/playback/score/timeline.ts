@@ -110,8 +110,15 @@ function buildTimeline(
   }
 
   const { startSec, orderIndex } = firstOrigin;
-  const firstPassEndSec = getBar(order.length - 1 - orderIndex)?.endSec ?? startSec;
-  return { ...base, startSec, durationSec: loop ? Infinity : firstPassEndSec, getBar };
+  return {
+    ...base,
+    startSec,
+    getBar,
+    // Timing every bar of a long score would delay the notes that follow an edit.
+    get durationSec() {
+      return loop ? Infinity : (getBar(order.length - 1 - orderIndex)?.endSec ?? startSec);
+    },
+  };
 }
 
 function getStartTick(score: Score, address: BeatAddress): number {
@@ -199,15 +206,17 @@ export function continueTimeline(
 ): ScoreTimeline {
   const bar = findBarAt(previous, switchSec);
   if (!bar) return previous;
-  const { tempoScale = 1, tempoRamp, range } = next.options;
+  const { tempoScale = 1, tempoRamp, range, loop } = next.options;
   const order = listPlayOrder(next.score.bars, range);
   const isSameOrder = order[bar.orderIndex] === bar.measureIndex;
   const orderIndex = isSameOrder ? bar.orderIndex : order.indexOf(bar.measureIndex);
+  // When the sounding measure is no longer played, a loop starts again and anything else ends.
+  const fallbackIndex = loop ? 0 : order.length;
   const startSec = Math.max(switchSec, bar.startSec);
   const keepsRampedScale = tempoRamp && tempoScale === (previous.options.tempoScale ?? 1);
 
   return buildTimeline({ ...next, countInClicks: previous.countInClicks }, order, {
-    orderIndex: Math.max(0, orderIndex),
+    orderIndex: orderIndex < 0 ? fallbackIndex : orderIndex,
     passIndex: bar.passIndex,
     startTick: orderIndex < 0 ? 0 : getTickAt(bar, startSec),
     startSec,

@@ -27,6 +27,10 @@ export function countNotes(measures: readonly Measure[]): number {
   return beats.reduce((noteCount, beat) => noteCount + beat.notes.length, 0);
 }
 
+export function hasNotes(measures: readonly Measure[]): boolean {
+  return measures.some((measure) => countNotes([measure]) > 0);
+}
+
 export function updateBar(score: Score, measureIndex: number, fields: Partial<Bar>): Score {
   const bars = mapSharing(score.bars, (bar, index) =>
     index === measureIndex ? mergeFields(bar, fields) : bar,
@@ -49,15 +53,22 @@ export function setKey(score: Score, measureIndex: number, key: KeySignature): S
   return updateBar(score, measureIndex, { key: isChange ? key : undefined });
 }
 
-/** Sets the time signature from a measure up to the next change. */
-export function setTimeSignature(score: Score, measureIndex: number, timeSig: string): Score {
+/** Returns the measures from `firstMeasureIndex` up to the next change of time signature. */
+export function findTimeSignatureRange(score: Score, firstMeasureIndex: number): MeasureRange {
   const { measures } = score.tracks[0];
-  let endIndex = measureIndex;
-  while (measures[endIndex]?.timeSig === measures[measureIndex].timeSig) endIndex++;
+  const { timeSig } = measures[firstMeasureIndex];
+  let lastMeasureIndex = firstMeasureIndex;
+  while (measures[lastMeasureIndex + 1]?.timeSig === timeSig) lastMeasureIndex++;
+  return { firstMeasureIndex, lastMeasureIndex };
+}
+
+export function setTimeSignature(score: Score, range: MeasureRange, timeSig: string): Score {
+  const isInRange = (index: number): boolean =>
+    index >= range.firstMeasureIndex && index <= range.lastMeasureIndex;
   const tracks = mapSharing(score.tracks, (track) =>
     mergeFields(track, {
       measures: mapSharing(track.measures, (measure, index) =>
-        index >= measureIndex && index < endIndex ? mergeFields(measure, { timeSig }) : measure,
+        isInRange(index) ? mergeFields(measure, { timeSig }) : measure,
       ),
     }),
   );

@@ -5,8 +5,6 @@ export type RejectionReason =
   | "pitchNotOnString"
   | "noNote"
   | "nothingToTie"
-  | "nothingToCopy"
-  | "emptyClipboard"
   | "drumMismatch"
   | "drumTrack"
   | "lastTrack";

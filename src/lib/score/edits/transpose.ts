@@ -1,5 +1,5 @@
-import { Note as TonalNote } from "tonal";
-import { type AccidentalStyle, formatPitchClass, getPitchClass } from "@/lib/instrument/pitch";
+import { Midi, Note as TonalNote } from "tonal";
+import { type AccidentalStyle, getPitchClass } from "@/lib/instrument/pitch";
 import type { Tuning } from "@/lib/instrument/tuning";
 import { getTrackInstrument } from "@/lib/score/pitches";
 import type { BeatRange } from "@/lib/score/ranges";
@@ -19,7 +19,8 @@ const MAX_FLAT_COUNT = 5;
 function transposeChordName(chordName: string, semitones: number, style: AccidentalStyle): string {
   return chordName.replace(CHORD_NOTE_PATTERN, (_, slash: string, noteName: string) => {
     const pitchClass = TonalNote.chroma(noteName.replace("♯", "#").replace("♭", "b"));
-    return slash + formatPitchClass(pitchClass + semitones, style);
+    const options = { sharps: style === "sharps", pitchClass: true };
+    return slash + Midi.midiToNoteName(getPitchClass(pitchClass + semitones), options);
   });
 }
 

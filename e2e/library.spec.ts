@@ -1,0 +1,56 @@
+import { buildScore } from "../test/scoreBuilders";
+import { dragBy, getButton, seedScores, tapButtons } from "./support/editor";
+import { expect, test } from "./support/fixtures";
+
+const getCards = (page) => page.getByRole("button", { name: /Edited/ });
+
+async function openLibrary(page, titles) {
+  const scores = titles.map((title, index) =>
+    buildScore(undefined, { title, updatedAt: `2026-03-1${9 - index}T12:00:00.000Z` }),
+  );
+  await seedScores(page, scores);
+  await page.goto("/tabs");
+  await expect(getCards(page)).toHaveCount(titles.length);
+}
+
+test("check 1: a fresh install has no tabs and asks for no account", async ({ page }) => {
+  await page.goto("/");
+  await page.getByRole("tab", { name: "Tabs" }).click();
+
+  await expect(page.getByText("No tabs yet")).toBeVisible();
+  await expect(getButton(page, "New")).toBeVisible();
+  await expect(page.getByText(/account|sign in|sign up|log in/i)).toHaveCount(0);
+});
+
+test("tabs are sorted, and found whatever their case and accents", async ({ page }) => {
+  await openLibrary(page, ["Slow blues", "Étude"]);
+  await expect(getCards(page).first()).toContainText(/Standard · Edited \d+ Mar 2026/);
+
+  await tapButtons(page, "Sort", "Title");
+  await expect(getCards(page)).toContainText(["Étude", "Slow blues"]);
+
+  await page.getByLabel("Search tabs").fill("ETU");
+  await expect(getCards(page)).toHaveText([/Étude/]);
+});
+
+test("a duplicate is renamed without changing its original", async ({ page }) => {
+  await openLibrary(page, ["Riff"]);
+
+  await tapButtons(page, "Actions for Riff", "Duplicate", "Actions for Riff copy", "Rename");
+  await page.getByLabel("Title").fill("Chorus");
+  await tapButtons(page, "Save");
+
+  await expect(getCards(page)).toHaveText([/^Chorus/, /^Riff/]);
+});
+
+test("a swipe deletes a tab only after confirmation", async ({ page }) => {
+  await openLibrary(page, ["Riff"]);
+
+  await dragBy(page, getCards(page), { x: -140 });
+  await tapButtons(page, "Cancel");
+  await expect(getCards(page)).toBeVisible();
+
+  await dragBy(page, getCards(page), { x: -140 });
+  await tapButtons(page, "Delete");
+  await expect(page.getByText("No tabs yet")).toBeVisible();
+});

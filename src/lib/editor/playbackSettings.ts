@@ -1,0 +1,45 @@
+import type { TimelineOptions } from "@/lib/playback/score/timeline";
+import type { MeasureRange } from "@/lib/score/ranges";
+
+export const MIN_SPEED_PERCENT = 25;
+export const MAX_SPEED_PERCENT = 200;
+
+export interface PlaybackSettings {
+  speedPercent: number;
+  loop: MeasureRange | null;
+  /** Raises the speed on each pass of the loop. */
+  trainer: { stepPercent: number; targetPercent: number } | null;
+}
+
+const TRAINER_STEP_PERCENT = 5;
+const TRAINER_START_PERCENT = 60;
+
+/** Switches the speed trainer on, with room to speed up. Without a loop it repeats the whole score. */
+export function enableTrainer(settings: PlaybackSettings, measureCount: number): PlaybackSettings {
+  const targetPercent = Math.max(100, settings.speedPercent);
+  return {
+    speedPercent: settings.speedPercent < 100 ? settings.speedPercent : TRAINER_START_PERCENT,
+    loop: settings.loop ?? { firstMeasureIndex: 0, lastMeasureIndex: measureCount - 1 },
+    trainer: { stepPercent: TRAINER_STEP_PERCENT, targetPercent },
+  };
+}
+
+/** Keeps the loop inside a score that has lost measures. */
+export function clampLoop(settings: PlaybackSettings, measureCount: number): PlaybackSettings {
+  if (!settings.loop || settings.loop.lastMeasureIndex < measureCount) return settings;
+  const lastMeasureIndex = measureCount - 1;
+  const firstMeasureIndex = Math.min(settings.loop.firstMeasureIndex, lastMeasureIndex);
+  return { ...settings, loop: { firstMeasureIndex, lastMeasureIndex } };
+}
+
+export function getTimelineOptions(settings: PlaybackSettings): TimelineOptions {
+  const { speedPercent, loop, trainer } = settings;
+  return {
+    tempoScale: speedPercent / 100,
+    range: loop ?? undefined,
+    loop: loop !== null,
+    tempoRamp: trainer
+      ? { step: trainer.stepPercent / 100, maxScale: trainer.targetPercent / 100 }
+      : undefined,
+  };
+}

@@ -1,0 +1,101 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { TuningSheet } from "@/components/TuningSheet";
+import { ListRow } from "@/components/ui/ListRow";
+import { OptionSheet } from "@/components/ui/OptionSheet";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { useFeedback } from "@/hooks/useFeedback";
+import { MAX_CAPO_FRET } from "@/lib/instrument/geometry";
+import { GUITAR_SOUNDS } from "@/lib/instrument/sounds";
+import type { Tuning } from "@/lib/instrument/tuning";
+import { hasNotes } from "@/lib/score/edits/measures";
+import { type RetuneMode, retuneTrack } from "@/lib/score/edits/retune";
+import { selectOpenScore } from "@/store/editor/selectors";
+import { useAppSelector } from "@/store/hooks";
+import { StepperRow } from "../StepperRow";
+import { useRunCommand } from "../useRunCommand";
+import { type TrackHeader, useTrackTuning, useUpdateTrack } from "./useTrackHeader";
+
+const SOUND_CHOICES = ["default", ...GUITAR_SOUNDS] as const;
+
+/** The tuning, capo and sound of a guitar or bass track. */
+export function InstrumentRows({ track }: { track: TrackHeader }): ReactElement {
+  const { t } = useTranslation();
+  const runCommand = useRunCommand();
+  const updateTrack = useUpdateTrack(track);
+  const { showDialog } = useFeedback();
+  const currentTuning = useTrackTuning(track);
+  const hasMusic = useAppSelector((state) =>
+    hasNotes(selectOpenScore(state).tracks[track.order]?.measures ?? []),
+  );
+  const [openPicker, setOpenPicker] = useState<"tuning" | "sound" | null>(null);
+
+  function getSoundLabel(sound: (typeof SOUND_CHOICES)[number]): string {
+    return sound === "default"
+      ? t("editor.tracks.defaultSound")
+      : t(`settings.guitarSounds.${sound}`);
+  }
+
+  function askRetuneMode({ name }: Tuning): Promise<RetuneMode | null> {
+    return showDialog<RetuneMode>({
+      title: t("editor.tracks.retuneTitle", { name }),
+      message: t("editor.tracks.retuneMessage"),
+      actions: [
+        { value: "keepFrets", label: t("editor.tracks.keepFrets") },
+        { value: "keepPitches", label: t("editor.tracks.keepPitches") },
+      ],
+    });
+  }
+
+  async function changeTuning(tuning: Tuning): Promise<void> {
+    if (tuning.id === currentTuning.id) return;
+    const mode = hasMusic ? await askRetuneMode(tuning) : "keepFrets";
+    if (!mode) return;
+    await runCommand(({ score }, tunings) =>
+      retuneTrack(score, track.order, { tuning, mode }, tunings),
+    );
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          label={t("editor.tracks.tuning")}
+          value={currentTuning.name}
+          onPress={() => setOpenPicker("tuning")}
+        />
+        <StepperRow
+          label={t("editor.tracks.capo")}
+          description={t("editor.tracks.capoDescription")}
+          value={track.capo ?? 0}
+          valueText={track.capo ? undefined : t("editor.tracks.noCapo")}
+          minimum={0}
+          maximum={MAX_CAPO_FRET}
+          onChange={(capo) => updateTrack({ capo: capo || undefined }, "capo")}
+        />
+        {track.instrument === "guitar" && (
+          <ListRow
+            label={t("editor.tracks.sound")}
+            value={getSoundLabel(track.sound ?? "default")}
+            onPress={() => setOpenPicker("sound")}
+          />
+        )}
+      </RowGroup>
+      <TuningSheet
+        visible={openPicker === "tuning"}
+        title={t("editor.tracks.tuning")}
+        selectedTuningId={currentTuning.id}
+        onSelect={(tuning) => void changeTuning(tuning)}
+        onClose={() => setOpenPicker(null)}
+      />
+      <OptionSheet
+        visible={openPicker === "sound"}
+        title={t("editor.tracks.sound")}
+        options={SOUND_CHOICES.map((value) => ({ value, label: getSoundLabel(value) }))}
+        value={track.sound ?? "default"}
+        onChange={(sound) => updateTrack({ sound: sound === "default" ? undefined : sound })}
+        onClose={() => setOpenPicker(null)}
+      />
+    </>
+  );
+}

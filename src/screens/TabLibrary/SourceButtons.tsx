@@ -1,0 +1,24 @@
+import Download from "lucide-react-native/icons/download";
+import Mic from "lucide-react-native/icons/mic";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ProBadge } from "@/components/ProBadge";
+import { PillButton } from "@/components/ui/PillButton";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+
+/** The ways to add a tab other than writing it. */
+export function SourceButtons({ onImport }: { onImport: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <>
+      <PillButton label={t("library.import")} icon={Download} onPress={onImport} />
+      <PillButton
+        label={t("library.transcribe")}
+        icon={Mic}
+        badge={<ProBadge toolId="transcription" />}
+        onPress={() => navigation.navigate("Transcribe")}
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { formatTrack, openEditor } from "@test/editorDriver";
+import { buildBeat, buildScore } from "@test/scoreBuilders";
+import { createAppStore } from "@/store/createAppStore";
+import { closeScore, openScore } from "@/store/editor/openScore";
+import { addEmptyScore, duplicateScore, renameScore } from "../scoreActions";
+import { loadLibrary, readScore } from "../thunks";
+
+jest.useFakeTimers();
+
+const NAMES = { title: "Untitled", guitar: "Guitar", bass: "Bass" };
+
+async function restartApp({ services }) {
+  const store = await createAppStore(services);
+  await store.dispatch(loadLibrary());
+  return store;
+}
+
+const listTitles = (store) =>
+  Object.values(store.getState().library.entriesById)
+    .map((entry) => entry.title)
+    .sort();
+
+async function readStoredTab(editor, scoreId) {
+  await jest.advanceTimersByTimeAsync(0);
+  const score = await (await restartApp(editor)).dispatch(readScore(scoreId));
+  return formatTrack(score.tracks[0]);
+}
+
+test("closing a score saves its last edit", async () => {
+  const editor = await openEditor();
+  const scoreId = editor.getSession().score.id;
+  editor.pressKeys(5);
+  editor.store.dispatch(closeScore(scoreId));
+  expect(await readStoredTab(editor, scoreId)).toEqual(["6:5"]);
+});
+
+test("opening another score saves the one that was open", async () => {
+  const editor = await openEditor();
+  const scoreId = editor.getSession().score.id;
+  editor.pressKeys(5);
+  await editor.store.dispatch(openScore(editor.store.dispatch(addEmptyScore(NAMES))));
+  expect(await readStoredTab(editor, scoreId)).toEqual(["6:5"]);
+});
+
+test("an overfull measure is saved", async () => {
+  const score = buildScore([[buildBeat(1, [[6, 0]])]]);
+  const editor = await openEditor(score);
+  editor.pressKeys("insertBeat", 3);
+  editor.store.dispatch(closeScore(score.id));
+  expect(await readStoredTab(editor, score.id)).toEqual(["6:3 6:0"]);
+});
+
+test("new, duplicated and renamed scores get distinct titles that survive a restart", async () => {
+  const score = buildScore();
+  const editor = await openEditor(score);
+  editor.store.dispatch(addEmptyScore(NAMES));
+  editor.store.dispatch(addEmptyScore(NAMES));
+  await editor.store.dispatch(duplicateScore(score.id, "Riff copy"));
+  await editor.store.dispatch(renameScore(score.id, "Blues"));
+  const expectedTitles = ["Blues", "Riff copy", "Untitled", "Untitled 2"];
+  expect(listTitles(await restartApp(editor))).toEqual(expectedTitles);
+});
+
+test("renaming a score that cannot be read leaves its record untouched", async () => {
+  const score = buildScore();
+  const { store, services } = await openEditor(score);
+  store.dispatch(closeScore(score.id));
+  services.storage.rows.set(`score-body:${score.id}`, "{truncated");
+  await expect(store.dispatch(renameScore(score.id, "Blues"))).rejects.toThrow("JSON");
+  expect(services.storage.rows.get(`score-body:${score.id}`)).toBe("{truncated");
+});
