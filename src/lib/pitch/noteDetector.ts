@@ -1,6 +1,6 @@
 import { findPeriodicity } from "./autocorrelation";
 import type { FrameAnalysis } from "./frameAnalyzer";
-import { isPluckedNote, isSustainedNote, type NoteEvidence } from "./noteEvidence";
+import { isMainsHum, isPluckedNote, isSustainedNote, type NoteEvidence } from "./noteEvidence";
 import { fitStringModel, type StringFit } from "./partialFit";
 import { type SpectralPeak, subtractPeaks } from "./peaks";
 
@@ -16,6 +16,9 @@ const RINGING_SUBTRACTION_GAIN = 0.8;
 /** About 20 cents and 4 cents, from one frame to the next. */
 const SIMILAR_FREQUENCY_TOLERANCE = 0.012;
 const STEADY_FREQUENCY_TOLERANCE = 0.0025;
+
+/** A tracked note with this share of the power leaves too little for another to replace it. */
+const UNCONTESTED_POWER_SHARE = 0.5;
 
 /** About 5 dB a second. */
 const RECENT_POWER_DECAY_PER_FRAME = 0.95;
@@ -48,14 +51,16 @@ function createRunCounter(tolerance: number): (frequencyHz: number | undefined) 
   };
 }
 
-/** Creates a function that returns a frame's peaks less those that rang before the last attack. */
-function createRingingFilter(): (analysis: FrameAnalysis) => SpectralPeak[] {
+/** Creates a filter that removes what rang before a recent attack, or without one, mains hum. */
+function createBackgroundFilter(): (analysis: FrameAnalysis) => SpectralPeak[] {
   let settledPeaks: SpectralPeak[] = [];
   let ringingPeaks: SpectralPeak[] = [];
   return ({ peaks, resolutionHz, hasAttack, attackAgeSec }) => {
     if (hasAttack) ringingPeaks = settledPeaks;
     if (attackAgeSec > MIN_PLUCK_INTERVAL_SEC) settledPeaks = peaks;
-    if (attackAgeSec > MAX_PLUCK_AGE_SEC) return peaks;
+    if (attackAgeSec > MAX_PLUCK_AGE_SEC) {
+      return peaks.filter((peak) => !isMainsHum(peak.frequencyHz));
+    }
     return subtractPeaks(peaks, ringingPeaks, {
       gain: RINGING_SUBTRACTION_GAIN,
       toleranceHz: resolutionHz,
@@ -65,31 +70,37 @@ function createRingingFilter(): (analysis: FrameAnalysis) => SpectralPeak[] {
 
 /** Creates the detector that decides when a periodic sound is a newly played note. */
 export function createNoteDetector(): DetectNote {
-  const removeRingingPeaks = createRingingFilter();
+  const removeBackground = createBackgroundFilter();
   const countSimilarFrames = createRunCounter(SIMILAR_FREQUENCY_TOLERANCE);
   const countSteadyFrames = createRunCounter(STEADY_FREQUENCY_TOLERANCE);
   let isAttackPending = false;
   let recentPower = 0;
+  let maxNotePower = 0;
 
   return (analysis, { trackedPower, roomPower }) => {
     const { framePower, attackAgeSec } = analysis;
     recentPower = Math.max(framePower, recentPower * RECENT_POWER_DECAY_PER_FRAME);
     isAttackPending = (isAttackPending || analysis.hasAttack) && attackAgeSec <= MAX_PLUCK_AGE_SEC;
+    if (analysis.hasAttack) maxNotePower = 0;
 
-    const peaks = removeRingingPeaks(analysis);
-    const periodicity = findPeriodicity(peaks, analysis.resolutionHz);
+    const peaks = removeBackground(analysis);
+    const mayHoldNewNote = isAttackPending || trackedPower < UNCONTESTED_POWER_SHARE * framePower;
+    const periodicity = mayHoldNewNote ? findPeriodicity(peaks, analysis.resolutionHz) : null;
     const fit = periodicity && fitStringModel(peaks, { ...periodicity, stretch: 0 });
     const similarFrameCount = countSimilarFrames(fit?.frequencyHz);
     const steadyFrameCount = countSteadyFrames(fit?.frequencyHz);
     if (!fit || analysis.isSilent || attackAgeSec < MIN_PLUCK_AGE_SEC) return null;
 
+    maxNotePower = Math.max(maxNotePower, fit.power);
     const evidence: NoteEvidence = {
       frequencyHz: fit.frequencyHz,
+      harmonics: fit.harmonics,
       clarity: periodicity.clarity,
       powerShare: periodicity.power / framePower,
       prominence: periodicity.power / roomPower,
       recentPowerRatio: Math.min(periodicity.power, framePower) / recentPower,
       trackedPowerRatio: fit.power / trackedPower,
+      decayRatio: fit.power / maxNotePower,
       similarFrameCount,
       steadyFrameCount,
     };

@@ -2,6 +2,7 @@
 
 export interface NoteEvidence {
   frequencyHz: number;
+  harmonics: readonly number[];
   clarity: number;
   /** The note's power over the last frame's. It passes 1 for a sound that is dying away. */
   powerShare: number;
@@ -11,6 +12,8 @@ export interface NoteEvidence {
   recentPowerRatio: number;
   /** The note's power over that of the note being tracked; Infinity if there is none. */
   trackedPowerRatio: number;
+  /** The note's power over its own greatest since the attack. A string decays; hum does not. */
+  decayRatio: number;
   /** Consecutive frames with about this frequency. A hard pluck starts sharp and settles. */
   similarFrameCount: number;
   /** Consecutive frames with almost exactly this frequency, which a voice does not hold. */
@@ -38,18 +41,37 @@ const SUSTAIN_THRESHOLDS = {
 
 const MAINS_HUM_FREQUENCIES_HZ = [50, 60, 100, 120, 150, 180];
 const MAINS_HUM_TOLERANCE = 0.006;
+/** A sound at a hum frequency is a string only once it has lost half a decibel. */
+const MAX_HUM_DECAY_RATIO = 0.9;
 
-function isMainsHum(frequencyHz: number): boolean {
+export function isMainsHum(frequencyHz: number): boolean {
   return MAINS_HUM_FREQUENCIES_HZ.some(
     (humHz) => Math.abs(frequencyHz / humHz - 1) < MAINS_HUM_TOLERANCE,
+  );
+}
+
+/**
+ * Two strings share a period far below both. A fourth or a fifth fills only the multiples of 2 and
+ * 3 in its series, and a third leaves out the first three, so one string has a harmonic of each set.
+ */
+const SINGLE_STRING_HARMONIC_SETS = [
+  [1, 5, 7],
+  [1, 2, 3],
+];
+
+function isOneSoundingString({ harmonics, powerShare }: NoteEvidence): boolean {
+  return (
+    powerShare <= MAX_POWER_SHARE &&
+    SINGLE_STRING_HARMONIC_SETS.every((set) => set.some((harmonic) => harmonics.includes(harmonic)))
   );
 }
 
 /** Tests a sound that has just begun with an attack. */
 export function isPluckedNote(evidence: NoteEvidence): boolean {
   return (
-    evidence.powerShare <= MAX_POWER_SHARE &&
+    isOneSoundingString(evidence) &&
     evidence.prominence >= MIN_PLUCK_PROMINENCE &&
+    (!isMainsHum(evidence.frequencyHz) || evidence.decayRatio <= MAX_HUM_DECAY_RATIO) &&
     PLUCK_THRESHOLDS.some(
       (threshold) =>
         evidence.clarity >= threshold.clarity &&
@@ -62,7 +84,7 @@ export function isPluckedNote(evidence: NoteEvidence): boolean {
 /** The slower test that needs no attack: for a slide, a soft note or a tone already sounding. */
 export function isSustainedNote(evidence: NoteEvidence): boolean {
   return (
-    evidence.powerShare <= MAX_POWER_SHARE &&
+    isOneSoundingString(evidence) &&
     evidence.clarity >= SUSTAIN_THRESHOLDS.clarity &&
     evidence.powerShare >= SUSTAIN_THRESHOLDS.powerShare &&
     evidence.recentPowerRatio >= SUSTAIN_THRESHOLDS.recentPowerRatio &&

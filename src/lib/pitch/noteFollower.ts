@@ -27,10 +27,10 @@ function applyFit(note: TrackedNote, fit: StringFit): TrackedNote {
   const predictedVariance = note.variance + DRIFT_VARIANCE;
   const gain = predictedVariance / (predictedVariance + fit.variance);
   return {
+    ...fit,
     frequencyHz: note.frequencyHz + gain * (fit.frequencyHz - note.frequencyHz),
     stretch: note.stretch + gain * (fit.stretch - note.stretch),
     variance: (1 - gain) * predictedVariance,
-    power: fit.power,
     missScore: Math.max(0, note.missScore - HIT_CREDIT),
   };
 }
@@ -53,7 +53,7 @@ export function followNote(
 ): TrackedNote | null {
   const peaks = subtractPeaks(analysis.peaks, roomPeaks, {
     gain: ROOM_SUBTRACTION_GAIN,
-    toleranceHz: analysis.resolutionHz / 2,
+    toleranceHz: analysis.resolutionHz,
   });
   const fit = fitStringModel(peaks, note);
   if (fit && isContinuation(note, fit, analysis)) return applyFit(note, fit);

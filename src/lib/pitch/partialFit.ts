@@ -10,6 +10,8 @@ const SEARCH_TOLERANCE = 0.026;
 const OUTLIER_DEVIATION_COUNT = 4;
 /** The relative error, about 1 cent, by which a real partial departs from the ideal series. */
 const PARTIAL_MODEL_ERROR = 0.0006;
+/** −30 dB relative to the strongest partial. */
+const MIN_AUDIBLE_POWER_RATIO = 0.001;
 const MAX_STRETCH = 0.0005;
 /** The prior standard deviation of `stretch`. */
 const STRETCH_UNCERTAINTY = 0.00005;
@@ -25,9 +27,12 @@ export interface StringFit extends StringModel {
   variance: number;
   /** The mean square of the partials. */
   power: number;
+  /** The numbers of the partials that are audibly present. */
+  harmonics: number[];
 }
 
 interface PartialMatch {
+  harmonic: number;
   /** k² − 1 for partial k. */
   stretchFactor: number;
   /** The relative offset of the peak from the model. */
@@ -47,7 +52,13 @@ function matchPartials(peaks: readonly SpectralPeak[], model: StringModel): Part
     const offset = frequencyHz / expectedHz - 1;
     if (Math.abs(offset) > SEARCH_TOLERANCE) continue;
     const variance = (uncertaintyHz / frequencyHz) ** 2;
-    matchesByHarmonic.set(harmonic, { stretchFactor, offset, variance, power: amplitude ** 2 / 2 });
+    matchesByHarmonic.set(harmonic, {
+      harmonic,
+      stretchFactor,
+      offset,
+      variance,
+      power: amplitude ** 2 / 2,
+    });
   }
   return [...matchesByHarmonic.values()];
 }
@@ -88,6 +99,9 @@ function fitOffsets(matches: readonly PartialMatch[], model: StringModel): Strin
     stretch,
     variance: noiseVariance + residualVariance,
     power: computeSum(matches.map((match) => match.power)),
+    harmonics: matches
+      .filter((match) => match.power >= MIN_AUDIBLE_POWER_RATIO * matches[0].power)
+      .map((match) => match.harmonic),
   };
 }
 

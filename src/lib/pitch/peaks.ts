@@ -78,6 +78,14 @@ export function findSpectralPeaks(
   return peaks;
 }
 
+function subtractPeak(peak: SpectralPeak, earlierPeak: SpectralPeak, gain: number): SpectralPeak {
+  const amplitude = peak.amplitude - gain * earlierPeak.amplitude;
+  // An unresolved neighbour pulls the frequency in proportion to its relative amplitude.
+  const pullHz =
+    (Math.abs(peak.frequencyHz - earlierPeak.frequencyHz) * earlierPeak.amplitude) / amplitude;
+  return { ...peak, amplitude, uncertaintyHz: Math.max(peak.uncertaintyHz, pullHz) };
+}
+
 /**
  * Lowers each peak by `gain` times the strongest of `earlierPeaks` within `toleranceHz` of it,
  * and drops those with nothing left. Both lists and the result run strongest first.
@@ -92,8 +100,8 @@ export function subtractPeaks(
     const earlierPeak = earlierPeaks.find(
       ({ frequencyHz }) => Math.abs(frequencyHz - peak.frequencyHz) < toleranceHz,
     );
-    const amplitude = peak.amplitude - gain * (earlierPeak?.amplitude ?? 0);
-    if (amplitude > 0) remainingPeaks.push({ ...peak, amplitude });
+    const remainder = earlierPeak ? subtractPeak(peak, earlierPeak, gain) : peak;
+    if (remainder.amplitude > 0) remainingPeaks.push(remainder);
   }
   return remainingPeaks.sort((left, right) => right.amplitude - left.amplitude);
 }
