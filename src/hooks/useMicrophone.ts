@@ -1,9 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import type { MicrophoneFrame } from "@/lib/audio/types";
 import type { StopCapture } from "@/services/microphone/types";
 import { useIsAppInForeground } from "./useIsAppInForeground";
 import { useServices } from "./useServices";
+import { useStableCallback } from "./useStableCallback";
 
 /** "idle" covers starting, too. "failed" covers a missing or busy device and an interruption. */
 export type MicrophoneStatus = "idle" | "listening" | "denied" | "failed";
@@ -25,7 +26,7 @@ export function useMicrophone(
   const isFocused = useIsFocused();
   const isInForeground = useIsAppInForeground();
   const shouldCapture = isEnabled && isFocused && isInForeground;
-  const handleFrame = useEffectEvent(onFrame);
+  const handleFrame = useStableCallback(onFrame);
 
   useEffect(() => {
     if (!shouldCapture) return;
@@ -50,10 +51,7 @@ export function useMicrophone(
       if (!isGranted) endCapture("denied");
       if (!isCurrent) return;
 
-      stopCapture = await microphone.startCapture(
-        (frame) => handleFrame(frame),
-        () => endCapture("failed"),
-      );
+      stopCapture = await microphone.startCapture(handleFrame, () => endCapture("failed"));
       if (isCurrent) setStatus("listening");
       else stopCapture();
     }
@@ -64,7 +62,7 @@ export function useMicrophone(
       removeListener();
       endCapture("idle");
     };
-  }, [shouldCapture, attemptIndex, microphone, audioSession]);
+  }, [shouldCapture, attemptIndex, microphone, audioSession, handleFrame]);
 
   const retryCapture = useCallback(() => setAttemptIndex((index) => index + 1), []);
   return { status, retryCapture };

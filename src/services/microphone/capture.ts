@@ -45,10 +45,14 @@ export const startCapture: StartCapture = async (onFrame, onFailure) => {
     },
   );
 
-  const result = callbackResult.status === "error" ? callbackResult : await recorder.start();
-  if (result.status === "error") {
+  try {
+    const result = callbackResult.status === "error" ? callbackResult : await recorder.start();
+    if (result.status === "error") {
+      throw new Error(`AudioRecorder failed to start: ${result.message}`);
+    }
+  } catch (error) {
     stopCapture();
-    throw new Error(`AudioRecorder failed to start: ${result.message}`);
+    throw error;
   }
   return stopCapture;
 };

@@ -48,7 +48,10 @@ export const startCapture: StartCapture = async (onFrame, onFailure) => {
   // A page that is capturing may start its audio clock without a tap, so the stream comes first.
   const stream = await navigator.mediaDevices.getUserMedia({ audio: UNPROCESSED_AUDIO });
   const [track] = stream.getAudioTracks();
-  const releaseClaim = await audioDevice.claimSession("capture");
+  const releaseClaim = await audioDevice.claimSession("capture").catch((error: unknown) => {
+    track.stop();
+    throw error;
+  });
 
   const source = context.createMediaStreamSource(stream);
   const processor = new AudioWorkletNode(context, PROCESSOR_NAME, {
