@@ -1,8 +1,17 @@
-import type { ReactElement } from "react";
-import { OptionSheet } from "@/components/ui/OptionSheet";
-import { findTuning, formatTuningNotes, type Tuning } from "@/lib/instrument/tuning";
-import { useAppSelector } from "@/store/hooks";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { TuningList } from "@/components/TuningList";
+import { BottomSheet } from "@/components/ui/BottomSheet";
+import { PillButton } from "@/components/ui/PillButton";
+import { useFeedback } from "@/hooks/useFeedback";
+import { createId } from "@/lib/common/createId";
+import { findTuning, STANDARD_TUNING, type Tuning } from "@/lib/instrument/tuning";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectTunings } from "@/store/tunings/selectors";
+import { listScoresInTuning } from "@/store/tunings/thunks";
+import { addCustomTuning, updateCustomTuning } from "@/store/tunings/tuningsSlice";
+import { TuningEditorSheet, type TuningEditorTarget } from "./TuningEditorSheet";
 
 interface TuningSheetProps {
   visible: boolean;
@@ -12,24 +21,77 @@ interface TuningSheetProps {
   onClose: () => void;
 }
 
-/** The one picker for built-in and custom tunings. */
+/** The one picker for built-in and custom tunings, which also creates, edits and deletes them. */
 export function TuningSheet({
   selectedTuningId,
   onSelect,
   ...sheetProps
 }: TuningSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { showToast } = useFeedback();
   const tunings = useAppSelector(selectTunings);
-  const options = tunings.map((tuning) => ({
-    value: tuning.id,
-    label: tuning.name,
-    description: formatTuningNotes(tuning),
-  }));
+  const [editor, setEditor] = useState<{ key: string; target: TuningEditorTarget } | null>(null);
+  const [isEditorVisible, setIsEditorVisible] = useState(false);
+
+  function chooseTuning(tuning: Tuning): void {
+    sheetProps.onClose();
+    onSelect(tuning);
+  }
+
+  function openEditor(target: TuningEditorTarget): void {
+    setEditor({ key: createId(), target });
+    setIsEditorVisible(true);
+  }
+
+  function startNewTuning(): void {
+    const { strings } = findTuning(tunings, selectedTuningId ?? STANDARD_TUNING.id);
+    const tuning = { id: createId(), name: "", builtIn: false, strings };
+    openEditor({ tuning, isNew: true, scoreTitles: [] });
+  }
+
+  async function editTuning(tuning: Tuning): Promise<void> {
+    try {
+      const entries = await dispatch(listScoresInTuning(tuning.id));
+      openEditor({ tuning, isNew: false, scoreTitles: entries.map((entry) => entry.title) });
+    } catch {
+      showToast({ message: t("tuner.editor.libraryFailed"), isError: true });
+    }
+  }
+
+  function saveTuning(tuning: Tuning): void {
+    setIsEditorVisible(false);
+    if (tunings.some(({ id }) => id === tuning.id)) {
+      dispatch(updateCustomTuning(tuning));
+    } else {
+      dispatch(addCustomTuning(tuning));
+      chooseTuning(tuning);
+    }
+  }
+
   return (
-    <OptionSheet
-      {...sheetProps}
-      options={options}
-      value={selectedTuningId}
-      onChange={(tuningId) => onSelect(findTuning(tunings, tuningId))}
-    />
+    <>
+      <BottomSheet
+        {...sheetProps}
+        footer={
+          <PillButton icon={Plus} label={t("tuner.editor.newTuning")} onPress={startNewTuning} />
+        }
+      >
+        <TuningList
+          selectedTuningId={selectedTuningId}
+          onSelect={chooseTuning}
+          onEdit={(tuning) => void editTuning(tuning)}
+        />
+      </BottomSheet>
+      {editor && (
+        <TuningEditorSheet
+          key={editor.key}
+          {...editor.target}
+          visible={isEditorVisible}
+          onSave={saveTuning}
+          onClose={() => setIsEditorVisible(false)}
+        />
+      )}
+    </>
   );
 }

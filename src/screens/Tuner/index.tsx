@@ -1,6 +1,87 @@
-import type { ReactElement } from "react";
+import Metronome from "lucide-react-native/icons/metronome";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { TuningList } from "@/components/TuningList";
+import { TuningSheet } from "@/components/TuningSheet";
+import { Notice } from "@/components/ui/Notice";
+import { PickerPill } from "@/components/ui/PickerPill";
+import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useBottomInset } from "@/hooks/useBottomInset";
+import { useLayout } from "@/hooks/useLayout";
+import { usePlaybackInfo } from "@/hooks/usePlayback";
+import type { Tuning } from "@/lib/instrument/tuning";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectTunerTuning } from "@/store/tunings/selectors";
+import { setTunerTuning } from "@/store/tunings/tuningsSlice";
+import { SPACING } from "@/themes";
+import { TunerPanel } from "./TunerPanel";
+
+const SIDE_COLUMN_WIDTH = 280;
 
 export default function TunerScreen(): ReactElement {
-  return <Screen title="Tuner">{null}</Screen>;
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { hasTwoColumns, isShort } = useLayout();
+  const tuning = useAppSelector(selectTunerTuning);
+  const isAppPlaying = usePlaybackInfo() !== null;
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const contentStyle = [styles.content, { paddingBottom: useBottomInset() }];
+
+  function chooseTuning({ id }: Tuning): void {
+    dispatch(setTunerTuning(id));
+  }
+
+  return (
+    <Screen title={t("tuner.title")} scrollable={false}>
+      <View style={styles.columns}>
+        <ScrollView style={styles.mainColumn} contentContainerStyle={contentStyle}>
+          <View style={styles.pills}>
+            <PickerPill
+              caption={t("tuner.tuning")}
+              value={tuning.name}
+              onPress={() => setIsSheetVisible(true)}
+            />
+            <PillButton
+              icon={Metronome}
+              label={t("tuner.metronome")}
+              onPress={() => navigation.navigate("Metronome")}
+            />
+          </View>
+          {isAppPlaying && <Notice message={t("tuner.playbackNotice")} />}
+          <TunerPanel tuning={tuning} />
+        </ScrollView>
+        {hasTwoColumns && !isShort && (
+          <View style={styles.sideColumn}>
+            <ScrollView contentContainerStyle={contentStyle}>
+              <TuningList selectedTuningId={tuning.id} onSelect={chooseTuning} />
+            </ScrollView>
+          </View>
+        )}
+      </View>
+      <TuningSheet
+        visible={isSheetVisible}
+        title={t("tuner.tuning")}
+        selectedTuningId={tuning.id}
+        onSelect={chooseTuning}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: "row" },
+  mainColumn: { flex: 1 },
+  sideColumn: { width: SIDE_COLUMN_WIDTH },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.cardGap,
+    paddingHorizontal: SPACING.page,
+    paddingTop: 4,
+  },
+  pills: { flexDirection: "row", justifyContent: "center", gap: SPACING.controlGap },
+});

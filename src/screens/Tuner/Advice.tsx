@@ -1,0 +1,46 @@
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Check from "lucide-react-native/icons/check";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Icon, type IconComponent } from "@/components/ui/Icon";
+import { STATUS_COLORS, type TunerStatus } from "./tunerStatus";
+
+const STATUS_ICONS: Partial<Record<TunerStatus, IconComponent>> = {
+  tuneUp: ArrowUp,
+  tuneDown: ArrowDown,
+  inTune: Check,
+};
+
+interface AdviceProps {
+  status: TunerStatus;
+  /** Names the target string; may be empty. */
+  detail: string;
+}
+
+/** What to do next, in words. It changes rarely, so screen readers announce it. */
+export const Advice = memo(function Advice({ status, detail }: AdviceProps): ReactElement {
+  const { t } = useTranslation();
+  const icon = STATUS_ICONS[status];
+  return (
+    <View accessible role="status" aria-live="polite">
+      <View style={styles.headline}>
+        {icon && <Icon icon={icon} size={26} color={STATUS_COLORS[status]} />}
+        <AppText variant="headline" color={STATUS_COLORS[status]} style={styles.status}>
+          {t(`tuner.status.${status}`)}
+        </AppText>
+      </View>
+      <AppText variant="label" color="textSecondary" centered style={styles.detail}>
+        {detail}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
+  status: { fontSize: 28 },
+  detail: { minHeight: 20 },
+});

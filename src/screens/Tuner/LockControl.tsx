@@ -1,0 +1,35 @@
+import LockOpen from "lucide-react-native/icons/lock-open";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { ControlRow } from "@/components/ui/ControlRow";
+import { PillButton } from "@/components/ui/PillButton";
+import { MIN_TARGET_SIZE } from "@/themes";
+
+interface LockControlProps {
+  lockedString: number | null;
+  onChange: (lockedString: null) => void;
+}
+
+/** Explains locking, or offers the way back to choosing the string automatically. */
+export const LockControl = memo(function LockControl(props: LockControlProps): ReactElement {
+  const { lockedString, onChange } = props;
+  const { t } = useTranslation();
+  return (
+    <ControlRow style={styles.row}>
+      <AppText variant="description" color="textSecondary" centered>
+        {lockedString === null
+          ? t("tuner.autoHint")
+          : t("tuner.lockedHint", { string: lockedString })}
+      </AppText>
+      {lockedString !== null && (
+        <PillButton icon={LockOpen} label={t("tuner.unlock")} onPress={() => onChange(null)} />
+      )}
+    </ControlRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TARGET_SIZE },
+});
