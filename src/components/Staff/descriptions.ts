@@ -9,6 +9,9 @@ import type { StaffCursor } from "./types";
 const NOTE_FLAGS = ["tieFromPrev", "dead", "palmMute", "vibrato", "harmonic"] as const;
 
 function describeNote(note: Note, t: TFunction): string {
+  if (note.drumPitch !== undefined) {
+    return t(`editor.drumNames.${note.drumPitch}`, { defaultValue: t("staff.otherDrum") });
+  }
   const parts = [t("staff.note", { string: note.string, fret: note.fret })];
   const { technique } = note;
   if (technique && technique !== "none" && technique !== "bend") {
@@ -29,13 +32,9 @@ function describeRhythm(beat: Beat, t: TFunction): string {
   return parts.join(", ");
 }
 
-function describeBeat(beat: Beat | undefined, isDrumTrack: boolean, t: TFunction): string[] {
+function describeBeat(beat: Beat | undefined, t: TFunction): string[] {
   if (!beat) return [t("staff.emptySlot")];
-  const noteDescriptions =
-    isDrumTrack && beat.notes.length > 0
-      ? [t("staff.drumCount", { count: beat.notes.length })]
-      : beat.notes.map((note) => describeNote(note, t));
-  return [describeRhythm(beat, t), ...noteDescriptions];
+  return [describeRhythm(beat, t), ...beat.notes.map((note) => describeNote(note, t))];
 }
 
 export function describeCursor(track: Track, cursor: StaffCursor, t: TFunction): string {
@@ -49,7 +48,7 @@ export function describeCursor(track: Track, cursor: StaffCursor, t: TFunction):
   if (cursor.voiceIndex === 1) location.push(t("staff.secondVoice"));
 
   const beat = getVoices(measure).at(cursor.voiceIndex)?.[cursor.beatIndex];
-  const sentences = [location.join(", "), ...describeBeat(beat, isDrumTrack, t)];
+  const sentences = [location.join(", "), ...describeBeat(beat, t)];
   if (isMeasureOverfull(measure)) {
     sentences.push(t("staff.overfull", { measure: cursor.measureIndex + 1 }));
   }

@@ -30,7 +30,9 @@ const NOTEHEAD_SUFFIXES: Record<Notehead, string> = {
 /** From a double flat to a double sharp. */
 const ACCIDENTAL_CODES = ["bb", "b", "n", "#", "##"];
 const TWO_VOICE_REST_STAFF_STEPS = 4;
-const MAX_BEAM_SLOPE = 0.12;
+const MAX_BEAM_SLOPE = 0.125;
+/** VexFlow tries 20 steps by default, which takes a sixth of the time of a measure. */
+const BEAM_SLOPE_STEP_COUNT = 4;
 const GRACE_BEAM_THICKNESS = 3;
 const LONGEST_GRACE_DURATION = 8;
 
@@ -67,6 +69,7 @@ function createChord({ beat, notes, stemDirection }: WrittenBeat, isBeamed: bool
 
 function createBeam(chords: StaveNote[]): Beam {
   const beam = new Beam(chords);
+  beam.render_options.slope_iterations = BEAM_SLOPE_STEP_COUNT;
   beam.render_options.max_slope = MAX_BEAM_SLOPE;
   beam.render_options.min_slope = -MAX_BEAM_SLOPE;
   if (chords[0] instanceof GraceNote) beam.render_options.beam_width = GRACE_BEAM_THICKNESS;

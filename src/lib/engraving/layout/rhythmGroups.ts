@@ -22,7 +22,7 @@ function createPulseLookup(timeSig: string): (tick: number) => number {
   return (tick) => Math.min(lastPulseIndex, Math.floor(tick / (2 * unitTicks)));
 }
 
-function isTupletComplete(group: readonly WrittenBeat[], actualCount: number): boolean {
+function isTupletComplete(group: readonly { beat: Beat }[], actualCount: number): boolean {
   let writtenTicks = 0;
   let shortestTicks = Infinity;
   for (const { beat } of group) {
@@ -34,11 +34,11 @@ function isTupletComplete(group: readonly WrittenBeat[], actualCount: number): b
 }
 
 /** Groups the beats that share a tuplet bracket. */
-export function findTupletGroups(beats: readonly WrittenBeat[]): WrittenBeat[][] {
-  const groups: WrittenBeat[][] = [];
-  let openGroup: WrittenBeat[] = [];
-  for (const writtenBeat of beats) {
-    const { tuplet, grace } = writtenBeat.beat;
+export function findTupletGroups<Item extends { beat: Beat }>(beats: readonly Item[]): Item[][] {
+  const groups: Item[][] = [];
+  let openGroup: Item[] = [];
+  for (const item of beats) {
+    const { tuplet, grace } = item.beat;
     if (grace) continue;
     const openTuplet = openGroup[0]?.beat.tuplet;
     if (tuplet?.actual !== openTuplet?.actual || tuplet?.normal !== openTuplet?.normal) {
@@ -46,7 +46,7 @@ export function findTupletGroups(beats: readonly WrittenBeat[]): WrittenBeat[][]
     }
     if (!tuplet) continue;
     if (openGroup.length === 0) groups.push(openGroup);
-    openGroup.push(writtenBeat);
+    openGroup.push(item);
     if (isTupletComplete(openGroup, tuplet.actual)) openGroup = [];
   }
   return groups;

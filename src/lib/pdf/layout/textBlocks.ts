@@ -2,7 +2,7 @@
 import { Canvas } from "@/lib/engraving/canvas";
 import type { TextStyle } from "@/lib/engraving/drawCommands";
 import { formatPitchClass } from "@/lib/instrument/pitch";
-import { formatTuningNotes, getOpenPitches } from "@/lib/instrument/tuning";
+import { findTuning, findTuningByPitches, formatTuningNotes } from "@/lib/instrument/tuning";
 import { getTrackInstrument } from "@/lib/score/pitches";
 import type { Track } from "@/lib/score/types";
 import type { Block, PdfInput } from "../types";
@@ -21,8 +21,11 @@ const PAGE_NUMBER_WIDTH = 170;
 function describeTuning({ score, tunings, t }: PdfInput, track: Track): string {
   if (track.instrument === "drums") return "";
   const { openPitches, capo } = getTrackInstrument(score, track, tunings);
-  const matches = tunings.filter((tuning) => getOpenPitches(tuning).join() === openPitches.join());
-  const tuning = matches.find(({ id }) => id === score.tuningId) ?? matches.at(0);
+  // The score's own tuning comes first, in case another has the same strings.
+  const tuning = findTuningByPitches(
+    [findTuning(tunings, score.tuningId), ...tunings],
+    openPitches,
+  );
   const noteNames = openPitches.map((pitch) => formatPitchClass(pitch, "sharps")).reverse();
   const tuningText = tuning
     ? t("pdf.namedTuning", { name: tuning.name, notes: formatTuningNotes(tuning) })

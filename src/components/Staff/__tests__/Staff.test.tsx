@@ -1,0 +1,46 @@
+import "@/locales/i18n";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { createTestServices } from "@test/createTestServices";
+import { ScrollView } from "react-native";
+import { Provider } from "react-redux";
+import { createAppStore } from "@/store/createAppStore";
+import { createLargeScore } from "../../../../bench/support/largeScore";
+import { Staff } from "..";
+
+const MAX_MOUNTED_SYSTEM_COUNT = 7;
+
+async function renderStaff(props = {}) {
+  render(
+    <Provider store={await createAppStore(createTestServices())}>
+      <Staff score={createLargeScore(300)} trackIndex={0} viewMode="both" {...props} />
+    </Provider>,
+  );
+  const layoutEvent = { nativeEvent: { layout: { width: 374, height: 500 } } };
+  fireEvent(screen.getByTestId("staff"), "layout", layoutEvent);
+  fireEvent(screen.UNSAFE_getByType(ScrollView), "layout", layoutEvent);
+}
+
+const listSystemLabels = () =>
+  screen.getAllByLabelText(/^Measures? \d+/).map(({ props }) => props["aria-label"]);
+
+test("scrolling replaces the mounted systems instead of adding to them", async () => {
+  await renderStaff();
+
+  for (const y of [5000, 20_000, 40_000]) {
+    const previousLabels = listSystemLabels();
+    fireEvent.scroll(screen.UNSAFE_getByType(ScrollView), {
+      nativeEvent: { contentOffset: { y } },
+    });
+    expect(listSystemLabels()).not.toContain(previousLabels[0]);
+    expect(listSystemLabels().length).toBeLessThanOrEqual(MAX_MOUNTED_SYSTEM_COUNT);
+  }
+});
+
+test("the beat under the cursor is described to screen readers", async () => {
+  const cursor = { trackIndex: 3, measureIndex: 1, voiceIndex: 0, beatIndex: 2, string: 1 };
+  await renderStaff({ trackIndex: 3, cursor });
+
+  expect(
+    screen.getByText(/^Measure 2, beat 3\. Eighth note\. Snare\. .*hi-hat$/i),
+  ).toBeOnTheScreen();
+});
