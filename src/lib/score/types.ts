@@ -64,6 +64,9 @@ export interface KeySignature {
   mode: "major" | "minor";
 }
 
+/** The key of a score until a bar states another. */
+export const C_MAJOR: KeySignature = { fifths: 0, mode: "major" };
+
 /** What all tracks share at one measure index. */
 export interface Bar {
   /** Quarter notes per minute from this bar on. The first bar uses `Score.tempo` instead. */

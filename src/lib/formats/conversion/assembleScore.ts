@@ -9,7 +9,7 @@ import {
 } from "@/lib/instrument/tuning";
 import {
   type Bar,
-  type KeySignature,
+  C_MAJOR,
   MAX_TEMPO,
   type Measure,
   MIN_TEMPO,
@@ -21,7 +21,6 @@ import { findGuitarSound, isBassProgram } from "./generalMidi";
 import { hasOpenPitches, resolveTuning } from "./resolveTuning";
 
 export const DEFAULT_TEMPO = 120;
-export const DEFAULT_KEY: KeySignature = { fifths: 0, mode: "major" };
 const REPLACEMENT_CHARACTER = "\uFFFD";
 
 export interface TrackDraft {
@@ -65,7 +64,7 @@ function normaliseName(name: string): string {
 /** Keeps a bar's tempo and key only where they differ from those in force. */
 function removeRestatements(bars: readonly Bar[], initialTempo: number): Bar[] {
   let currentTempo = initialTempo;
-  let currentKey = DEFAULT_KEY;
+  let currentKey = C_MAJOR;
   return bars.map(({ tempo = currentTempo, key = currentKey, ...otherFields }) => {
     const bar: Bar = otherFields;
     if (normaliseTempo(tempo) !== currentTempo) bar.tempo = normaliseTempo(tempo);

@@ -117,7 +117,8 @@ class StringAssigner {
         const displacedTie = placedNotes.find((placed) => placed.note.string === position.string);
         if (displacedTie) displacedTie.note.string = NO_STRING;
       }
-      if (note.tieFromPrev) continue;
+      const isDoubled = placedNotes.some((placed) => placed.pitch === pitch);
+      if (note.tieFromPrev || isDoubled) continue;
       if (!position) this.report.omittedNoteCount++;
       else if (foldedPitch !== pitch) this.report.movedNoteCount++;
     }

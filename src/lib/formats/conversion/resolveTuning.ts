@@ -1,17 +1,9 @@
 import { createId } from "@/lib/common/createId";
+import { createUniqueTuningName } from "@/lib/instrument/customTuning";
 import { getOpenPitches, type Tuning } from "@/lib/instrument/tuning";
 
 export function hasOpenPitches(tuning: Tuning, openPitches: readonly number[]): boolean {
   return getOpenPitches(tuning).join() === openPitches.join();
-}
-
-function createUniqueName(name: string, tunings: readonly Tuning[]): string {
-  const usedNames = new Set(tunings.map((tuning) => tuning.name.toLowerCase()));
-  let uniqueName = name;
-  for (let suffix = 2; usedNames.has(uniqueName.toLowerCase()); suffix++) {
-    uniqueName = `${name} ${suffix}`;
-  }
-  return uniqueName;
 }
 
 /**
@@ -28,6 +20,6 @@ export function resolveTuning(
   if (match) return { tuning: match, isNew: false };
 
   const id = tunings.some((tuning) => tuning.id === incoming.id) ? createId() : incoming.id;
-  const name = createUniqueName(incoming.name, tunings);
+  const name = createUniqueTuningName(incoming.name, tunings);
   return { tuning: { id, name, builtIn: false, strings: incoming.strings }, isNew: true };
 }

@@ -1,8 +1,7 @@
 import { listTimedNotes } from "@/lib/playback/score/timedNotes";
 import { createTimeline, listBars, type ScoreTimeline } from "@/lib/playback/score/timeline";
 import { parseTimeSignature, TICKS_PER_WHOLE } from "@/lib/score/time";
-import { DURATIONS, type Score, type Track } from "@/lib/score/types";
-import { DEFAULT_KEY } from "../conversion/assembleScore";
+import { C_MAJOR, DURATIONS, type Score, type Track } from "@/lib/score/types";
 import {
   assignAddresses,
   getPitchedAddress,
@@ -37,7 +36,7 @@ function createTimeSignature(timeSig: string, barTicks: number): EventBody {
 
 function createConductorEvents(score: Score, timeline: ScoreTimeline): ScheduledEvent[] {
   let { tempo } = score;
-  let key = DEFAULT_KEY;
+  let key = C_MAJOR;
   const bodiesByMeasure = score.bars.map((bar, index): EventBody[] => {
     if (index > 0) tempo = bar.tempo ?? tempo;
     key = bar.key ?? key;

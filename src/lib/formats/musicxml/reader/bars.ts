@@ -20,7 +20,7 @@ export function createBarSpans(writtenBars: readonly WrittenBar[]): BarSpan[] {
     timeSig = writtenBar.timeSig ?? timeSig;
     const fullTicks = getTimeSignatureTicks(timeSig);
     // Some programs give the whole-measure rests of a marked pickup their full length.
-    const ignoresRests = writtenBar.bar.pickup && writtenBar.contentTicks > 0;
+    const ignoresRests = writtenBar.isImplicit && writtenBar.contentTicks > 0;
     const restTicks = ignoresRests ? 0 : Math.min(writtenBar.measureRestTicks, fullTicks);
     const startTick = endTick;
     endTick += Math.max(writtenBar.contentTicks, restTicks) || fullTicks;

@@ -77,7 +77,7 @@ export async function readDocument(bytes: Uint8Array, job: Job): Promise<Written
     assertTrackCount(partById.size);
     assertMeasureCount(part.measureCount + 1);
     const writtenBar = (writtenBars[part.measureCount] ??= createWrittenBar());
-    if (isImplicit) writtenBar.bar.pickup = true;
+    writtenBar.isImplicit ||= isImplicit;
     readMeasure(content, part, writtenBar);
   }
 

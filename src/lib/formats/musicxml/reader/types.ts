@@ -72,6 +72,8 @@ export interface WrittenBar {
   contentTicks: number;
   measureRestTicks: number;
   hasJump: boolean;
+  /** Whether the file marks the bar as one that is not counted, as a pickup is. */
+  isImplicit?: boolean;
   /** Whether `bar.key` comes from a pitched part. Drum parts often state C in any key. */
   hasPitchedKey?: boolean;
   /** Whether the bar line that ends this bar opens a repeat. */

@@ -1,5 +1,5 @@
 import { findTupletGroups } from "@/lib/engraving/layout/rhythmGroups";
-import { getVoices, getVoiceTicks } from "@/lib/score/time";
+import { getTimeSignatureTicks, getVoices, getVoiceTicks } from "@/lib/score/time";
 import type { Beat } from "@/lib/score/types";
 import { writeHarmony } from "./harmony";
 import { writeElement } from "./markup";
@@ -45,11 +45,13 @@ function writeVoice(beats: readonly Beat[], voiceIndex: number, context: Measure
 
 export function writeMeasure(context: MeasureContext): string {
   const { score, track, index, barTicks } = context;
-  const { beats, secondVoice = [] } = track.measures[index];
+  const { timeSig, beats, secondVoice = [] } = track.measures[index];
+  // Without `implicit`, some programs cut or pad a bar to its time signature.
+  const isIrregular = score.bars[index].pickup || barTicks > getTimeSignatureTicks(timeSig);
   const measureNumber = score.bars[0].pickup ? index : index + 1;
   const backup = writeElement("backup", writeElement("duration", barTicks));
   const lines = [
-    `<measure number="${measureNumber}"${score.bars[index].pickup ? ' implicit="yes"' : ""}>`,
+    `<measure number="${measureNumber}"${isIrregular ? ' implicit="yes"' : ""}>`,
     writeLeftBarline(context),
     writeAttributes(context),
     writeTempo(context),

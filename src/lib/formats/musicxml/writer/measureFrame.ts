@@ -1,4 +1,5 @@
 // What surrounds a measure's notes: attributes, the tempo mark and bar lines.
+import { spellPitch } from "@/lib/engraving/spelling";
 import type { Instrument } from "@/lib/instrument/geometry";
 import { parseTimeSignature, TICKS_PER_QUARTER } from "@/lib/score/time";
 import type { Bar, KeySignature, Score, Track } from "@/lib/score/types";
@@ -19,7 +20,7 @@ function writeStaff({ track, instrument, key }: MeasureContext): string {
   if (track.instrument === "drums") return "<clef><sign>percussion</sign></clef>";
   const tunings = [...instrument.openPitches]
     .reverse()
-    .map((pitch) => writePitchFields(pitch, key, "tuning-"))
+    .map((pitch) => writePitchFields(spellPitch(pitch, key), "tuning-"))
     .map((fields, index) => `<staff-tuning line="${index + 1}">${fields}</staff-tuning>`);
   const details =
     writeElement("staff-lines", tunings.length) +

@@ -1,6 +1,6 @@
 import { getDrumNotation } from "@/lib/engraving/drumNotation";
-import { spellPitch } from "@/lib/engraving/spelling";
-import { getPitchAt, type Instrument } from "@/lib/instrument/geometry";
+import { type spellPitch, spellPitches } from "@/lib/engraving/spelling";
+import type { Instrument } from "@/lib/instrument/geometry";
 import { getBendSemitones, getNotePitch } from "@/lib/score/pitches";
 import { getBeatTicks } from "@/lib/score/time";
 import type { Beat, KeySignature, Note } from "@/lib/score/types";
@@ -18,16 +18,21 @@ export interface BeatContext {
   endsTuplet: boolean;
 }
 
-/** A note with the notes of the next beat that it leads to. */
+type SpelledPitch = ReturnType<typeof spellPitch>;
+
+/** A note with its spelling in its chord, and what it leads to in the next beat. */
 interface LinkedNote {
   note: Note;
+  spelling: SpelledPitch;
   nextOnString: Note | undefined;
   isTiedToNext: boolean;
 }
 
 /** `prefix` is "tuning-" for a string's pitch. */
-export function writePitchFields(pitch: number, key: KeySignature, prefix: string = ""): string {
-  const { step, alter, octave } = spellPitch(pitch, key);
+export function writePitchFields(
+  { step, alter, octave }: SpelledPitch,
+  prefix: string = "",
+): string {
   return (
     writeElement(`${prefix}step`, step) +
     writeElement(`${prefix}alter`, alter || undefined) +
@@ -35,11 +40,8 @@ export function writePitchFields(pitch: number, key: KeySignature, prefix: strin
   );
 }
 
-function writeSound(note: Note | undefined, { instrument, key }: BeatContext): string {
-  if (!note) return "<rest/>";
-  if (note.drumPitch === undefined) {
-    return writeElement("pitch", writePitchFields(getPitchAt(instrument, note), key));
-  }
+function writeSound({ note, spelling }: LinkedNote): string {
+  if (note.drumPitch === undefined) return writeElement("pitch", writePitchFields(spelling));
   const { step, octave } = getDrumNotation(note.drumPitch);
   const position = writeElement("display-step", step) + writeElement("display-octave", octave);
   return writeElement("unpitched", position);
@@ -118,7 +120,7 @@ function writeNote(beat: Beat, linked: LinkedNote | undefined, context: BeatCont
     "note",
     (beat.grace ? '<grace slash="yes"/>' : "") +
       (isFirst ? "" : "<chord/>") +
-      writeSound(note, context) +
+      (linked ? writeSound(linked) : "<rest/>") +
       (beat.grace ? "" : writeElement("duration", getBeatTicks(beat))) +
       writeTies("tie", linked) +
       (isDrum ? `<instrument id="${getInstrumentId(context.trackIndex, note.drumPitch)}"/>` : "") +
@@ -133,15 +135,21 @@ function writeNote(beat: Beat, linked: LinkedNote | undefined, context: BeatCont
 /** Returns one line for each note of `beat`. */
 export function writeBeat(beat: Beat, context: BeatContext): string[] {
   if (beat.notes.length === 0) return [writeNote(beat, undefined, context)];
-  const { nextNotes, instrument } = context;
-  return beat.notes.map((note) => {
+  const { nextNotes, instrument, key } = context;
+  const pitches = beat.notes.map((note) => getNotePitch(note, instrument));
+  const spellings = spellPitches(pitches, key);
+  return beat.notes.map((note, index) => {
     const nextOnString = nextNotes.find(({ string }) => string === note.string);
     const isTiedToNext = nextNotes.some(
       (next) =>
         next.tieFromPrev &&
         next.string === note.string &&
-        getNotePitch(next, instrument) === getNotePitch(note, instrument),
+        getNotePitch(next, instrument) === pitches[index],
     );
-    return writeNote(beat, { note, nextOnString, isTiedToNext }, context);
+    return writeNote(
+      beat,
+      { note, spelling: spellings[index], nextOnString, isTiedToNext },
+      context,
+    );
   });
 }

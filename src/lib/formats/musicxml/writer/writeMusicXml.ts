@@ -1,8 +1,7 @@
 import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
 import { getTrackInstrument } from "@/lib/score/pitches";
 import { getBarTicks } from "@/lib/score/time";
-import type { Score } from "@/lib/score/types";
-import { DEFAULT_KEY } from "../../conversion/assembleScore";
+import { C_MAJOR, type Score } from "@/lib/score/types";
 import type { ExportContext } from "../../types";
 import { SOFTWARE_NAME } from "../vocabulary";
 import { escapeText, getPartId, writeElement } from "./markup";
@@ -23,7 +22,7 @@ export async function writeMusicXml(score: Score, context: ExportContext): Promi
   const ticksByBar = score.bars.map((_, index) => getBarTicks(score, index));
   for (const track of score.tracks) {
     const instrument = getTrackInstrument(score, track, context.tunings);
-    let key = DEFAULT_KEY;
+    let key = C_MAJOR;
     lines.push(`<part id="${getPartId(track.order)}">`);
     for (const [index, barTicks] of ticksByBar.entries()) {
       await context.job.reportProgress(
