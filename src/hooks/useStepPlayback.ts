@@ -38,7 +38,8 @@ export function useStepPlayback(owner: string): StepPlayback {
 
   useAnimationFrame(isPlaying, () => {
     const positionSec = transport.getPositionSec();
-    if (positionSec !== null) setStepIndex(findStepIndex(steps, positionSec));
+    const audibleIndex = findStepIndex(steps, positionSec ?? 0);
+    if (audibleIndex !== stepIndex) setStepIndex(audibleIndex);
   });
 
   const playSteps = useCallback(

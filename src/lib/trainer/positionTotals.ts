@@ -5,6 +5,8 @@ import type { TrainerMode } from "./neckView";
 
 /** The weight of the newest answer in the exponential moving averages. */
 const SMOOTHING_FACTOR = 0.35;
+/** Assumed before the first answer, so that one lucky guess does not mark a position as known. */
+export const PRIOR_MISS_RATE = 0.3;
 /** A longer answer is an interruption, and would mark its position as slow for weeks. */
 const MAX_COUNTED_MS = 20_000;
 
@@ -34,14 +36,14 @@ export function addAnswerToTotals(
   { isCorrect, elapsedMs }: TimedAnswer,
 ): PositionTotals {
   const countedMs = Math.min(Math.round(elapsedMs), MAX_COUNTED_MS);
-  const updateAverage = (average: number | undefined, value: number): number =>
-    average === undefined ? value : average + SMOOTHING_FACTOR * (value - average);
+  const updateAverage = (average: number, value: number): number =>
+    average + SMOOTHING_FACTOR * (value - average);
   return {
     answerCount: (totals?.answerCount ?? 0) + 1,
     correctCount: (totals?.correctCount ?? 0) + (isCorrect ? 1 : 0),
     totalMs: (totals?.totalMs ?? 0) + countedMs,
-    recentMissRate: updateAverage(totals?.recentMissRate, isCorrect ? 0 : 1),
-    recentMs: Math.round(updateAverage(totals?.recentMs, countedMs)),
+    recentMissRate: updateAverage(totals?.recentMissRate ?? PRIOR_MISS_RATE, isCorrect ? 0 : 1),
+    recentMs: Math.round(updateAverage(totals?.recentMs ?? countedMs, countedMs)),
   };
 }
 

@@ -1,15 +1,14 @@
 import { clampToRange, computePercentile, computeSum } from "@/lib/common/math";
 import type { FretPosition } from "@/lib/instrument/geometry";
-import type { PositionTotals } from "./positionTotals";
+import { type PositionTotals, PRIOR_MISS_RATE } from "./positionTotals";
 
 /** Returns a number from 0 up to, but not including, 1. */
 export type RandomSource = () => number;
 
 /** A position that is answered correctly at the player's usual speed has weight 1. */
-const UNASKED_WEIGHT = 2.5;
-const MISS_WEIGHT = 10;
+const MISS_WEIGHT = 24;
 /** Added in full at twice the player's median time. */
-const SLOWNESS_WEIGHT = 5;
+const SLOWNESS_WEIGHT = 6;
 const WEAK_SPOT_COUNT = 8;
 
 export function pickRandomItem<Item>(items: readonly Item[], getRandom: RandomSource): Item {
@@ -17,12 +16,13 @@ export function pickRandomItem<Item>(items: readonly Item[], getRandom: RandomSo
 }
 
 function computeWeight(totals: PositionTotals | undefined, medianMs: number): number {
-  if (!totals) return UNASKED_WEIGHT;
-  const slowness = clampToRange(totals.recentMs / Math.max(1, medianMs) - 1, 0, 1);
-  return 1 + MISS_WEIGHT * totals.recentMissRate + SLOWNESS_WEIGHT * slowness;
+  const missRate = totals?.recentMissRate ?? PRIOR_MISS_RATE;
+  const slowness = totals ? clampToRange(totals.recentMs / Math.max(1, medianMs) - 1, 0, 1) : 0;
+  // Squaring the miss rate sets repeated misses well apart from a single slip.
+  return 1 + MISS_WEIGHT * missRate ** 2 + SLOWNESS_WEIGHT * slowness;
 }
 
-export interface SelectionOptions {
+interface SelectionOptions {
   getTotals: (position: FretPosition) => PositionTotals | undefined;
   /** Draws only from the weakest of the positions that have been asked before. */
   weakSpotsOnly: boolean;

@@ -6,6 +6,7 @@ import { useSetting } from "@/hooks/useSetting";
 import { useStepPlayback } from "@/hooks/useStepPlayback";
 import type { FretPosition } from "@/lib/instrument/geometry";
 import { DRILL_MODES, type DrillId, PROMPT_COUNT } from "@/lib/trainer/drills";
+import { createNoteSteps, SLOW_NOTE_SEC } from "@/lib/trainer/playbackSteps";
 import { createPrompt, type DrillSetup } from "@/lib/trainer/prompts/createPrompt";
 import {
   applyResponse,
@@ -64,7 +65,12 @@ export function useDrillSession(options: DrillOptions): DrillControls {
   const readElapsedMs = usePromptTimer(prompt, isActive);
 
   function submitResponse(response: DrillResponse): void {
-    if (verdict) return;
+    if (verdict) {
+      // The neck stays playable after the verdict, for comparing a note with the answer.
+      if (response.kind === "position")
+        playSteps(createNoteSteps(instrument, [response.position], SLOW_NOTE_SEC));
+      return;
+    }
     const nextSession = applyResponse(session, response, readElapsedMs(), instrument);
     setSession(nextSession);
     const isMiss = nextSession.verdict?.isCorrect === false;
