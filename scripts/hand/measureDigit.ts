@@ -51,15 +51,33 @@ function measureSlice(
   return { center: center.applyQuaternion(rotation).add(origin), radiusMm };
 }
 
+/** Moves the source's tip joint outwards until it is one radius from the end of the skin. */
+function fitTipJoint(skin: Vector3[], endJoint: HandJoint, tipJoint: HandJoint): HandJoint {
+  const { radiusMm } = measureSlice(
+    skin,
+    tipJoint.position,
+    computeBoneRotation(endJoint, tipJoint),
+  );
+  const direction = tipJoint.position.clone().sub(endJoint.position).normalize();
+  const lengthMm = Math.max(
+    ...skin.map((point) => point.clone().sub(endJoint.position).dot(direction)),
+  );
+  return {
+    ...tipJoint,
+    position: endJoint.position.clone().addScaledVector(direction, lengthMm - radiusMm),
+  };
+}
+
 /** Fits a chain of capsules to a digit's skin, so that the solver collides what is drawn. */
 export function measureDigit(
-  joints: HandJoint[],
+  sourceJoints: HandJoint[],
   vertices: HandVertex[],
   digitIndex: number,
 ): DigitMeasurements {
   const skin = vertices
     .filter((vertex) => getDigitWeight(vertex, digitIndex) > 0.7)
     .map((vertex) => vertex.position);
+  const joints = [...sourceJoints.slice(0, 3), fitTipJoint(skin, sourceJoints[2], sourceJoints[3])];
   const slices = [1, 2, 3].map((index) =>
     measureSlice(
       skin,

@@ -7,6 +7,7 @@ import type { FingerContact, Grip } from "./grip";
 import type { Digit, HandSkeleton } from "./skeleton";
 
 const SPHERES_PER_BONE = 6;
+const SPHERES_PER_BARRE_BONE = 30;
 
 /** Clinical ranges of motion; extension includes what pressing on a string adds passively. */
 const FINGER_RANGES_DEG = { base: [-30, 90], spread: [-40, 40], middle: [0, 110], end: [-30, 85] };
@@ -15,7 +16,7 @@ const THUMB_RANGES_DEG = { abduction: [0, 80], middle: [-15, 60], end: [-35, 80]
 export interface PoseReport {
   /** For each pressing finger, how far its skin is from its target; for a barre, the worst string. */
   contactErrorsMm: number[];
-  /** Fingers whose tip is not between their fret and the one before. */
+  /** Fingers that do not press between their fret and the one before. */
   fingersOutsideFret: number[];
   jointsOutOfRange: string[];
   neckPenetrationMm: number;
@@ -56,19 +57,23 @@ export function measureOutlineDistanceMm(stringCount: number, point: Vector3): n
   return isInside ? -distanceMm : distanceMm;
 }
 
-function measureContactErrorMm(
+/** For each of a contact's strings, finds the point of the finger's underside that presses it. */
+function findPressPoints(
   digit: Digit,
   { stringIndices, x }: FingerContact,
   stringCount: number,
-): number {
+): { x: number; errorMm: number }[] {
   const spheres =
-    stringIndices.length > 1 ? listSpheres(digit, 30) : listSpheres(digit, 1).slice(-1);
+    stringIndices.length > 1
+      ? listSpheres(digit, SPHERES_PER_BARRE_BONE)
+      : listSpheres(digit, 1).slice(-1);
   const undersides = spheres.map(({ center, radiusMm }) => center.setZ(center.z - radiusMm));
-  const errorsMm = stringIndices.map((stringIndex) => {
+  return stringIndices.map((stringIndex) => {
     const target = new Vector3(x, getStringY(stringCount, stringIndex, x), FRET_HEIGHT_MM);
-    return Math.min(...undersides.map((underside) => underside.distanceTo(target)));
+    const errorsMm = undersides.map((underside) => underside.distanceTo(target));
+    const errorMm = Math.min(...errorsMm);
+    return { x: undersides[errorsMm.indexOf(errorMm)].x, errorMm };
   });
-  return Math.max(...errorsMm);
 }
 
 function measureJointAnglesDeg(
@@ -127,16 +132,18 @@ export function checkPose(skeleton: HandSkeleton, { frets, contacts }: Grip): Po
     .flat()
     .filter(({ center, radiusMm }) => center.z < radiusMm);
 
+  const presses = contacts.map((contact) => ({
+    ...contact,
+    points: findPressPoints(skeleton.digits[contact.finger], contact, frets.length),
+  }));
+
   return {
-    contactErrorsMm: contacts.map((contact) =>
-      measureContactErrorMm(skeleton.digits[contact.finger], contact, frets.length),
-    ),
-    fingersOutsideFret: contacts
-      .filter(({ finger, fret }) => {
-        const tipX = skeleton.digits[finger].joints[3].x;
-        return tipX <= getFretX(fret - 1) || tipX >= getFretX(fret);
-      })
-      .map((contact) => contact.finger),
+    contactErrorsMm: presses.map(({ points }) => Math.max(...points.map((point) => point.errorMm))),
+    fingersOutsideFret: presses
+      .filter(({ fret, points }) =>
+        points.some(({ x }) => x <= getFretX(fret - 1) || x >= getFretX(fret)),
+      )
+      .map((press) => press.finger),
     jointsOutOfRange: listJointsOutOfRange(skeleton),
     neckPenetrationMm: Math.max(0, ...spheresBelowFretboard.map((sphere) => -measureGapMm(sphere))),
     fingerOverlapMm: measureOverlapMm(fingerSpheres),

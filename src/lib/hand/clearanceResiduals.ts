@@ -20,7 +20,9 @@ import { FINGERS, type HandSkeleton, THUMB } from "./skeleton";
 
 const NECK_WEIGHT = 4;
 const OVERLAP_WEIGHT = 1.2;
-const WOOD_CLEARANCE_MM = 1;
+const WOOD_CLEARANCE_MM = 1.1;
+/** Keeps the fretboard's edge from fitting between two sample points of a finger. */
+const EDGE_MARGIN_MM = 1;
 /** How far an arched finger stays above the strings that it must not touch. */
 const STRING_CLEARANCE_MM = 2.5;
 /** Fingers that lie side by side flatten each other a little. */
@@ -54,7 +56,7 @@ export function measureNeckDistance(
   { x, y, z }: Vector3,
   topZ: number,
 ): { distanceMm: number; normal: Vector3 } {
-  const halfWidthMm = getHalfWidthMm(stringCount, x);
+  const halfWidthMm = getHalfWidthMm(stringCount, x) + EDGE_MARGIN_MM;
   const depthMm = z + FRETBOARD_THICKNESS_MM;
   if (depthMm < 0) {
     // A first-order estimate of the distance to the ellipse of the back.
@@ -151,7 +153,7 @@ export function listClearanceResiduals(skeleton: HandSkeleton, grip: Grip): Resi
     const topZ = isFlat ? 0 : getStringZ(palm.position.x) + STRING_CLEARANCE_MM;
     residuals.push(...listNeckResiduals(skeleton, grip, points.slice(0, -1), topZ));
     for (const otherPoints of pointsByDigit.slice(finger + 1, finger + 3))
-      residuals.push(...listOverlapResiduals(skeleton, points.slice(2), otherPoints.slice(2)));
+      residuals.push(...listOverlapResiduals(skeleton, points.slice(1), otherPoints.slice(2)));
   }
   if (grip.capo > 0) residuals.push(...listCapoResiduals(skeleton, grip, pointsByDigit[1]));
   return residuals;

@@ -6,7 +6,7 @@ import {
   getStringY,
   getStringZ,
 } from "@/lib/neck/dimensions";
-import { Vector3 } from "@/lib/neck/linearAlgebra";
+import { degToRad, Vector3 } from "@/lib/neck/linearAlgebra";
 import { measureNeckDistance } from "./clearanceResiduals";
 import { type FingerContact, type Grip, isBarre } from "./grip";
 import type { Residual } from "./leastSquares";
@@ -24,18 +24,19 @@ import {
 const HEIGHT_WEIGHT = 5;
 const PRESS_WEIGHT = 3;
 const BARRE_ALIGNMENT_WEIGHT = 2;
-const THUMB_WEIGHT = 1.5;
+const THUMB_WEIGHT = 2;
 const POSTURE_WEIGHT = 0.8;
 const HINT_WEIGHT = 0.18;
 const COUPLING_WEIGHT = 5;
 
-/** The last joint stands this far above the fingertip, so that the finger lands on its tip. */
-const MIN_END_JOINT_RISE_MM = 10.3;
+/** A finger comes down at least this steeply, so that it lands on its tip. */
+const MIN_LANDING_SINE = Math.sin(degToRad(57));
 const MIN_HOVER_MM = 9;
 const MAX_HOVER_MM = 18;
 /** By finger: unused fingers wait on the treble side, where they do not seem to be pressing. */
 const MIN_HOVER_Y_FRACTIONS: Record<number, number> = { 1: 0.2, 2: 0, 3: 0.4, 4: 0.75 };
 const THUMB_Y = -3;
+const THUMB_TIP_GAP_MM = 0.4;
 const THUMB_JOINT_GAP_MM = 2.5;
 const MAX_EDGE_OVERHANG_MM = 9;
 /** One tendon bends a finger's last two joints together, in about this ratio. */
@@ -88,7 +89,7 @@ function listPressGoals(
     {
       point: endJoint,
       axis: "z",
-      minimum: tipZ + MIN_END_JOINT_RISE_MM,
+      minimum: tipZ + MIN_LANDING_SINE * BONE_LENGTHS_MM[finger][2],
       maximum: Infinity,
       weight: POSTURE_WEIGHT,
     },
@@ -176,7 +177,7 @@ function listThumbGoals(skeleton: HandSkeleton, grip: Grip): Goal[] {
 /** Rests the thumb's pad on the back of the neck. */
 function listThumbPadResiduals(skeleton: HandSkeleton, grip: Grip): Residual[] {
   return [
-    { point: getTip(skeleton, THUMB), gapMm: 0, weight: THUMB_WEIGHT },
+    { point: getTip(skeleton, THUMB), gapMm: THUMB_TIP_GAP_MM, weight: THUMB_WEIGHT },
     {
       point: getBonePoint(skeleton, THUMB, 1, 1),
       gapMm: THUMB_JOINT_GAP_MM,

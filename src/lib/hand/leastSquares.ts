@@ -27,7 +27,8 @@ interface Estimate {
 const INITIAL_DAMPING = 1;
 const DAMPING_DECREASE = 0.35;
 const DAMPING_INCREASE = 8;
-const MIN_RELATIVE_IMPROVEMENT = 0.01;
+const MIN_RELATIVE_IMPROVEMENT = 0.04;
+const MAX_STALLED_ITERATION_COUNT = 2;
 /** Added to the diagonal to hold a parameter that is being pushed past its bound. */
 const BOUND_STIFFNESS = 1e9;
 
@@ -106,13 +107,14 @@ export function minimizeResiduals(
 
   let best = evaluateValues(parameters.map((parameter) => parameter.preferred));
   let damping = INITIAL_DAMPING;
+  let stalledCount = 0;
   for (let iteration = 0; iteration < maxIterationCount; iteration++) {
     const candidate = evaluateValues(computeNextValues(parameters, best, damping));
     const improvement = 1 - candidate.cost / best.cost;
     damping *= improvement > 0 ? DAMPING_DECREASE : DAMPING_INCREASE;
-    if (improvement <= 0) continue;
-    best = candidate;
-    if (improvement < MIN_RELATIVE_IMPROVEMENT) break;
+    if (improvement > 0) best = candidate;
+    stalledCount = Math.abs(improvement) < MIN_RELATIVE_IMPROVEMENT ? stalledCount + 1 : 0;
+    if (stalledCount === MAX_STALLED_ITERATION_COUNT) break;
   }
   return best.values;
 }

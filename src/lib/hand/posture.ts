@@ -66,8 +66,8 @@ export function getHoverX(grip: Grip, finger: number): number {
 
 function listThumbParameters(): Parameter[] {
   return [
-    createAngle([-25, 15, 50], 18),
-    createAngle([-35, 0, 35], 14),
+    createAngle([-25, 20, 50], 18),
+    createAngle([-35, -16, 25], 14),
     createAngle([-15, 20, 45], 10),
     createAngle([-10, 10, 55], 10),
     createAngle([-30, -10, 60], 10),
@@ -95,7 +95,7 @@ function listPalmParameters(grip: Grip): Parameter[] {
   const hasIndexBarre = grip.contacts.some((contact) => contact.finger === 1 && isBarre(contact));
   return [
     createLength(hasIndexBarre ? x : x - 12, 40),
-    createLength(getHalfWidthMm(grip.frets.length, x) + 28, 15),
+    createLength(getHalfWidthMm(grip.frets.length, x) + 32, 12),
     createLength(5, 12),
     createAngle([-18, hasIndexBarre ? -3 : 14, 40], 6),
     createAngle([-28, -14, 8], 6),

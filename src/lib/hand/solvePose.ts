@@ -5,7 +5,7 @@ import { minimizeResiduals, type Residual } from "./leastSquares";
 import { listPoseParameters } from "./posture";
 import { computeSkeleton, type HandPose } from "./skeleton";
 
-const MAX_ITERATION_COUNT = 20;
+const MAX_ITERATION_COUNT = 18;
 
 /** Solves the palm and all five digits together for the most relaxed pose that holds `grip`. */
 export function solvePose(grip: Grip): HandPose {

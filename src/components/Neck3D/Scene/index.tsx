@@ -1,10 +1,10 @@
-import { Canvas, useFrame, useThree } from "@react-three/fiber";
 import { type ReactElement, useEffect, useRef } from "react";
 import type { Group } from "three";
 import { computeSkeleton } from "@/lib/hand/skeleton";
 import { listBoneTransforms, listJointSpheres } from "@/lib/hand/skinning";
 import { computeViewMatrix, FIELD_OF_VIEW_DEG, getFocalLength } from "@/lib/neck/view";
 import type { HandMode, SceneProps } from "../types";
+import { Canvas, useFrame, useThree } from "./fiber";
 import { HandMesh } from "./HandMesh";
 import { CapoMesh, NeckMeshes } from "./NeckMeshes";
 import { StringMesh } from "./StringMesh";

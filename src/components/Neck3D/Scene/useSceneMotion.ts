@@ -1,4 +1,3 @@
-import { useThree } from "@react-three/fiber";
 import { useLayoutEffect, useMemo, useState } from "react";
 import { getFocusX } from "@/lib/hand/markers";
 import type { HandPose } from "@/lib/hand/skeleton";
@@ -8,6 +7,7 @@ import { lerp } from "@/lib/neck/linearAlgebra";
 import { Transition } from "@/lib/neck/transition";
 import { interpolateViews, type NeckView } from "@/lib/neck/view";
 import type { SceneProps } from "../types";
+import { useThree } from "./fiber";
 
 const POSE_DURATION_MS = 380;
 const CAMERA_DURATION_MS = 450;

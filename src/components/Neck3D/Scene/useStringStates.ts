@@ -1,9 +1,9 @@
-import { useThree } from "@react-three/fiber";
 import { useEffect, useRef } from "react";
 import { createRange } from "@/lib/common/math";
 import { MAX_STRING_COUNT } from "@/lib/instrument/geometry";
 import { getStringDisplacementMm, getStringStop, hasVibrationEnded } from "@/lib/neck/strings";
 import type { SceneProps, StringPluck } from "../types";
+import { useThree } from "./fiber";
 
 type GetStringStates = (nowMs: number) => { stringStates: Float32Array; isVibrating: boolean };
 

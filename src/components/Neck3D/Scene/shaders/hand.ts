@@ -74,17 +74,17 @@ const vec3 LIGHT_WRAP = vec3(0.55, 0.32, 0.26);
 
 // Returns a value that is below 1 inside the nail.
 float measureNailDistance() {
-  vec2 offset = abs(skinDetail.xy - vec2(0.0, 0.22)) / vec2(0.7, 0.92);
+  vec2 offset = abs(skinDetail.xy - vec2(0.0, -0.14)) / vec2(0.74, 1.0);
   return pow(pow(offset.x, 2.8) + pow(offset.y, 2.8), 1.0 / 2.8) + smoothstep(-0.3, 0.0, skinDetail.z);
 }
 
 vec3 computeSkinColor(float nailDistance, float nailMask) {
   float knuckle = 1.0 - smoothstep(0.0, 8.0, skinDetail.w);
-  float fingertip = smoothstep(-2.2, 0.8, skinDetail.y);
+  float fingertip = smoothstep(-2.8, 0.4, skinDetail.y);
   vec3 color = mix(skinColor, flushedColor, max(0.45 * knuckle, 0.65 * fingertip));
   float crease = smoothstep(0.3, 1.0, cos(skinDetail.w * 3.4)) * (1.0 - smoothstep(0.0, 4.5, skinDetail.w));
   float cuticle = 1.0 - smoothstep(0.0, 0.16, abs(nailDistance - 1.02));
-  vec3 nail = mix(nailColor, vec3(0.9, 0.82, 0.74), smoothstep(0.88, 1.0, skinDetail.y));
+  vec3 nail = mix(nailColor, vec3(0.9, 0.82, 0.74), smoothstep(0.62, 0.76, skinDetail.y));
   return mix(color, nail, nailMask) * (1.0 - vec3(0.1, 0.16, 0.17) * (0.7 * crease + 1.3 * cuticle));
 }
 

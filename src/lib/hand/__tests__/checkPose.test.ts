@@ -1,0 +1,45 @@
+import { checkPose } from "../checkPose";
+import { planGrip } from "../grip";
+import {
+  ANGLE_INDICES,
+  ANGLES_PER_DIGIT,
+  computeSkeleton,
+  PALM_PARAMETER_OFFSET,
+} from "../skeleton";
+import { solvePose } from "../solvePose";
+
+const PALM_X = PALM_PARAMETER_OFFSET;
+const PALM_Z = PALM_PARAMETER_OFFSET + 2;
+
+function checkAlteredPose(parameterIndex, change) {
+  const grip = planGrip({ frets: [-1, 3, 2, 0, 1, 0], fingers: [0, 3, 2, 0, 1, 0] }, 0);
+  const pose = [...solvePose(grip)];
+  pose[parameterIndex] += change;
+  return checkPose(computeSkeleton(pose), grip);
+}
+
+test("reports how far lifted fingertips are from their strings", () => {
+  expect(checkAlteredPose(PALM_Z, 5).contactErrorsMm.map(Math.round)).toEqual([5, 5, 5]);
+});
+
+test("reports fingers that have slid past their frets", () => {
+  expect(checkAlteredPose(PALM_X, 10).fingersOutsideFret).toEqual([1, 2, 3]);
+});
+
+test("reports fingers pushed into the fretboard", () => {
+  expect(checkAlteredPose(PALM_Z, -12).neckPenetrationMm).toBeGreaterThan(10);
+});
+
+test("reports a thumb that has left the neck", () => {
+  expect(checkAlteredPose(PALM_Z, -12).thumbGapMm).toBeGreaterThan(10);
+});
+
+test("reports a joint that is bent backwards", () => {
+  const report = checkAlteredPose(2 * ANGLES_PER_DIGIT + ANGLE_INDICES.middleFlexion, -2);
+  expect(report.jointsOutOfRange).toEqual([expect.stringMatching(/^digit 2 middle: -/)]);
+});
+
+test("reports a finger swung into its neighbour", () => {
+  const report = checkAlteredPose(2 * ANGLES_PER_DIGIT + ANGLE_INDICES.spread, 0.5);
+  expect(report.fingerOverlapMm).toBeGreaterThan(6);
+});
