@@ -85,15 +85,37 @@ describe("grouping", () => {
     expect(getLengths(getVoice(buildScore([beats])).tupletGroups)).toEqual([2, 3]);
   });
 
+  test("a short triplet shares the beam of its pulse", () => {
+    const score = buildScore([[...buildNotes(1, 8), ...buildNotes(3, 16, TRIPLET)]]);
+    expect(getLengths(getVoice(score).stemGroups)).toEqual([4]);
+  });
+
   test("a sextuplet is one bracket", () => {
     const score = buildScore([buildNotes(6, 16, { tuplet: { actual: 6, normal: 4 } })]);
     expect(getLengths(getVoice(score).tupletGroups)).toEqual([6]);
   });
 });
 
-test("beats of two voices that start together are aligned", () => {
-  const score = buildScore([buildNotes(8, 8)]);
-  score.tracks[0].measures[0].secondVoice = [buildBeat(2, [[6, 0]]), buildBeat(2, [[5, 0]])];
-  const [upperVoice, lowerVoice] = getContent(score).voices;
-  expect(lowerVoice.beats[1].offset).toBe(upperVoice.beats[4].offset);
+describe("two voices", () => {
+  function getVoices(beats, secondVoice) {
+    const score = buildScore([beats]);
+    score.tracks[0].measures[0].secondVoice = secondVoice;
+    return getContent(score).voices;
+  }
+
+  test("beats that start together are aligned", () => {
+    const [melody, bass] = getVoices(buildNotes(8, 8), [buildBeat(2, [[6, 0]]), buildBeat(2)]);
+    expect(bass.beats[1].offset).toBe(melody.beats[4].offset);
+  });
+
+  test("a bass line in the first voice has its stems down", () => {
+    const voices = getVoices([buildBeat(4, [[6, 0]])], buildMelody([0]));
+    expect(voices.map(({ beats }) => beats[0].stemDirection)).toEqual([-1, 1]);
+  });
+
+  test("a rest moves clear of the other voice's note", () => {
+    const [upperVoice, lowerVoice] = getVoices([buildBeat(4, [[4, 0]])], [buildBeat(4)]);
+    const noteStep = upperVoice.beats[0].notes[0].staffStep;
+    expect(lowerVoice.beats[0].restStaffStep).toBeLessThan(noteStep - 4);
+  });
 });

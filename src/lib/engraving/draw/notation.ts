@@ -29,7 +29,6 @@ const NOTEHEAD_SUFFIXES: Record<Notehead, string> = {
 };
 /** From a double flat to a double sharp. */
 const ACCIDENTAL_CODES = ["bb", "b", "n", "#", "##"];
-const TWO_VOICE_REST_STAFF_STEPS = 4;
 const MAX_BEAM_SLOPE = 0.125;
 /** VexFlow tries 20 steps by default, which takes a sixth of the time of a measure. */
 const BEAM_SLOPE_STEP_COUNT = 4;
@@ -43,11 +42,12 @@ function getVexflowKey(staffStep: number, notehead: Notehead): string {
   return `${STEPS[diatonicStep - octave * STEPS.length]}/${octave}${NOTEHEAD_SUFFIXES[notehead]}`;
 }
 
-function createRest({ beat, stemDirection }: WrittenBeat, hasTwoVoices: boolean): StaveNote {
-  // A whole rest hangs from the line above the middle one.
-  const usualStaffStep = beat.duration === 1 ? 2 : 0;
-  const staffStep = hasTwoVoices ? stemDirection * TWO_VOICE_REST_STAFF_STEPS : usualStaffStep;
-  const fields = { keys: [getVexflowKey(staffStep, "normal")], duration: `${beat.duration}r` };
+function createRest({ beat, restStaffStep, stemDirection }: WrittenBeat): StaveNote {
+  const fields = {
+    keys: [getVexflowKey(restStaffStep, "normal")],
+    duration: `${beat.duration}r`,
+    stem_direction: stemDirection,
+  };
   return beat.grace ? new GraceNote(fields) : new StaveNote(fields);
 }
 
@@ -102,7 +102,7 @@ function drawBeats(stave: Stave, measure: PlacedMeasure): void {
 
   function getStaveNotes(column: Column): StaveNote[] {
     return column.beats.map((writtenBeat) => {
-      const staveNote = chordByBeat.get(writtenBeat) ?? createRest(writtenBeat, voices.length > 1);
+      const staveNote = chordByBeat.get(writtenBeat) ?? createRest(writtenBeat);
       if (writtenBeat.beat.dotted) Dot.buildAndAttach([staveNote], { all: true });
       return staveNote;
     });

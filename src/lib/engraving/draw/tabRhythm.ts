@@ -102,7 +102,7 @@ export function drawTabRhythm(canvas: Canvas, system: System, measure: PlacedMea
   const { voices } = measure.plan.content;
   const { technique, lowerRhythm } = system.bandTops;
   for (const voice of voices) {
-    const side = voice === voices.at(-1) ? -1 : 1;
+    const { side } = voice;
     const tipY = (side === 1 ? technique : lowerRhythm) - side * TAB_RHYTHM_HEIGHT;
     const row: RhythmRow = { canvas, measure, side, tipY };
 

@@ -25,6 +25,7 @@ const STEM_LENGTH = 38;
 const EXTRA_BEAM_LENGTH = 7.5;
 const NOTEHEAD_CLEARANCE = 8;
 const ACCIDENTAL_CLEARANCE = 16;
+const REST_CLEARANCE = 20;
 const BAND_HEIGHTS = { tempo: 26, ending: 22, chord: 20, palmMute: 14, vibrato: 11, aboveTab: 10 };
 const LEGATO_LABEL_HEIGHT = 17;
 const BEND_HEIGHT = 26;
@@ -51,8 +52,11 @@ export function getTabHeight(style: StaffStyle): number {
 /** Returns how far the heads and stems of `beats` reach past the notation staff towards `side`. */
 export function getNotationOverhang(beats: readonly WrittenBeat[], side: Direction): number {
   let overhang = 0;
-  for (const { beat, notes, stemDirection } of beats) {
-    if (notes.length === 0) continue;
+  for (const { beat, notes, stemDirection, restStaffStep } of beats) {
+    if (notes.length === 0) {
+      overhang = Math.max(overhang, REST_CLEARANCE - getStaffStepY(side * restStaffStep));
+      continue;
+    }
     const { staffStep, accidental } = notes[side === 1 ? notes.length - 1 : 0];
     let clearance = accidental === null ? NOTEHEAD_CLEARANCE : ACCIDENTAL_CLEARANCE;
     if (stemDirection === side && (beat.duration > 1 || beat.grace)) {
@@ -96,8 +100,9 @@ export function getBandHeights(voices: readonly WrittenVoice[], style: StaffStyl
     heights.aboveNotation = getNotationMargin(voices, 1);
     heights.belowNotation = getNotationMargin(voices, -1);
   } else {
-    heights.lowerRhythm = getTabRhythmHeight(voices[voices.length - 1]);
-    if (voices.length > 1) heights.upperRhythm = getTabRhythmHeight(voices[0]);
+    for (const voice of voices) {
+      heights[voice.side === 1 ? "upperRhythm" : "lowerRhythm"] = getTabRhythmHeight(voice);
+    }
   }
   return heights;
 }

@@ -24,7 +24,7 @@ export const NOTEHEAD_WIDTH = 12;
 export const BEND_WIDTH = 14;
 const QUARTER_NOTE_SPACING = 30;
 const MIN_COLUMN_GAP = 5;
-const BARLINE_GAP = 9;
+const BARLINE_GAP = 11;
 const ACCIDENTAL_WIDTH = 12;
 const MAX_ACCIDENTAL_COLUMN_COUNT = 4;
 const DOT_WIDTH = 7;
@@ -81,8 +81,8 @@ function getNotationMargins({ beats }: Column, flaggedBeats: ReadonlySet<Written
     right = Math.max(right, stemSideWidth + (beat.dotted ? DOT_WIDTH : 0));
     if (stemDirection === -1) left = Math.max(left, displacement);
   }
-  const upperNote = beats[0]?.notes[0];
-  const lowerNote = beats[1]?.notes.at(-1);
+  const upperNote = beats.find(({ stemDirection }) => stemDirection === 1)?.notes[0];
+  const lowerNote = beats.find(({ stemDirection }) => stemDirection === -1)?.notes.at(-1);
   if (upperNote && lowerNote && upperNote.staffStep - lowerNote.staffStep <= 1) {
     right += NOTEHEAD_WIDTH;
   }

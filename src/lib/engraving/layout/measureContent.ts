@@ -3,7 +3,8 @@ import type { Beat, KeySignature, Measure } from "@/lib/score/types";
 import { getBandHeights } from "./bands";
 import { assignPositions, createColumns } from "./columns";
 import { findStemGroups, findTupletGroups } from "./rhythmGroups";
-import type { Direction, MeasureContent, StaffStyle, WrittenBeat, WrittenVoice } from "./types";
+import type { MeasureContent, StaffStyle, WrittenBeat, WrittenVoice } from "./types";
+import { assignDirections } from "./voiceDirections";
 import { assignWrittenNotes } from "./writtenNotes";
 
 interface ContentInput {
@@ -19,38 +20,30 @@ const MIN_PICKUP_WIDTH = 56;
 /** Keyed by `Measure.beats`, which keeps its identity when an insertion renumbers the measure. */
 const contentCache = new WeakMap<Beat[], { input: ContentInput; content: MeasureContent }>();
 
-function createVoice(beats: Beat[], stemDirection: Direction, timeSig: string): WrittenVoice {
+function createVoice(beats: Beat[], timeSig: string): WrittenVoice {
   let endTick = 0;
   const writtenBeats = beats.map((beat): WrittenBeat => {
     const tick = endTick;
     endTick += getBeatTicks(beat);
-    return { beat, tick, notes: [], stemDirection, offset: 0, extraWidthFraction: 0 };
+    return {
+      beat,
+      tick,
+      notes: [],
+      stemDirection: 1,
+      restStaffStep: 0,
+      offset: 0,
+      extraWidthFraction: 0,
+    };
   });
   const tupletGroups = findTupletGroups(writtenBeats);
   const stemGroups = findStemGroups(writtenBeats, tupletGroups, timeSig);
-  return { beats: writtenBeats, endTick, stemGroups, tupletGroups };
-}
-
-/** Stems point away from the note that is furthest from the middle line; grace stems point up. */
-function assignStemDirections(voice: WrittenVoice): void {
-  for (const group of voice.stemGroups) {
-    if (group[0].beat.grace) continue;
-    let lowestStep = Infinity;
-    let highestStep = -Infinity;
-    for (const { notes } of group) {
-      lowestStep = Math.min(lowestStep, notes[0].staffStep);
-      highestStep = Math.max(highestStep, notes[notes.length - 1].staffStep);
-    }
-    for (const writtenBeat of group) {
-      writtenBeat.stemDirection = lowestStep + highestStep >= 0 ? -1 : 1;
-    }
-  }
+  return { beats: writtenBeats, endTick, side: -1, stemGroups, tupletGroups };
 }
 
 function createContent({ measure, key, isPickup, style }: ContentInput): MeasureContent {
-  const voices = [createVoice(measure.beats, 1, measure.timeSig)];
+  const voices = [createVoice(measure.beats, measure.timeSig)];
   if (measure.secondVoice?.length) {
-    voices.push(createVoice(measure.secondVoice, -1, measure.timeSig));
+    voices.push(createVoice(measure.secondVoice, measure.timeSig));
   }
   const contentTicks = Math.max(voices[0].endTick, voices[1]?.endTick ?? 0);
   const fullTicks = getTimeSignatureTicks(measure.timeSig);
@@ -60,7 +53,7 @@ function createContent({ measure, key, isPickup, style }: ContentInput): Measure
   const columns = createColumns(voices, lengthTicks);
   const beatsInTimeOrder = columns.flatMap((column) => column.beats);
   assignWrittenNotes(beatsInTimeOrder, key, style);
-  if (voices.length === 1 && style.clef !== "percussion") assignStemDirections(voices[0]);
+  assignDirections(voices, columns, style.clef);
   const filledWidth = assignPositions(columns, voices, lengthTicks, style);
 
   return {

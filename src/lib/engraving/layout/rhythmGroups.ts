@@ -52,23 +52,27 @@ export function findTupletGroups<Item extends { beat: Beat }>(beats: readonly It
   return groups;
 }
 
-/** Groups the beats that share a beam: those of one tuplet, one pulse or one run of grace notes. */
+/** Groups the beats that share a beam: a pulse, a tuplet longer than that, or a run of grace notes. */
 export function findStemGroups(
   beats: readonly WrittenBeat[],
   tupletGroups: readonly WrittenBeat[][],
   timeSig: string,
 ): WrittenBeat[][] {
-  const getPulseIndex = createPulseLookup(timeSig);
+  const findPulseIndex = createPulseLookup(timeSig);
+  const getPulseIndex = ({ tick }: WrittenBeat): number =>
+    findPulseIndex(tick + ROUNDING_TOLERANCE_TICKS);
   const groups: WrittenBeat[][] = [];
   let mainGroup: WrittenBeat[] = [];
   let graceGroup: WrittenBeat[] = [];
   let mainGroupKey: WrittenBeat[] | number | undefined;
 
   function getGroupKey(writtenBeat: WrittenBeat): typeof mainGroupKey {
-    const { beat, tick } = writtenBeat;
+    const { beat } = writtenBeat;
     if (beat.notes.length === 0 || getBeamCount(beat) === 0) return undefined;
-    if (beat.tuplet) return tupletGroups.find((group) => group.includes(writtenBeat));
-    return getPulseIndex(tick + ROUNDING_TOLERANCE_TICKS);
+    const pulseIndex = getPulseIndex(writtenBeat);
+    const tupletGroup = tupletGroups.find((group) => group.includes(writtenBeat));
+    const crossesPulses = tupletGroup?.some((other) => getPulseIndex(other) !== pulseIndex);
+    return crossesPulses ? tupletGroup : pulseIndex;
   }
 
   for (const writtenBeat of beats) {

@@ -1,7 +1,7 @@
 // Breaks a track into systems. After an edit, only the systems around it are made again.
 import { isBassInstrument, type Tuning } from "@/lib/instrument/tuning";
 import { getTrackInstrument } from "@/lib/score/pitches";
-import type { KeySignature, Score } from "@/lib/score/types";
+import { C_MAJOR, type Score } from "@/lib/score/types";
 import type { ViewMode } from "../viewMode";
 import { getMeasureContent } from "./measureContent";
 import { createSystem } from "./system";
@@ -22,8 +22,6 @@ interface PlanUpdate {
   /** -1 when nothing changed. */
   lastChangedIndex: number;
 }
-
-const C_MAJOR: KeySignature = { fifths: 0, mode: "major" };
 
 function createStyle({ score, trackIndex, tunings, viewMode, width }: LayoutInput): StaffStyle {
   const track = score.tracks[trackIndex];

@@ -39,11 +39,15 @@ export interface WrittenBeat extends ContentPosition {
   /** Lowest on the notation staff first. */
   notes: WrittenNote[];
   stemDirection: Direction;
+  /** The staff position of a rest. */
+  restStaffStep: number;
 }
 
 export interface WrittenVoice {
   beats: WrittenBeat[];
   endTick: number;
+  /** 1 for the upper of two voices, whose rhythm goes above a tab; otherwise -1. */
+  side: Direction;
   /** Every beat that is not a rest, once. A group of one is unbeamed. */
   stemGroups: WrittenBeat[][];
   tupletGroups: WrittenBeat[][];
