@@ -2,6 +2,7 @@ import type { Unsubscribe } from "@/lib/common/emitter";
 import type { Services } from "@/services/types";
 import type { AppStore } from "./createAppStore";
 import { setEntitlement } from "./pro/proSlice";
+import { deleteOrphanedStemFiles } from "./stems/thunks";
 
 /** Keeps the store and the long-lived services in step, until the result is called. */
 export function connectServices(store: AppStore, services: Services): Unsubscribe {
@@ -22,6 +23,9 @@ export function connectServices(store: AppStore, services: Services): Unsubscrib
   }
 
   applyReferencePitch();
+  store
+    .dispatch(deleteOrphanedStemFiles())
+    .catch((error) => console.warn("Deleting orphaned stem files failed", error));
   const unsubscribers = [
     store.subscribe(applyReferencePitch),
     transport.addChangeListener(updateNotification),

@@ -1,4 +1,4 @@
-import type { StoredKind } from "@/store/persistence/storedKind";
+import { stemsKind, stemsSlice } from "./stemsSlice";
 
-export const stemsReducers = {};
-export const stemsStoredKinds: StoredKind[] = [];
+export const stemsReducers = { stems: stemsSlice.reducer };
+export const stemsStoredKinds = [stemsKind];

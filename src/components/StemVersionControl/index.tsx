@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+
+/** The field of a Stem Remover result that holds the file to play. */
+export type StemVersion = "outputPath" | "originalPath";
+
+const SEGMENT_WIDTH = 110;
+
+interface StemVersionControlProps {
+  value: StemVersion;
+  onChange: (version: StemVersion) => void;
+}
+
+/** Switches between a backing track and the original song. */
+export function StemVersionControl({ value, onChange }: StemVersionControlProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <SegmentedControl<StemVersion>
+      label={t("stems.player.version")}
+      options={[
+        { value: "outputPath", label: t("stems.player.backing") },
+        { value: "originalPath", label: t("stems.player.original") },
+      ]}
+      value={value}
+      onChange={onChange}
+      segmentWidth={SEGMENT_WIDTH}
+    />
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Grid } from "@/components/ui/Grid";
+import { ListRow } from "@/components/ui/ListRow";
+import { PillButton } from "@/components/ui/PillButton";
+import { Stepper } from "@/components/ui/Stepper";
+import { type LoopRange, MIN_LOOP_SEC, setLoopEnd, setLoopStart } from "@/lib/audio/loopRange";
+import { formatAudioTime } from "@/lib/audio/time";
+import { SPACING } from "@/themes";
+
+const STEP_SEC = 0.1;
+
+interface LoopPointRowProps {
+  label: string;
+  value: number;
+  minimum: number;
+  maximum: number;
+  onChange: (timeSec: number) => void;
+}
+
+function LoopPointRow(props: LoopPointRowProps): ReactElement {
+  return (
+    <ListRow label={props.label}>
+      <Stepper {...props} step={STEP_SEC} valueText={formatAudioTime(props.value, 1)} />
+    </ListRow>
+  );
+}
+
+interface LoopControlsProps {
+  loop: LoopRange | null;
+  durationSec: number;
+  getPositionSec: () => number;
+  onChange: (loop: LoopRange | null) => void;
+}
+
+export function LoopControls({
+  loop,
+  durationSec,
+  getPositionSec,
+  onChange,
+}: LoopControlsProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <AppText variant="cardTitle">{t("stems.player.loopHeading")}</AppText>
+      <Grid columnCount={2} gap={SPACING.controlGap}>
+        <PillButton
+          label={t("stems.player.setStart")}
+          onPress={() => onChange(setLoopStart(loop, getPositionSec(), durationSec))}
+        />
+        <PillButton
+          label={t("stems.player.setEnd")}
+          onPress={() => onChange(setLoopEnd(loop, getPositionSec(), durationSec))}
+        />
+      </Grid>
+      {loop ? (
+        <>
+          <LoopPointRow
+            label={t("stems.player.loopStart")}
+            value={loop.startSec}
+            minimum={0}
+            maximum={loop.endSec - MIN_LOOP_SEC}
+            onChange={(startSec) => onChange({ ...loop, startSec })}
+          />
+          <LoopPointRow
+            label={t("stems.player.loopEnd")}
+            value={loop.endSec}
+            minimum={loop.startSec + MIN_LOOP_SEC}
+            maximum={durationSec}
+            onChange={(endSec) => onChange({ ...loop, endSec })}
+          />
+          <PillButton label={t("stems.player.clearLoop")} onPress={() => onChange(null)} />
+        </>
+      ) : (
+        <AppText variant="description" color="textSecondary">
+          {t("stems.player.loopHint")}
+        </AppText>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import Pause from "lucide-react-native/icons/pause";
+import Play from "lucide-react-native/icons/play";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { IconButton } from "@/components/ui/IconButton";
+import { PillButton } from "@/components/ui/PillButton";
+import type { FilePlayback } from "@/hooks/useFilePlayer";
+import { clampToRange } from "@/lib/common/math";
+import { SPACING } from "@/themes";
+
+const SKIP_SEC = 5;
+
+interface PlaybackButtonsProps {
+  playback: FilePlayback;
+  durationSec: number;
+}
+
+export function PlaybackButtons({ playback, durationSec }: PlaybackButtonsProps): ReactElement {
+  const { t } = useTranslation();
+  const { isPlaying, getPositionSec, seekTo, startPlayback, pausePlayback } = playback;
+
+  function skipBy(offsetSec: number): void {
+    seekTo(clampToRange(getPositionSec() + offsetSec, 0, durationSec));
+  }
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        icon={RotateCcw}
+        label={t("stems.player.skipBack", { seconds: SKIP_SEC })}
+        onPress={() => skipBy(-SKIP_SEC)}
+      />
+      <PillButton
+        label={t(isPlaying ? "stems.player.pause" : "common.play")}
+        icon={isPlaying ? Pause : Play}
+        variant="primary"
+        large
+        style={styles.playButton}
+        onPress={isPlaying ? pausePlayback : startPlayback}
+      />
+      <IconButton
+        icon={RotateCw}
+        label={t("stems.player.skipForward", { seconds: SKIP_SEC })}
+        onPress={() => skipBy(SKIP_SEC)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.cardGap },
+  playButton: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import AudioLines from "lucide-react-native/icons/audio-lines";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { PillButton } from "@/components/ui/PillButton";
+import { Screen } from "@/components/ui/Screen";
+import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
+import { useAppSelector } from "@/store/hooks";
+import { JobPlayer } from "./JobPlayer";
+
+export default function StemPlayerScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { jobId } = useRouteParams<"StemPlayer">();
+  const job = useAppSelector((state) => state.stems.jobs.find(({ id }) => id === jobId));
+
+  if (job) return <JobPlayer key={job.id} job={job} />;
+  return (
+    <Screen title={t("stems.player.title")}>
+      <EmptyState
+        icon={AudioLines}
+        title={t("stems.player.missingTitle")}
+        message={t("stems.player.missingMessage")}
+      >
+        <PillButton
+          label={t("stems.player.showAll")}
+          onPress={() => navigation.popTo("StemResults")}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}
