@@ -2,6 +2,7 @@
 import { FRAME_SIZE, type MicrophoneFrame, type PcmAudio } from "@/lib/audio/types";
 import { convertPitchToHz } from "@/lib/instrument/pitch";
 import { computeMeanSquare } from "@/lib/pitch/level";
+import { createRandom } from "./createRandom";
 
 export const SAMPLE_RATE = 48_000;
 
@@ -34,15 +35,6 @@ export interface TimedPluck {
   levelDbfs?: number;
   /** The time between neighbouring strings; the default is 8 ms. */
   strumIntervalSec?: number;
-}
-
-/** Returns a linear congruential generator of values from 0 up to 1. */
-function createRandom(seed: number): () => number {
-  let state = Math.imul(seed + 7, 0x85ebca6b);
-  return () => {
-    state = (Math.imul(state, 22_695_477) + 1) >>> 0;
-    return state / 2 ** 32;
-  };
 }
 
 function scaleToLevel(samples: Float32Array, meanSquare: number, levelDbfs: number): Float32Array {

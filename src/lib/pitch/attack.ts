@@ -47,12 +47,13 @@ function createPowerRiseDetector(): FindAttack {
 
 /** Creates a detector of plucks: sudden rises in the power of the whole band or of the treble. */
 export function createAttackDetector(sampleRate: number): FindAttack {
-  const filterTreble = createHighPassFilter(TREBLE_CUTOFF_HZ, sampleRate);
+  const applyFirstPole = createHighPassFilter(TREBLE_CUTOFF_HZ, sampleRate);
+  const applySecondPole = createHighPassFilter(TREBLE_CUTOFF_HZ, sampleRate);
   const findFullBandAttack = createPowerRiseDetector();
   const findTrebleAttack = createPowerRiseDetector();
   return (samples) => {
     const fullBandIndex = findFullBandAttack(samples);
-    const trebleIndex = findTrebleAttack(filterTreble(samples));
+    const trebleIndex = findTrebleAttack(applySecondPole(applyFirstPole(samples)));
     return fullBandIndex ?? trebleIndex;
   };
 }
