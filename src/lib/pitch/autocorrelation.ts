@@ -27,7 +27,7 @@ const MIN_PERIODS_PER_WINDOW = 2;
 /** A peak is a partial of the note when it is at least this well in phase after one period. */
 const MIN_PARTIAL_CORRELATION = 0.7;
 
-export interface Periodicity {
+interface Periodicity {
   frequencyHz: number;
   /** The normalised autocorrelation at the period: 1 when every peak is a harmonic. */
   clarity: number;

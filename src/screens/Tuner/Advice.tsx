@@ -1,9 +1,9 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Check from "lucide-react-native/icons/check";
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconComponent } from "@/components/ui/Icon";
 import { STATUS_COLORS, type TunerStatus } from "./tunerStatus";
@@ -24,12 +24,21 @@ interface AdviceProps {
 export const Advice = memo(function Advice({ status, detail }: AdviceProps): ReactElement {
   const { t } = useTranslation();
   const icon = STATUS_ICONS[status];
+  const statusText = t(`tuner.status.${status}`);
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === "ios" && status !== "waiting") {
+      AccessibilityInfo.announceForAccessibility(`${statusText}. ${detail}`);
+    }
+  }, [status, statusText, detail]);
+
   return (
-    <View accessible role="status" aria-live="polite">
+    <View accessible role="status" aria-live="polite" testID="tuner-advice">
       <View style={styles.headline}>
         {icon && <Icon icon={icon} size={26} color={STATUS_COLORS[status]} />}
         <AppText variant="headline" color={STATUS_COLORS[status]} style={styles.status}>
-          {t(`tuner.status.${status}`)}
+          {statusText}
         </AppText>
       </View>
       <AppText variant="label" color="textSecondary" centered style={styles.detail}>
