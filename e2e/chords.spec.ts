@@ -1,5 +1,8 @@
+import { saveScore } from "@/store/library/thunks";
+import { buildScore } from "../test/scoreBuilders";
 import { expect, test } from "./support/fixtures";
 import { getScheduledNotes, getScheduledPitches } from "./support/soundLog";
+import { seedStorage } from "./support/storage";
 
 const OPEN_AM_PITCHES = [45, 52, 57, 60, 64];
 /** The neck turns one degree per point dragged. */
@@ -88,4 +91,21 @@ test("a tapped shape is named, and its name opens in the finder", async ({ page 
   await getButton(page, "Show all voicings").click();
 
   await expect(getButton(page, "About C7")).toBeVisible();
+});
+
+test("the finder opened from the editor inserts a voicing for the track's capo", async ({
+  page,
+}) => {
+  const score = buildScore([[]]);
+  score.tracks[0].capo = 2;
+  await seedStorage(page, (store) => store.dispatch(saveScore(score)));
+  await page.goto(`/tabs/${score.id}`);
+
+  await getButton(page, "Chord Finder").click();
+  await getSearchField(page).fill("Bm7");
+  await expect(getSelectedVoicing(page)).toHaveAccessibleName(/muted, open, fret 2 finger 2, open/);
+  await getButton(page, "Insert into tab").click();
+
+  await expect(getButton(page, "Insert into tab")).toBeHidden();
+  await expect(page.getByText("Bm7")).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { Keyboard, type LayoutChangeEvent, ScrollView, StyleSheet, View } from "react-native";
+import { ControlRow } from "@/components/ui/ControlRow";
 import { useLayout } from "@/hooks/useLayout";
 import { clampToRange } from "@/lib/common/math";
 import { HEADER_HEIGHT, SPACING } from "@/themes";
@@ -52,7 +53,7 @@ export function FinderLayout(props: FinderLayoutProps): ReactElement {
   const bottomPadding = bottomInset + SPACING.controlGap;
   const visibleHeight = size.height - bottomPadding;
   const stageColumnWidth = Math.round(size.width * STAGE_COLUMN_FRACTION);
-  const controls = <View style={styles.controls}>{props.controls}</View>;
+  const controls = <ControlRow>{props.controls}</ControlRow>;
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden tab measures zero, and the keyboard must not resize the 3D view.
@@ -113,10 +114,4 @@ const styles = StyleSheet.create({
   stageColumn: { marginRight: -COLUMN_OVERLAP },
   mainColumn: { flex: 1, minWidth: 0 },
   columnContent: { gap: 10, paddingHorizontal: SPACING.page, paddingTop: COLUMN_TOP_PADDING },
-  controls: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: SPACING.controlGap,
-  },
 });

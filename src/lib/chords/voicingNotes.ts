@@ -1,5 +1,6 @@
 import { type FretPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
 import type { AccidentalStyle } from "@/lib/instrument/pitch";
+import { createVoicing } from "./createVoicing";
 import { identifyChords } from "./identify";
 import {
   type ChordTone,
@@ -51,14 +52,17 @@ export function getOmittedTones(voicing: ChordVoicing, instrument: Instrument): 
   return getChordTones(voicing).filter(({ degree }) => !soundingDegrees.includes(degree));
 }
 
-/** Lists the names that `voicing` has on other roots, the most likely first. */
+/** Lists the names that `voicing` has on other roots without omitting more tones. */
 export function getOtherNames(
   voicing: ChordVoicing,
   instrument: Instrument,
   accidentalStyle: AccidentalStyle,
 ): Chord[] {
   const rootPitchClass = getNotePitchClass(voicing.root);
+  const omittedToneCount = getOmittedTones(voicing, instrument).length;
   return identifyChords(getVoicingPitches(voicing, instrument), accidentalStyle).filter(
-    ({ root }) => getNotePitchClass(root) !== rootPitchClass,
+    (chord) =>
+      getNotePitchClass(chord.root) !== rootPitchClass &&
+      getOmittedTones(createVoicing(chord, voicing), instrument).length <= omittedToneCount,
   );
 }

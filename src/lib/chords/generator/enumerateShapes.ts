@@ -6,8 +6,8 @@ import { matchShape, type Shape, type ShapeConstraints } from "./constraints";
 
 /**
  * Lists the shapes whose lowest held fret is `lowestFret` (0 for open strings only), by a
- * depth-first search from the lowest string. The sounding strings are neighbours, except that one
- * may be skipped directly above a held string, whose finger damps it.
+ * depth-first search from the lowest string. The sounding strings are neighbours, except that the
+ * one after the first may be skipped when the first is held, since that finger damps it.
  */
 export function enumerateShapes(constraints: ShapeConstraints, lowestFret: number): Shape[] {
   const { openPitches, allowedMask, requiredMask, maxFret } = constraints;
@@ -30,7 +30,7 @@ export function enumerateShapes(constraints: ShapeConstraints, lowestFret: numbe
     lowestCount: number,
     upperCount: number,
     canBarre: boolean,
-    canSkip: boolean,
+    isFirstString: boolean,
   ): void {
     for (const fret of fretOptions[index]) {
       const nextLowestCount = fret > 0 && fret === lowestFret ? lowestCount + 1 : lowestCount;
@@ -55,10 +55,10 @@ export function enumerateShapes(constraints: ShapeConstraints, lowestFret: numbe
           nextLowestCount,
           nextUpperCount,
           nextCanBarre,
-          canSkip,
+          false,
         );
       }
-      if (index + 2 <= lastUsefulIndex && canSkip && fret > 0) {
+      if (index + 2 <= lastUsefulIndex && isFirstString && fret > 0) {
         visitString(
           index + 2,
           nextMissingMask,

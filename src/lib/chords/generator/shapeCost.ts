@@ -7,8 +7,7 @@ const SHAPE_COSTS = {
   /** Per string more or fewer than the ideal count. */
   stringCountDifference: 0.6,
   mutedTrebleString: 0.3,
-  skippedStringAboveBass: 0.6,
-  skippedInnerString: 1.5,
+  skippedString: 0.6,
   openStringsUpTheNeck: 2.4,
   skippedStringAmongOpenStrings: 1,
   unison: 1,
@@ -62,8 +61,7 @@ export function computeShapeCost(
         cost += SHAPE_COSTS.wideInterval;
       }
       if (index - previousIndex > 1) {
-        cost +=
-          soundingCount === 1 ? SHAPE_COSTS.skippedStringAboveBass : SHAPE_COSTS.skippedInnerString;
+        cost += SHAPE_COSTS.skippedString;
         if (frets.includes(0)) cost += SHAPE_COSTS.skippedStringAmongOpenStrings;
       }
     }
