@@ -127,6 +127,26 @@ describe("strings and pitches", () => {
     expect(notes.map(([, pitch]) => pitch)).toEqual([36, 42]);
   });
 
+  test("an unpitched note among pitched ones is a dead note", async () => {
+    const stroke = "<note><unpitched/><duration>2</duration></note>";
+    const { measures } = await importMeasures(stroke + buildNote("E4", 2));
+    expect(measures[0].beats.map(({ notes }) => notes[0].dead)).toEqual([true, undefined]);
+  });
+
+  test("a string without a fret takes the fret of the written pitch", async () => {
+    const note = buildNote("A3", 4, buildPosition(4, ""));
+    expect((await importMeasures(buildTabAttributes() + note)).notes).toEqual(TAB_NOTES);
+  });
+
+  test("a hammer-on to a lower fret is a pull-off", async () => {
+    const { measures } = await importMeasures(
+      buildTabAttributes() +
+        buildNote("A3", 2, buildPosition(4, 7, '<hammer-on type="start"/>')) +
+        buildNote("G3", 2, buildPosition(4, 5, '<hammer-on type="stop"/>')),
+    );
+    expect(measures[0].beats[1].notes[0].technique).toBe("pull");
+  });
+
   test("a slur between two frets of a string is a hammer-on", async () => {
     const { measures } = await importMeasures(
       buildTabAttributes() +

@@ -64,7 +64,7 @@ function readStaffDetails(details: XmlElement, staff: Staff): void {
 function readClef(clef: XmlElement, staff: Staff): void {
   const sign = getChildText(clef, "sign").toLowerCase();
   staff.hasTabClef ||= sign === "tab";
-  staff.isPercussion ||= sign === "percussion" && !staff.hasNotes;
+  staff.hasPercussionClef ||= sign === "percussion" && !staff.hasNotes;
 }
 
 function readTransposition(transpose: XmlElement): number {
@@ -106,6 +106,6 @@ export function readAttributes(attributes: XmlElement, part: Part, writtenBar: W
   const key = readKey(findChild(attributes, "key"), part.transposition);
   if (key && !writtenBar.hasPitchedKey) {
     writtenBar.bar.key = key;
-    writtenBar.hasPitchedKey = !getOrCreateStaff(part, 1).isPercussion;
+    writtenBar.hasPitchedKey = !getOrCreateStaff(part, 1).hasPercussionClef;
   }
 }

@@ -33,9 +33,10 @@ export function findDrumPitch(
   return drum?.drumPitch ?? SNARE_PITCH;
 }
 
-/** Tab editors write drums on untuned strings, with the drum number as the fret. */
-export function isDrumStaff({ isPercussion, part, openPitches }: Staff): boolean {
-  return isPercussion || (part.channel === DRUM_CHANNEL && new Set(openPitches).size === 1);
+export function isDrumStaff(staff: Staff): boolean {
+  if (staff.hasPercussionClef || (staff.hasNotes && !staff.hasPitchedNotes)) return true;
+  // Tab editors write drums on untuned strings, with the drum number as the fret.
+  return staff.part.channel === DRUM_CHANNEL && new Set(staff.openPitches).size === 1;
 }
 
 export function convertToDrumNotes(events: readonly NoteEvent[]): void {

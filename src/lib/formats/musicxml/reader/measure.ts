@@ -34,7 +34,7 @@ function moveCursor(cursor: MeasureCursor, ticks: number): void {
 
 function registerNote(written: WrittenNote, staff: Staff): void {
   written.pitch += staff.transposition ?? staff.part.transposition;
-  staff.isPercussion ||= !staff.hasNotes && written.note.drumPitch !== undefined;
+  staff.hasPitchedNotes ||= written.note.drumPitch === undefined;
   staff.hasFrets ||= written.note.string !== NO_STRING && written.note.fret >= 0;
   staff.hasNotes = true;
 }

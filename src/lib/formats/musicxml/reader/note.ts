@@ -90,7 +90,7 @@ export function readNote(element: XmlElement, part: Part): NoteElement {
   const hasCrossNotehead = fields.notehead !== undefined && getText(fields.notehead).endsWith("x");
   if (pitchElement) written.pitch = readPitch(pitchElement);
   if (hasCrossNotehead) written.note.dead = true;
-  if (fields.unpitched || part.staffByNumber[staffNumber]?.isPercussion) {
+  if (fields.unpitched || part.staffByNumber[staffNumber]?.hasPercussionClef) {
     written.note.drumPitch = findDrumPitch(written, fields.instrument?.attributes.id, part);
   }
 

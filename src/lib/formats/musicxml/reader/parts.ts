@@ -39,7 +39,8 @@ export function getOrCreateStaff(part: Part, staffNumber: number): Staff {
       hasTabClef: false,
       hasFrets: false,
       hasNotes: false,
-      isPercussion: false,
+      hasPitchedNotes: false,
+      hasPercussionClef: false,
       capo: 0,
     };
   }

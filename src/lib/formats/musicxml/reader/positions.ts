@@ -1,9 +1,11 @@
+import { clampToRange } from "@/lib/common/math";
 import { type Instrument, MAX_FRET } from "@/lib/instrument/geometry";
 import type { BarSpan } from "@/lib/quantiser/types";
 import { assignStrings, NO_STRING } from "../../conversion/assignStrings";
 import { chooseInstrument } from "../../conversion/chooseInstrument";
 import { UnreadableFileError } from "../../errors";
 import type { ImportReport } from "../../types";
+import { markLegato } from "./legato";
 import { findWrittenStrings, limitStrings } from "./tuning";
 import type { NoteEvent, Staff, WrittenNote } from "./types";
 import { compareEvents, type MeasureVoices } from "./voices";
@@ -21,8 +23,16 @@ function validatePositions(event: NoteEvent, written: Instrument, stringCount: n
   let usedStringMask = 0;
   for (const source of event.notes) {
     const { note } = source;
-    if (note.dead && note.fret < 0) note.fret = 0;
+    // An unpitched note among pitched ones is a percussive stroke.
+    if (note.drumPitch !== undefined) {
+      delete note.drumPitch;
+      note.dead = true;
+    }
     const openPitch = written.openPitches[note.string - 1];
+    if (openPitch !== undefined && note.fret < 0) {
+      const impliedFret = source.pitch - openPitch - written.capo;
+      note.fret = note.dead ? clampToRange(impliedFret, 0, MAX_FRET) : impliedFret;
+    }
     const hasPosition = openPitch !== undefined && Number.isInteger(note.fret) && note.fret >= 0;
     if (hasPosition) source.pitch = openPitch + written.capo + note.fret;
 
@@ -38,26 +48,6 @@ function validatePositions(event: NoteEvent, written: Instrument, stringCount: n
     }
   }
   return isFullyPlaced;
-}
-
-/** In tab, a slur between two frets of one string is a hammer-on or a pull-off. */
-function markLegato(events: readonly NoteEvent[]): void {
-  let previousNotes: readonly WrittenNote[] = [];
-  let isAfterLegatoStart = false;
-  for (const { notes } of events) {
-    let startsLegato = false;
-    for (const written of notes) {
-      startsLegato ||= written.startsLegato;
-      if (!isAfterLegatoStart && !written.endsSlur) continue;
-      const { note } = written;
-      const origin = previousNotes.find((previous) => previous.note.string === note.string);
-      if (origin && origin.note.fret !== note.fret && (origin.startsLegato || written.endsSlur)) {
-        note.technique ??= note.fret > origin.note.fret ? "hammer" : "pull";
-      }
-    }
-    previousNotes = notes;
-    isAfterLegatoStart = startsLegato;
-  }
 }
 
 /** Lists the events of all voices in time order, with ticks from the start of the score. */
@@ -90,7 +80,7 @@ export function placeNotes(
   const listNotes = (): WrittenNote[] => events.flatMap((event) => event.notes);
   const writtenStrings = findWrittenStrings(staff, listNotes);
   const openPitches = limitStrings(writtenStrings);
-  if (staff.hasFrets) eventsByVoice.forEach(markLegato);
+  if (staff.hasFrets && !staff.isExact) eventsByVoice.forEach(markLegato);
 
   const written = { openPitches: writtenStrings ?? [], capo: staff.capo };
   let isFullyPlaced = true;

@@ -35,8 +35,10 @@ export async function readMusicXml(
   const barSpans = createBarSpans(writtenBars);
   const { uniqueStaves, notationOnlyCount } = mergeDuplicateStaves(parts.flatMap(listUsedStaves));
   assertTrackCount(uniqueStaves.length);
-  // The app's own exports state sounding pitches, however unusual a custom tuning is.
-  if (software !== SOFTWARE_NAME) uniqueStaves.forEach(correctTuningOctave);
+  for (const staff of uniqueStaves) {
+    staff.isExact = software === SOFTWARE_NAME;
+    if (!staff.isExact) correctTuningOctave(staff);
+  }
 
   const report = createImportReport();
   report.notationOnlyNoteCount = notationOnlyCount;

@@ -35,7 +35,10 @@ export interface Staff {
   hasTabClef: boolean;
   hasFrets: boolean;
   hasNotes: boolean;
-  isPercussion: boolean;
+  hasPitchedNotes: boolean;
+  hasPercussionClef: boolean;
+  /** True in the app's own exports, whose tunings and techniques need no correction. */
+  isExact?: boolean;
   lineCount?: number;
   /** As written, string 1 first. */
   openPitches?: number[];
