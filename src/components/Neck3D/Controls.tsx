@@ -104,11 +104,9 @@ export function Controls({ viewStore, handMode, onHandModeChange }: ControlsProp
 const useStyles = createStyles((colors) => ({
   controls: {
     position: "absolute",
-    left: EDGE_INSET,
-    right: EDGE_INSET,
-    bottom: EDGE_INSET,
+    inset: EDGE_INSET,
     flexDirection: "column-reverse",
-    gap: 4,
+    justifyContent: "space-between",
     pointerEvents: "box-none",
   },
   mainRow: { flexDirection: "row", justifyContent: "space-between", pointerEvents: "box-none" },

@@ -10,6 +10,7 @@ import type { SceneProps } from "./types";
 
 /** Markers are laid out at their largest size and scaled down, which keeps their text sharp. */
 const LAYOUT_SIZE = 32;
+const SIGN_ICON_SIZE = 27;
 const SIGN_ICONS = { open: Circle, muted: X };
 
 interface MarkerProps extends Pick<SceneProps, "frameEmitter"> {
@@ -36,11 +37,7 @@ function Marker({ marker, frameEmitter }: MarkerProps): ReactElement {
   return (
     <Animated.View style={[styles.marker, SignIcon && styles.sign, { opacity, transform }]}>
       {SignIcon ? (
-        <SignIcon
-          size={marker.label === "open" ? 20 : 26}
-          color={MARKER_COLORS.signStroke}
-          strokeWidth={3.5}
-        />
+        <SignIcon size={SIGN_ICON_SIZE} color={MARKER_COLORS.signStroke} strokeWidth={3.8} />
       ) : (
         <Text allowFontScaling={false} style={styles.fingerNumber}>
           {marker.label}
@@ -80,7 +77,7 @@ const styles = StyleSheet.create({
     borderColor: MARKER_COLORS.rim,
     backgroundColor: MARKER_COLORS.fingerFill,
   },
-  sign: { backgroundColor: MARKER_COLORS.signFill },
+  sign: { borderWidth: 0, backgroundColor: MARKER_COLORS.signFill },
   fingerNumber: {
     fontFamily: FONTS.bold,
     fontSize: 22,

@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { type ReactElement, useImperativeHandle, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ErrorBoundary } from "@/components/ui/ErrorBoundary";
@@ -6,7 +7,7 @@ import { useSetting } from "@/hooks/useSetting";
 import { createEmitter } from "@/lib/common/emitter";
 import { planGrip } from "@/lib/hand/grip";
 import { STRUM_INTERVAL_SEC } from "@/lib/playback/pluck";
-import { createStyles, RADII } from "@/themes";
+import { applyOpacity, createStyles, RADII, useTheme } from "@/themes";
 import { Controls } from "./Controls";
 import { GestureSurface } from "./GestureSurface";
 import { isWebGlAvailable } from "./isWebGlAvailable";
@@ -23,6 +24,7 @@ function InteractiveNeck({
   ref,
 }: Omit<Neck3DProps, "fallback" | "style">): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const leftHanded = useSetting("leftHanded");
   const isMotionReduced = useReducedMotion();
   const [handMode, setHandMode] = useState<HandMode>("solid");
@@ -56,6 +58,15 @@ function InteractiveNeck({
           pluckEmitter={pluckEmitter}
           frameEmitter={frameEmitter}
         />
+        <LinearGradient
+          colors={[
+            applyOpacity(colors.recessed, 0),
+            applyOpacity(colors.recessed, 0.25),
+            colors.recessed,
+          ]}
+          locations={[0, 0.22, 0.6]}
+          style={styles.controlsScrim}
+        />
       </View>
       <Markers grip={grip} frameEmitter={frameEmitter} />
       <GestureSurface description={description} viewStore={viewStore} />
@@ -86,4 +97,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.recessed,
   },
   canvas: { pointerEvents: "none" },
+  controlsScrim: { position: "absolute", left: 0, right: 0, bottom: 0, height: 84 },
 }));

@@ -8,7 +8,7 @@ import {
   getWoodTopZ,
 } from "@/lib/neck/dimensions";
 import { Vector3 } from "@/lib/neck/linearAlgebra";
-import { type Grip, isBarre } from "./grip";
+import { type Grip, isBarring } from "./grip";
 import type { Residual } from "./leastSquares";
 import {
   createOverlapResidual,
@@ -18,11 +18,11 @@ import {
 } from "./pointResidual";
 import { FINGERS, type HandSkeleton, THUMB } from "./skeleton";
 
-const NECK_WEIGHT = 4;
-const OVERLAP_WEIGHT = 1.2;
+const NECK_WEIGHT = 4.5;
+const OVERLAP_WEIGHT = 1.4;
 const WOOD_CLEARANCE_MM = 1.1;
 /** Keeps the fretboard's edge from fitting between two sample points of a finger. */
-const EDGE_MARGIN_MM = 1;
+const EDGE_MARGIN_MM = 1.3;
 /** How far an arched finger stays above the strings that it must not touch. */
 const STRING_CLEARANCE_MM = 2.5;
 /** Fingers that lie side by side flatten each other a little. */
@@ -107,7 +107,7 @@ function listCapoResiduals(skeleton: HandSkeleton, grip: Grip, points: HandPoint
   });
 }
 
-/** For each point of one finger, pushes away the point of another that it overlaps most. */
+/** Separates each point of one finger from the point of another that it overlaps most. */
 function listOverlapResiduals(
   skeleton: HandSkeleton,
   firstPoints: HandPoint[],
@@ -115,13 +115,16 @@ function listOverlapResiduals(
 ): Residual[] {
   const residuals: Residual[] = [];
   for (const first of firstPoints) {
-    for (const second of secondPoints) {
-      const minDistanceMm = first.radiusMm + second.radiusMm - FLESH_COMPRESSION_MM;
-      if (second.position.x - first.position.x > minDistanceMm) continue;
-      const overlapMm = minDistanceMm - first.position.distanceTo(second.position);
-      if (overlapMm > 0)
-        residuals.push(createOverlapResidual(skeleton, first, second, overlapMm, OVERLAP_WEIGHT));
+    let deepest = { point: first, overlapMm: 0 };
+    for (const point of secondPoints) {
+      const minDistanceMm = first.radiusMm + point.radiusMm - FLESH_COMPRESSION_MM;
+      if (point.position.x - first.position.x > minDistanceMm) continue;
+      const overlapMm = minDistanceMm - first.position.distanceTo(point.position);
+      if (overlapMm > deepest.overlapMm) deepest = { point, overlapMm };
     }
+    const { point, overlapMm } = deepest;
+    if (overlapMm > 0)
+      residuals.push(createOverlapResidual(skeleton, first, point, overlapMm, OVERLAP_WEIGHT));
   }
   return residuals;
 }
@@ -149,9 +152,9 @@ export function listClearanceResiduals(skeleton: HandSkeleton, grip: Grip): Resi
   );
   for (const finger of FINGERS) {
     const points = pointsByDigit[finger];
-    const isFlat = grip.contacts.some((contact) => contact.finger === finger && isBarre(contact));
-    const topZ = isFlat ? 0 : getStringZ(palm.position.x) + STRING_CLEARANCE_MM;
+    const topZ = isBarring(grip, finger) ? 0 : getStringZ(palm.position.x) + STRING_CLEARANCE_MM;
     residuals.push(...listNeckResiduals(skeleton, grip, points.slice(0, -1), topZ));
+    // Only the next two fingers can be reached, and fingers cannot collide near their bases.
     for (const otherPoints of pointsByDigit.slice(finger + 1, finger + 3))
       residuals.push(...listOverlapResiduals(skeleton, points.slice(1), otherPoints.slice(2)));
   }

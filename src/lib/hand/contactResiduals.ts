@@ -8,26 +8,18 @@ import {
 } from "@/lib/neck/dimensions";
 import { degToRad, Vector3 } from "@/lib/neck/linearAlgebra";
 import { measureNeckDistance } from "./clearanceResiduals";
-import { type FingerContact, type Grip, isBarre } from "./grip";
+import { type FingerContact, type Grip, isBarring } from "./grip";
 import type { Residual } from "./leastSquares";
 import { createPointResidual, getBonePoint, type HandPoint } from "./pointResidual";
 import { getHoverX, getThumbX } from "./posture";
-import {
-  ANGLE_INDICES,
-  ANGLES_PER_DIGIT,
-  BONE_LENGTHS_MM,
-  FINGERS,
-  type HandSkeleton,
-  THUMB,
-} from "./skeleton";
+import { BONE_LENGTHS_MM, FINGERS, type HandSkeleton, THUMB } from "./skeleton";
 
-const HEIGHT_WEIGHT = 5;
+const HEIGHT_WEIGHT = 6;
 const PRESS_WEIGHT = 3;
 const BARRE_ALIGNMENT_WEIGHT = 2;
 const THUMB_WEIGHT = 2;
 const POSTURE_WEIGHT = 0.8;
 const HINT_WEIGHT = 0.18;
-const COUPLING_WEIGHT = 5;
 
 /** A finger comes down at least this steeply, so that it lands on its tip. */
 const MIN_LANDING_SINE = Math.sin(degToRad(57));
@@ -36,11 +28,9 @@ const MAX_HOVER_MM = 18;
 /** By finger: unused fingers wait on the treble side, where they do not seem to be pressing. */
 const MIN_HOVER_Y_FRACTIONS: Record<number, number> = { 1: 0.2, 2: 0, 3: 0.4, 4: 0.75 };
 const THUMB_Y = -3;
-const THUMB_TIP_GAP_MM = 0.4;
+const THUMB_TIP_GAP_MM = 0.6;
 const THUMB_JOINT_GAP_MM = 2.5;
 const MAX_EDGE_OVERHANG_MM = 9;
-/** One tendon bends a finger's last two joints together, in about this ratio. */
-const END_TO_MIDDLE_FLEXION_RATIO = 0.62;
 
 const AXES = { x: new Vector3(1, 0, 0), y: new Vector3(0, 1, 0), z: new Vector3(0, 0, 1) };
 
@@ -161,7 +151,7 @@ function listHoverGoals(skeleton: HandSkeleton, grip: Grip, finger: number): Goa
 function listFingerGoals(skeleton: HandSkeleton, grip: Grip, finger: number): Goal[] {
   const contact = grip.contacts.find((candidate) => candidate.finger === finger);
   if (!contact) return listHoverGoals(skeleton, grip, finger);
-  return isBarre(contact)
+  return isBarring(grip, finger)
     ? listBarreGoals(skeleton, grip, contact)
     : listPressGoals(skeleton, grip, contact);
 }
@@ -192,19 +182,6 @@ function listThumbPadResiduals(skeleton: HandSkeleton, grip: Grip): Residual[] {
       distanceMm - point.radiusMm - gapMm,
       weight,
     );
-  });
-}
-
-export function listCouplingResiduals(pose: readonly number[], grip: Grip): Residual[] {
-  const flatFingers = grip.contacts.filter(isBarre).map((contact) => contact.finger);
-  return FINGERS.filter((finger) => !flatFingers.includes(finger)).map((finger) => {
-    const middleIndex = finger * ANGLES_PER_DIGIT + ANGLE_INDICES.middleFlexion;
-    const endIndex = finger * ANGLES_PER_DIGIT + ANGLE_INDICES.endFlexion;
-    return {
-      value: COUPLING_WEIGHT * (pose[endIndex] - END_TO_MIDDLE_FLEXION_RATIO * pose[middleIndex]),
-      indices: [middleIndex, endIndex],
-      derivatives: [-COUPLING_WEIGHT * END_TO_MIDDLE_FLEXION_RATIO, COUPLING_WEIGHT],
-    };
   });
 }
 

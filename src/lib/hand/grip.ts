@@ -29,8 +29,8 @@ export interface Grip extends Fingering {
   contacts: FingerContact[];
 }
 
-export function isBarre(contact: FingerContact): boolean {
-  return contact.stringIndices.length > 1;
+export function isBarring({ contacts }: Grip, finger: number): boolean {
+  return contacts.some((contact) => contact.finger === finger && contact.stringIndices.length > 1);
 }
 
 function listIdealContacts({ frets, fingers }: Fingering, capo: number): FingerContact[] {

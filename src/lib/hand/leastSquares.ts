@@ -32,21 +32,31 @@ const MAX_STALLED_ITERATION_COUNT = 2;
 /** Added to the diagonal to hold a parameter that is being pushed past its bound. */
 const BOUND_STIFFNESS = 1e9;
 
-/** Solves `matrix` · x = `vector` in place by Cholesky, given the lower triangle of `matrix`. */
-function solveSymmetricSystem(matrix: number[][], vector: number[]): number[] {
-  // Most rows start with zeros, which the factor keeps.
-  const firstColumns = matrix.map((row) => row.findIndex((entry) => entry !== 0));
+/**
+ * Solves `matrix` · x = `vector` in place by Cholesky, given the lower triangle of `matrix`. Each
+ * row is zero before its entry in `firstColumns`, and so is the factor's.
+ */
+function solveSymmetricSystem(
+  matrix: number[][],
+  firstColumns: number[],
+  vector: number[],
+): number[] {
   matrix.forEach((row, rowIndex) => {
     const firstColumn = firstColumns[rowIndex];
-    for (let column = firstColumn; column <= rowIndex; column++) {
+    let diagonal = row[rowIndex];
+    let remainder = vector[rowIndex];
+    for (let column = firstColumn; column < rowIndex; column++) {
       const pivotRow = matrix[column];
       let entry = row[column];
       for (let index = Math.max(firstColumn, firstColumns[column]); index < column; index++)
         entry -= row[index] * pivotRow[index];
-      row[column] = column === rowIndex ? Math.sqrt(entry) : entry / pivotRow[column];
-      if (column < rowIndex) vector[rowIndex] -= row[column] * vector[column];
+      entry /= pivotRow[column];
+      row[column] = entry;
+      diagonal -= entry * entry;
+      remainder -= entry * vector[column];
     }
-    vector[rowIndex] /= row[rowIndex];
+    row[rowIndex] = Math.sqrt(diagonal);
+    vector[rowIndex] = remainder / row[rowIndex];
   });
 
   for (let rowIndex = matrix.length - 1; rowIndex >= 0; rowIndex--) {
@@ -64,6 +74,7 @@ function computeNextValues(
   damping: number,
 ): number[] {
   const matrix = parameters.map((_, index) => Array<number>(index + 1).fill(0));
+  const firstColumns = parameters.map((_, index) => index);
   const descent = parameters.map(
     ({ preferred, stiffness }, index) => stiffness * (preferred - values[index]),
   );
@@ -71,8 +82,10 @@ function computeNextValues(
     for (let rowTerm = 0; rowTerm < indices.length; rowTerm++) {
       const derivative = derivatives[rowTerm];
       if (derivative === 0) continue;
-      const row = matrix[indices[rowTerm]];
-      descent[indices[rowTerm]] -= derivative * value;
+      const rowIndex = indices[rowTerm];
+      const row = matrix[rowIndex];
+      if (indices[0] < firstColumns[rowIndex]) firstColumns[rowIndex] = indices[0];
+      descent[rowIndex] -= derivative * value;
       for (let term = 0; term <= rowTerm; term++)
         row[indices[term]] += derivative * derivatives[term];
     }
@@ -82,7 +95,7 @@ function computeNextValues(
     const isBlocked = descent[index] < 0 ? values[index] <= minimum : values[index] >= maximum;
     matrix[index][index] += isBlocked ? BOUND_STIFFNESS : stiffness + damping * stepCost;
   });
-  const step = solveSymmetricSystem(matrix, descent);
+  const step = solveSymmetricSystem(matrix, firstColumns, descent);
   return parameters.map(({ minimum, maximum }, index) =>
     clampToRange(values[index] + step[index], minimum, maximum),
   );

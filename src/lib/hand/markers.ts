@@ -9,9 +9,9 @@ const SIGN_DISTANCE_MM = 10;
 const SIGN_HAND_DISTANCE_MM = 34;
 const MIN_FRAMED_LENGTH_MM = 105;
 
-const FINGER_MARKER_SIZE = { diameterMm: 8.6, minPoints: 17 };
+const FINGER_MARKER_SIZE = { diameterMm: 8.8, minPoints: 16 };
 /** Signs stand in a row, so each is no wider than the space between strings. */
-const SIGN_SIZE = { diameterMm: 6.8, minPoints: 12 };
+const SIGN_SIZE = { diameterMm: 7.2, minPoints: 12.5 };
 const HIDDEN_SIDE_OPACITY = 0.7;
 const FADE_IN_START_PROGRESS = 0.7;
 

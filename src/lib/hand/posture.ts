@@ -2,7 +2,7 @@
 import { computeSum } from "@/lib/common/math";
 import { getFretX, getHalfWidthMm } from "@/lib/neck/dimensions";
 import { degToRad, lerp } from "@/lib/neck/linearAlgebra";
-import { type FingerContact, type Grip, isBarre } from "./grip";
+import { type Grip, isBarring } from "./grip";
 import type { Parameter } from "./leastSquares";
 import { FINGERS } from "./skeleton";
 
@@ -13,6 +13,13 @@ const LENGTH_STEP_COST = 1;
 
 /** By finger number: where a relaxed fingertip falls along the neck, from the middle knuckle. */
 const TIP_OFFSETS_MM = [0, -24, 0, 21, 42];
+const SLANT_OFFSET_MM = 12;
+const KNUCKLE_DISTANCE_MM = 32;
+const KNUCKLE_HEIGHT_MM = 5;
+/** The thumb sits opposite the gap between the index and the middle finger. */
+const THUMB_OFFSET_MM = -16;
+const MIN_THUMB_NUT_DISTANCE_MM = 14;
+const MAX_FINGERTIP_BARRE_STRING_COUNT = 3;
 const HOVER_SPACING_MM = 14;
 const SPREAD_RANGES_DEG: Record<number, Range> = {
   1: [-30, -3, 25],
@@ -49,7 +56,10 @@ function getHandX({ contacts, capo }: Grip): number {
 }
 
 export function getThumbX(grip: Grip): number {
-  return Math.max(getFretX(grip.capo) + 14, getHandX(grip) - 16);
+  return Math.max(
+    getFretX(grip.capo) + MIN_THUMB_NUT_DISTANCE_MM,
+    getHandX(grip) + THUMB_OFFSET_MM,
+  );
 }
 
 /** Returns where an unused finger waits: beside the nearest finger that is pressing. */
@@ -65,55 +75,45 @@ export function getHoverX(grip: Grip, finger: number): number {
 }
 
 function listThumbParameters(): Parameter[] {
-  return [
-    createAngle([-25, 20, 50], 18),
-    createAngle([-35, -16, 25], 14),
-    createAngle([-15, 20, 45], 10),
-    createAngle([-10, 10, 55], 10),
-    createAngle([-30, -10, 60], 10),
-  ];
+  const baseFlexion = createAngle([-25, 20, 50], 18);
+  const spread = createAngle([-35, -16, 25], 14);
+  const twist = createAngle([-15, 20, 45], 10);
+  const middleFlexion = createAngle([-10, 10, 55], 10);
+  const endFlexion = createAngle([-30, -10, 60], 10);
+  return [baseFlexion, spread, twist, middleFlexion, endFlexion];
 }
 
-function listFingerParameters(
-  finger: number,
-  contact: FingerContact | undefined,
-  stringCount: number,
-): Parameter[] {
-  const isFlat = contact !== undefined && isBarre(contact);
-  const isLong = isFlat && finger === 1 && stringCount - contact.stringIndices[0] > 3;
-  return [
-    createAngle([-25, isLong ? 45 : 25, 90], 18),
-    createAngle(SPREAD_RANGES_DEG[finger], 10),
-    createAngle([-20, 0, 20], 6),
-    createAngle([0, isLong ? 20 : 65, 108], 20),
-    isFlat ? createAngle([-28, 0, 30], 12) : createAngle([0, 40, 80], 25),
-  ];
+function listFingerParameters(grip: Grip, finger: number): Parameter[] {
+  const isFlat = isBarring(grip, finger);
+  const coveredStringCount = grip.fingers.length - grip.fingers.indexOf(finger);
+  const isStraight =
+    isFlat && finger === 1 && coveredStringCount > MAX_FINGERTIP_BARRE_STRING_COUNT;
+  const baseFlexion = createAngle([-25, isStraight ? 45 : 25, 90], 18);
+  const spread = createAngle(SPREAD_RANGES_DEG[finger], 10);
+  const twist = createAngle([-20, 0, 20], 6);
+  const middleFlexion = createAngle([0, isStraight ? 20 : 65, 108], 20);
+  const endFlexion = isFlat ? createAngle([-28, 0, 30], 12) : createAngle([0, 40, 80], 25);
+  return [baseFlexion, spread, twist, middleFlexion, endFlexion];
 }
 
+/** The knuckles lie parallel to the neck for a barre, and slant away from it otherwise. */
 function listPalmParameters(grip: Grip): Parameter[] {
-  const x = getHandX(grip);
-  const hasIndexBarre = grip.contacts.some((contact) => contact.finger === 1 && isBarre(contact));
-  return [
-    createLength(hasIndexBarre ? x : x - 12, 40),
-    createLength(getHalfWidthMm(grip.frets.length, x) + 32, 12),
-    createLength(5, 12),
-    createAngle([-18, hasIndexBarre ? -3 : 14, 40], 6),
-    createAngle([-28, -14, 8], 6),
-    createAngle([95, 121, 145], 7),
-  ];
+  const handX = getHandX(grip);
+  const isParallel = isBarring(grip, 1);
+  const x = createLength(isParallel ? handX : handX - SLANT_OFFSET_MM, 40);
+  const y = createLength(getHalfWidthMm(grip.frets.length, handX) + KNUCKLE_DISTANCE_MM, 12);
+  const z = createLength(KNUCKLE_HEIGHT_MM, 12);
+  const yaw = createAngle([-18, isParallel ? -3 : 15, 40], 4.5);
+  const roll = createAngle([-28, -14, 8], 6);
+  const pitch = createAngle([95, 121, 145], 7);
+  return [x, y, z, yaw, roll, pitch];
 }
 
 /** Lists the range and preferred value of each parameter of a `HandPose`. */
 export function listPoseParameters(grip: Grip): Parameter[] {
   return [
     ...listThumbParameters(),
-    ...FINGERS.flatMap((finger) =>
-      listFingerParameters(
-        finger,
-        grip.contacts.find((contact) => contact.finger === finger),
-        grip.frets.length,
-      ),
-    ),
+    ...FINGERS.flatMap((finger) => listFingerParameters(grip, finger)),
     ...listPalmParameters(grip),
   ];
 }

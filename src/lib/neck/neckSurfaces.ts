@@ -26,7 +26,7 @@ const BINDING_WIDTH_MM = 1.3;
 const INLAY_RADIUS_MM = 3.1;
 const SIDE_DOT_RADIUS_MM = 1.1;
 /** Lifts an inlay off its wood by more than the depth buffer's resolution. */
-const INLAY_LIFT_MM = 0.12;
+const INLAY_LIFT_MM = 0.2;
 
 export type NeckSurfaces = Record<
   "back" | "fretboard" | "veneer" | "bone" | "pearl" | "metal",

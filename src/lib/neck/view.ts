@@ -4,7 +4,7 @@ import { degToRad, lerp, Matrix4, Vector3 } from "./linearAlgebra";
 export const FIELD_OF_VIEW_DEG = 24;
 const FULL_TURN_DEG = 360;
 const MIN_ZOOM = 0.4;
-const MAX_ZOOM = 2.2;
+const MAX_ZOOM = 2;
 const MIN_TILT_DEG = -70;
 const MAX_TILT_DEG = 160;
 
@@ -13,8 +13,12 @@ const CAMERA_ELEVATION_DEG = 24;
 /** The headstock is raised, as a guitar is held. */
 const NECK_INCLINE_DEG = 11;
 /** At zoom 1, at least this much of the scene fits the stage. */
-const FRAME_WIDTH_MM = 185;
-const FRAME_HEIGHT_MM = 150;
+const FRAME_WIDTH_MM = 180;
+const FRAME_HEIGHT_MM = 130;
+/** Centres the picture in the part of the stage above the controls. */
+const CENTER_LIFT_POINTS = 22;
+const MAX_PIVOT_Y = 16;
+const PIVOT_Z = -6;
 
 export interface NeckView {
   /** The turn about the screen's y-axis; 0 faces the fretboard. */
@@ -90,16 +94,18 @@ export function computeViewMatrix(
 ): Matrix4 {
   const pointsPerMm = Math.min(stage.width / FRAME_WIDTH_MM, stage.height / FRAME_HEIGHT_MM);
   const distanceMm = getFocalLength(stage) / (pointsPerMm * view.zoom);
+  // A tall stage has room to centre the hand along with the neck; a short one centres the neck.
+  const pivotY = MAX_PIVOT_Y * smoothstep(stage.height / stage.width / view.zoom, 0.55, 1.1);
   const mirror = leftHanded ? -1 : 1;
   const angle = degToRad(view.angleDeg);
   return new Matrix4()
-    .makeTranslation(0, 4, -distanceMm)
+    .makeTranslation(0, CENTER_LIFT_POINTS / (pointsPerMm * view.zoom), -distanceMm)
     .multiply(new Matrix4().makeRotationZ(mirror * degToRad(NECK_INCLINE_DEG) * Math.cos(angle)))
     .multiply(new Matrix4().makeRotationX(degToRad(CAMERA_ELEVATION_DEG)))
     .multiply(new Matrix4().makeRotationY(angle))
     .scale(new Vector3(-mirror, -1, 1))
     .multiply(new Matrix4().makeRotationX(degToRad(view.tiltDeg)))
-    .multiply(new Matrix4().makeTranslation(-focusX, -18, 6));
+    .multiply(new Matrix4().makeTranslation(-focusX, -pivotY, -PIVOT_Z));
 }
 
 /** Returns where `point` appears on the stage, and how many points a millimetre covers there. */

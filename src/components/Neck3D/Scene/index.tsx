@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useRef } from "react";
-import type { Group } from "three";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+import type { Group, WebGLRenderer } from "three";
 import { computeSkeleton } from "@/lib/hand/skeleton";
 import { listBoneTransforms, listJointSpheres } from "@/lib/hand/skinning";
 import { computeViewMatrix, FIELD_OF_VIEW_DEG, getFocalLength } from "@/lib/neck/view";
@@ -9,11 +9,12 @@ import { HandMesh } from "./HandMesh";
 import { CapoMesh, NeckMeshes } from "./NeckMeshes";
 import { StringMesh } from "./StringMesh";
 import { setUniforms } from "./uniforms";
+import { useRedrawOnSurfaceChange } from "./useRedrawOnSurfaceChange";
 import { useSceneMotion } from "./useSceneMotion";
 import { useStringStates } from "./useStringStates";
 
 /** The planes are as close together as the zoom allows: Android's depth buffer has 16 bits. */
-const CAMERA = { fov: FIELD_OF_VIEW_DEG, near: 90, far: 2400, position: [0, 0, 0] } as const;
+const CAMERA = { fov: FIELD_OF_VIEW_DEG, near: 60, far: 3000, position: [0, 0, 0] } as const;
 const HAND_OPACITIES: Record<HandMode, number> = { solid: 1, seeThrough: 0.3, hidden: 0 };
 
 function SceneContent(props: SceneProps): ReactElement {
@@ -21,22 +22,17 @@ function SceneContent(props: SceneProps): ReactElement {
   const stringCount = grip.frets.length;
   const rootRef = useRef<Group>(null);
   const invalidate = useThree((state) => state.invalidate);
-  const canvas = useThree((state) => state.gl.domElement);
   const getMotion = useSceneMotion(props);
   const getStringStates = useStringStates(props);
 
   // Most props reach the scene through uniforms, so fiber cannot tell that a frame is due.
-  useEffect(() => invalidate(), [invalidate, grip, handMode, leftHanded]);
-
-  useEffect(() => {
-    const requestFrame = (): void => invalidate();
-    canvas.addEventListener("webglcontextrestored", requestFrame);
-    return () => canvas.removeEventListener("webglcontextrestored", requestFrame);
-  }, [canvas, invalidate]);
+  useEffect(() => invalidate());
+  useRedrawOnSurfaceChange();
 
   useFrame(({ size, viewport }) => {
     const root = rootRef.current;
-    if (!root) return;
+    // A hidden tab measures zero.
+    if (!root || size.width === 0) return;
     const nowMs = performance.now();
     const { pose, poseProgress, focusX, view, isMoving } = getMotion(nowMs);
     const { stringStates, isVibrating } = getStringStates(nowMs);
@@ -70,9 +66,23 @@ function SceneContent(props: SceneProps): ReactElement {
   );
 }
 
+/** A shader that the device cannot compile is thrown as a render error. */
 export function Scene(props: SceneProps): ReactElement {
+  const [shaderError, setShaderError] = useState<Error | null>(null);
+  if (shaderError) throw shaderError;
+
+  function handleCreated({ gl }: { gl: WebGLRenderer }): void {
+    gl.debug.onShaderError = (context, program) =>
+      setShaderError(new Error(`Shader program failed: ${context.getProgramInfoLog(program)}`));
+  }
+
   return (
-    <Canvas frameloop="demand" camera={CAMERA} style={{ pointerEvents: "none" }}>
+    <Canvas
+      frameloop="demand"
+      camera={CAMERA}
+      onCreated={handleCreated}
+      style={{ pointerEvents: "none" }}
+    >
       <SceneContent {...props} />
     </Canvas>
   );

@@ -70,7 +70,7 @@ varying vec2 shadow;
 varying float forearmFade;
 
 // Red light travels furthest under the skin, so it wraps furthest past the edge of the light.
-const vec3 LIGHT_WRAP = vec3(0.55, 0.32, 0.26);
+const vec3 LIGHT_WRAP = vec3(0.34, 0.18, 0.14);
 
 // Returns a value that is below 1 inside the nail.
 float measureNailDistance() {
@@ -94,11 +94,13 @@ void main() {
   float nailMask = 1.0 - smoothstep(0.92, 1.02, nailDistance);
 
   vec3 wrapped = max((dot(surfaceNormal, getKeyDirection()) + LIGHT_WRAP) / (1.0 + LIGHT_WRAP), 0.0);
-  vec3 keyLight = KEY_COLOR * wrapped * pow(vec3(shadow.x), vec3(0.7, 0.95, 1.0));
-  vec3 ambientLight = computeAmbientLight(surfaceNormal) * pow(vec3(shadow.y), vec3(0.8, 1.25, 1.4));
-  vec3 reflection = computeReflection(neckPoint, surfaceNormal, mix(0.45, 0.1, nailMask), shadow);
-  vec3 color = computeSkinColor(nailDistance, nailMask) * (0.85 * keyLight + ambientLight);
-  color += reflection * computeFresnel(neckPoint, surfaceNormal) * mix(0.4, 0.9, nailMask);
+  // Multisampling can extrapolate a varying below zero, where pow is undefined.
+  vec2 visibility = max(shadow, 0.001);
+  vec3 keyLight = KEY_COLOR * wrapped * pow(vec3(visibility.x), vec3(0.7, 0.95, 1.0));
+  vec3 ambientLight = computeAmbientLight(surfaceNormal) * pow(vec3(visibility.y), vec3(1.0, 1.45, 1.6));
+  vec3 reflection = computeReflection(neckPoint, surfaceNormal, mix(0.3, 0.08, nailMask), shadow);
+  vec3 color = computeSkinColor(nailDistance, nailMask) * 0.9 * (keyLight + ambientLight);
+  color += reflection * computeFresnel(neckPoint, surfaceNormal) * mix(0.6, 1.1, nailMask);
 
   // A see-through hand keeps its outline.
   float edge = pow(1.0 - min(1.0, abs(dot(surfaceNormal, getEyeDirection(neckPoint)))), 2.0);

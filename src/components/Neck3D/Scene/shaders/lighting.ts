@@ -48,7 +48,7 @@ vec2 computeHandShadow(vec3 point, vec3 surfaceNormal) {
     float fraction = -dot(offset, boneAcrossRay) / (dot(boneAcrossRay, boneAcrossRay) + 0.01);
     vec3 blocker = offset + bone * clamp(fraction, 0.0, 1.0);
     float rayLength = dot(blocker, light);
-    float penumbra = 1.5 + 0.2 * abs(rayLength);
+    float penumbra = 1.5 + 0.14 * abs(rayLength);
     float clearance = length(blocker - light * rayLength) - end.w;
     float umbra = 1.0 - smoothstep(-penumbra, penumbra, clearance);
     visibility.x *= 1.0 - 0.85 * umbra * smoothstep(0.0, end.w, rayLength);
@@ -65,7 +65,7 @@ vec3 computeAmbientLight(vec3 surfaceNormal) {
 // Returns what a mirror would show: a dim room with a soft box, a strip light and a reflector.
 vec3 computeReflection(vec3 point, vec3 surfaceNormal, float blur, vec2 shadow) {
   vec3 ray = rotateToView(reflect(-getEyeDirection(point), surfaceNormal));
-  float room = mix(0.07, 0.62, smoothstep(-0.4 - blur, 0.1 + blur, ray.y));
+  float room = mix(0.08, 0.7, smoothstep(-0.7 - blur, -0.2 + blur, ray.y)) * (0.65 + 0.35 * ray.z);
   float softBox = smoothstep(0.84 - blur, 0.95 + blur * 0.4, dot(ray, KEY_DIRECTION));
   float stripLight = smoothstep(0.82 - blur, 0.94 + blur, dot(ray, vec3(0.2, 0.84, -0.5)));
   float reflector = smoothstep(0.7 - blur, 0.95 + blur, dot(ray, FILL_DIRECTION));

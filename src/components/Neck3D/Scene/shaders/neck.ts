@@ -77,7 +77,9 @@ vec2 computeFretboardShadow() {
 void main() {
   vec3 surfaceNormal = normalize(neckNormal);
   vec3 albedo = computeGrain();
-  vec2 shadow = computeHandShadow(neckPoint, surfaceNormal) * computeFretboardShadow();
+  // Squared, because a shadow is hard to see on dark wood.
+  vec2 handShadow = computeHandShadow(neckPoint, surfaceNormal);
+  vec2 shadow = handShadow * handShadow * computeFretboardShadow();
   gl_FragColor = vec4(encodeColor(shadeDielectric(albedo, gloss, neckPoint, surfaceNormal, shadow)), 1.0);
 }
 `;

@@ -1,0 +1,14 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { renderApp } from "@test/renderApp";
+
+test("a screen reader turns the neck", async () => {
+  await renderApp("chords");
+  const neck = await screen.findByRole("slider", { name: /^3D neck/ });
+  await waitFor(() =>
+    expect(screen.queryByLabelText("Loading", { includeHiddenElements: true })).toBeNull(),
+  );
+
+  fireEvent(neck, "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
+
+  expect(screen.getByRole("slider", { name: /^3D neck/ })).toHaveAccessibilityValue({ now: 330 });
+});
