@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: 8,
   },
-  wrapping: { flexWrap: "wrap", justifyContent: "flex-end" },
+  wrapping: { flexWrap: "wrap", alignContent: "center", justifyContent: "flex-end" },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 84, gap: 1 },
   value: { maxWidth: "45%" },
 });
