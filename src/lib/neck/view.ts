@@ -1,5 +1,5 @@
 import { clampToRange } from "@/lib/common/math";
-import { degToRad, lerp, Matrix4, Vector3 } from "./linearAlgebra";
+import { degToRad, lerp, Matrix4, smoothstep, Vector3 } from "./linearAlgebra";
 
 export const FIELD_OF_VIEW_DEG = 24;
 const FULL_TURN_DEG = 360;
