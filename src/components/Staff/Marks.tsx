@@ -6,7 +6,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { applyOpacity, RADII, useTheme } from "@/themes";
-import { type Frame, getBeatFrame, getMountedMeasureRange, type StaffWindow } from "./frames";
+import { type Frame, getMarkFrame, getMountedMeasureRange, type StaffWindow } from "./frames";
 import type { BeatMark } from "./types";
 
 interface MarksProps {
@@ -24,10 +24,9 @@ const ICON_SIZE = 14;
 const TINT_OPACITY = 0.18;
 
 const Mark = memo(function Mark(props: Frame & Pick<BeatMark, "kind">): ReactElement {
-  const { kind, left, top, width, height } = props;
+  const { kind, ...frame } = props;
   const { icon, color } = APPEARANCE_BY_KIND[kind];
   const backgroundColor = applyOpacity(useTheme().colors[color], TINT_OPACITY);
-  const frame = { left, width, top: top - ICON_SIZE, height: height + ICON_SIZE };
   return (
     <View style={[styles.mark, frame, { backgroundColor }]}>
       <Icon icon={icon} size={ICON_SIZE} color={color} />
@@ -35,7 +34,7 @@ const Mark = memo(function Mark(props: Frame & Pick<BeatMark, "kind">): ReactEle
   );
 });
 
-/** Shows how each beat was played, by a tint with a sign on top. */
+/** Shows how each beat was played, by a tint with a sign at its foot. */
 export function Marks({ staffWindow, marks }: MarksProps): ReactElement[] {
   const { firstMeasureIndex, lastMeasureIndex } = getMountedMeasureRange(staffWindow);
   // A repeated beat may have several marks, of which the last is shown.
@@ -46,10 +45,15 @@ export function Marks({ staffWindow, marks }: MarksProps): ReactElement[] {
     markByKey.set(`${measureIndex} ${voiceIndex} ${beatIndex}`, mark);
   }
   return Array.from(markByKey, ([key, { address, kind }]) => (
-    <Mark key={key} kind={kind} {...getBeatFrame(staffWindow, address)} />
+    <Mark key={key} kind={kind} {...getMarkFrame(staffWindow, address)} />
   ));
 }
 
 const styles = StyleSheet.create({
-  mark: { position: "absolute", alignItems: "center", borderRadius: RADII.badge },
+  mark: {
+    position: "absolute",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    borderRadius: RADII.badge,
+  },
 });

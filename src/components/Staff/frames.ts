@@ -31,6 +31,7 @@ export interface StaffWindow {
 
 /** In staff units; a two-digit fret fits inside. */
 const BEAT_HALF_WIDTH = 12;
+const MARK_HALF_WIDTH = 8.5;
 
 function createFrame(
   { layout, scale }: StaffWindow,
@@ -70,6 +71,14 @@ export function getBeatFrame(staffWindow: StaffWindow, address: BeatAddress): Fr
   const center = locateBeat(layout, address);
   const [left, right] = [getBeatEdge(layout, center, -1), getBeatEdge(layout, center, 1)];
   return createFrame(staffWindow, center.systemIndex, left.x, right.x);
+}
+
+/** Returns a narrow frame down to the bottom of the system, where a sign is clear of the music. */
+export function getMarkFrame(staffWindow: StaffWindow, address: BeatAddress): Frame {
+  const { layout, scale } = staffWindow;
+  const { systemIndex, x } = locateBeat(layout, address);
+  const frame = createFrame(staffWindow, systemIndex, x - MARK_HALF_WIDTH, x + MARK_HALF_WIDTH);
+  return { ...frame, height: layout.systemTops[systemIndex + 1] * scale - frame.top };
 }
 
 /** Returns the cursor's cell on the tab, or its whole beat where there is no tab. */
