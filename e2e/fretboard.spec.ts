@@ -22,8 +22,11 @@ function seedWeakSpot(page) {
   return seedStorage(page, (store) => store.dispatch(recordAnswer({ totalsKey, answer })));
 }
 
-/** Answers all 20 prompts, skipping the pause after a correct one. Returns the correct count. */
+/** Answers all 20 prompts and returns the correct count. The page's clock must be installed. */
 async function finishDrill(page, findAnswer) {
+  await page.getByText("1 of 20").waitFor();
+  // A paused clock keeps each verdict on screen until it has been read.
+  await page.clock.pauseAt(Date.now() + 60_000);
   let correctCount = 0;
   for (let promptNumber = 1; promptNumber <= 20; promptNumber++) {
     await expect(page.getByText(`${promptNumber} of 20`, { exact: true })).toBeVisible();

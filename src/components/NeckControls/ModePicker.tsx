@@ -15,7 +15,11 @@ export function ModePicker({ mode, onChange }: ModePickerProps): ReactElement {
   const { t } = useTranslation();
   const { hasTwoColumns } = useLayout();
   return (
-    <View role="group" aria-label={t("fretboard.mode")} style={styles.row}>
+    <View
+      role="group"
+      aria-label={t("fretboard.mode")}
+      style={[styles.row, hasTwoColumns && styles.wideRow]}
+    >
       {TRAINER_MODES.map((option) => {
         const label = t(`fretboard.modes.${option}`);
         return (
@@ -36,7 +40,8 @@ export function ModePicker({ mode, onChange }: ModePickerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 4 },
+  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 2 },
+  wideRow: { gap: 4 },
   narrowSlot: { flexGrow: 1 },
-  narrowChip: { minWidth: MIN_TARGET_SIZE, paddingHorizontal: 6 },
+  narrowChip: { minWidth: MIN_TARGET_SIZE, paddingHorizontal: 2 },
 });

@@ -12,6 +12,8 @@ export interface Pattern {
   description: string;
   /** The id of the scale that has the same intervals under another name. */
   aliasOf?: string;
+  /** Suggested only after the common scales and the modes. */
+  isRare?: boolean;
 }
 
 interface Arpeggio extends Pattern {

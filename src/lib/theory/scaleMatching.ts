@@ -10,7 +10,9 @@ export interface RootedScale extends NoteSet {
   label: string;
 }
 
-const DISTINCT_SCALES = SCALES_AND_MODES.filter((scale) => !scale.aliasOf);
+const DISTINCT_SCALES = SCALES_AND_MODES.filter((scale) => !scale.aliasOf).sort(
+  (left, right) => Number(left.isRare ?? false) - Number(right.isRare ?? false),
+);
 
 /** The scales that a progression can be in, the likeliest first. */
 const KEY_SCALES = [
@@ -46,12 +48,13 @@ function findBestScale(
   return scales[scores.indexOf(Math.max(...scores))];
 }
 
-/** Lists the scales on the root of `chord` that contain all of its tones. */
+/** Lists the scales on the root of `chord` that contain its tones; for a minor chord, minor ones. */
 export function listScalesForChord(chord: NoteSet): RootedScale[] {
   const chordTones = listPitchClasses(chord);
-  return DISTINCT_SCALES.map((scale) => createRootedScale(chord.root, scale)).filter((scale) =>
-    containsNotes(scale, chordTones),
-  );
+  const isMinorChord = getKeyMode(chord.intervals) === "minor";
+  return DISTINCT_SCALES.filter((scale) => !isMinorChord || getKeyMode(scale.intervals) === "minor")
+    .map((scale) => createRootedScale(chord.root, scale))
+    .filter((scale) => containsNotes(scale, chordTones));
 }
 
 /** Lists the scales that contain `pitchClasses`, those rooted on the first of them first. */

@@ -11,6 +11,7 @@ import {
   createIntervalPair,
   listBoxes,
   listThreeNoteFingerings,
+  sortByPitch,
 } from "@/lib/theory/fingerings";
 import { findPattern, INTERVALS } from "@/lib/theory/patterns";
 import {
@@ -188,7 +189,10 @@ function createCagedScene(view: NeckView, instrument: Instrument): ModeScene {
 function createEarScene(view: NeckView, instrument: Instrument): ModeScene {
   const key = getViewKey(view);
   const scene = createWindowScene(instrument, key, view.fretWindow);
-  const [reference] = scene.steps[0].positions;
+  // String 1 first, so that the lowest root is taken at its lowest fret.
+  const roots = scene.marks.filter((mark) => mark.shape === "root").reverse();
+  // A custom tuning may have no root in the window.
+  const reference = sortByPitch(instrument, roots).at(0) ?? scene.marks[0];
   return {
     ...scene,
     reference,

@@ -7,6 +7,7 @@ import { FretWindowPicker } from "@/components/NeckControls/FretWindowPicker";
 import { ModePicker } from "@/components/NeckControls/ModePicker";
 import { TuningSheet } from "@/components/TuningSheet";
 import { ControlRow } from "@/components/ui/ControlRow";
+import { IconButton } from "@/components/ui/IconButton";
 import { PillButton } from "@/components/ui/PillButton";
 import { useLayout } from "@/hooks/useLayout";
 import { useNeckView } from "@/hooks/useNeckView";
@@ -18,15 +19,19 @@ import { updateSettings } from "@/store/settings/settingsSlice";
 import { selectDefaultTuning } from "@/store/tunings/selectors";
 import { SPACING } from "@/themes";
 
+const TUNING_NAME_MIN_WIDTH = 370;
+
 /** The mode, key, position and tuning above the neck. */
 export function NeckPickers({ scene }: { scene: ModeScene }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { hasTwoColumns } = useLayout();
+  const { width, hasTwoColumns } = useLayout();
   const { view, updateView } = useNeckView();
   const tuning = useAppSelector(selectDefaultTuning);
   const [isTuningOpen, setIsTuningOpen] = useState(false);
   const { series } = scene;
+  const tuningLabel = t("fretboard.tuning", { name: tuning.name });
+  const tuningButtonProps = { icon: Guitar, onPress: () => setIsTuningOpen(true) };
 
   function chooseFretWindow(fretWindow: FretWindow): void {
     const nearestShape = series && {
@@ -48,13 +53,16 @@ export function NeckPickers({ scene }: { scene: ModeScene }): ReactElement {
           fretWindow={series?.fretSpans[series.index] ?? view.fretWindow}
           onChange={chooseFretWindow}
         />
-        <PillButton
-          icon={Guitar}
-          label={tuning.name}
-          aria-label={t("fretboard.tuning", { name: tuning.name })}
-          onPress={() => setIsTuningOpen(true)}
-          style={styles.tuning}
-        />
+        {width < TUNING_NAME_MIN_WIDTH ? (
+          <IconButton {...tuningButtonProps} label={tuningLabel} />
+        ) : (
+          <PillButton
+            {...tuningButtonProps}
+            label={tuning.name}
+            aria-label={tuningLabel}
+            style={styles.tuning}
+          />
+        )}
       </ControlRow>
       <TuningSheet
         visible={isTuningOpen}

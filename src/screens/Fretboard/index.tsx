@@ -9,6 +9,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useLayout } from "@/hooks/useLayout";
 import { useModeScene } from "@/hooks/useModeScene";
 import { useNeckView } from "@/hooks/useNeckView";
 import { usePluck } from "@/hooks/usePluck";
@@ -23,9 +24,12 @@ import { NeckPickers } from "./NeckPickers";
 import { ScalesPanel } from "./ScalesPanel";
 import { TrainerLinks } from "./TrainerLinks";
 
+const TABLET_CELL_HEIGHT = 54;
+
 export default function FretboardScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { hasTwoColumns, isShort } = useLayout();
   const { view, instrument } = useNeckView();
   const { scene, playback } = useModeScene("fretboard");
   const pluckPositions = usePluck(instrument);
@@ -70,6 +74,7 @@ export default function FretboardScreen(): ReactElement {
         scene={scene}
         labelStyle={view.labelStyle}
         playback={playback}
+        cellHeight={hasTwoColumns && !isShort ? TABLET_CELL_HEIGHT : undefined}
         selectedPosition={tappedPosition}
         onPressPosition={soundPosition}
       />

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { FlatNeck } from "@/components/FlatNeck";
+import { getCellHeightToFit } from "@/components/FlatNeck/layout";
 import { MicrophoneNotice } from "@/components/MicrophoneNotice";
 import { AppText } from "@/components/ui/AppText";
 import { ControlRow } from "@/components/ui/ControlRow";
@@ -25,6 +26,7 @@ import { VerdictLine } from "./VerdictLine";
 
 /** Below this window height, the neck and the question shrink to keep the answers in view. */
 const FULL_SIZE_MIN_HEIGHT = 700;
+const NECK_HEIGHT_FRACTION = 0.42;
 
 interface DrillRunProps extends DrillOptions {
   onListeningChange: (isListening: boolean) => void;
@@ -44,16 +46,18 @@ export function DrillRun({ onListeningChange, ...options }: DrillRunProps): Reac
   const { prompt, verdict } = session;
   const isMiss = verdict?.isCorrect === false;
   const isFullSize = height >= FULL_SIZE_MIN_HEIGHT;
+  const stringCount = setup.instrument.openPitches.length;
+  const fittedCellHeight = getCellHeightToFit(height * NECK_HEIGHT_FRACTION, stringCount);
 
   const neck = prompt.target && (
     <FlatNeck
       {...setup.view.fretWindow}
-      stringCount={setup.instrument.openPitches.length}
+      stringCount={stringCount}
       dots={createDrillDots(session, setup.instrument, colors)}
       focusFret={getCenterFret(prompt.visibleFrets)}
       activeString={prompt.askedString}
       litPositions={litPositions}
-      cellHeight={isFullSize ? MIN_TARGET_SIZE : undefined}
+      cellHeight={isFullSize ? Math.max(MIN_TARGET_SIZE, fittedCellHeight) : undefined}
       onPressPosition={
         prompt.choice ? undefined : (position) => submitResponse({ kind: "position", position })
       }
@@ -146,7 +150,7 @@ export function DrillRun({ onListeningChange, ...options }: DrillRunProps): Reac
 }
 
 const styles = StyleSheet.create({
-  question: { gap: 6 },
+  question: { flexGrow: 1, justifyContent: "center", gap: 6 },
   // Reserves two lines, so that the answers stay under the thumb from one question to the next.
   twoLines: { minHeight: 60 },
   actions: { minHeight: 56 },

@@ -52,10 +52,10 @@ export default function NeckLandscapeScreen(): ReactElement {
     <Screen title={getTitle()} headerActions={headerActions} scrollable={false}>
       <ControlRow>
         {scene.series && <ShapeStepper series={scene.series} />}
-        {captionedLayers.map(({ id, color, title }) => (
+        {captionedLayers.map(({ id, kind, color, title }) => (
           <View key={id} style={[styles.caption, { backgroundColor: LAYER_COLORS[color] }]}>
             <AppText variant="button" color="onLayer">
-              {title ?? t("fretboard.layers.kinds.notes")}
+              {[t(`fretboard.layers.kinds.${kind}`), title].filter(Boolean).join(": ")}
             </AppText>
           </View>
         ))}

@@ -49,9 +49,9 @@ export const ProgressionCard = memo(function ProgressionCard(
         {isCustom && <Badge label={t("theory.progressions.own")} />}
       </View>
       <View style={styles.chords}>
-        {resolveProgression(progression, tonic).map(({ numeral, label }, index) => (
+        {resolveProgression(progression, tonic).map(({ numeral, label, barCount }, index) => (
           <View key={index}>
-            <AppText variant="mono">{numeral}</AppText>
+            <AppText variant="mono">{barCount > 1 ? `${numeral} ×${barCount}` : numeral}</AppText>
             <AppText variant="mono" color="textSecondary">
               {label}
             </AppText>

@@ -95,6 +95,16 @@ test("G7 fits Mixolydian and not G major", () => {
   expect(labels).not.toContain("G Major");
 });
 
+test("a minor 7th chord gets no scale with a major 3rd", () => {
+  expect(getLabels(listScalesForChord(parseNoteSet("Dm7")))).toEqual([
+    "D Natural minor",
+    "D Minor pentatonic",
+    "D Blues",
+    "D Dorian",
+    "D Phrygian",
+  ]);
+});
+
 test("scales rooted on the first tapped note are listed first", () => {
   expect(getLabels(listScalesForNotes([9, 0, 4, 7])).slice(0, 2)).toEqual([
     "A Natural minor",
