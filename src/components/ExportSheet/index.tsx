@@ -13,7 +13,9 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useLongJob } from "@/hooks/useLongJob";
+import { useServices } from "@/hooks/useServices";
 import type { ScoreFormatId } from "@/lib/formats/types";
+import { track } from "@/store/analytics/track";
 import { useAppDispatch } from "@/store/hooks";
 
 interface ExportSheetProps {
@@ -27,15 +29,19 @@ export function ExportSheet({ visible, scoreId, onClose }: ExportSheetProps): Re
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { showToast } = useFeedback();
+  const { files } = useServices();
   const { progress, runJob, cancelJob } = useLongJob();
 
   async function exportScore(formatId: ScoreFormatId): Promise<void> {
     try {
-      await runJob(async (job) => {
-        const { exportScoreFile } = await import("@/store/files/exportScoreFile");
-        await dispatch(exportScoreFile(scoreId, formatId, job));
-        onClose();
+      const file = await runJob(async (job) => {
+        const { createScoreFile } = await import("@/store/files/createScoreFile");
+        return dispatch(createScoreFile(scoreId, formatId, job));
       });
+      if (!file) return;
+      onClose();
+      await files.shareBytes(file.bytes, file);
+      dispatch(track("score_exported", { format: formatId }));
     } catch {
       showToast({ message: t("files.exportFailed"), isError: true });
     }

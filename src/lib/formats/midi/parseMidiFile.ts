@@ -1,5 +1,5 @@
 import { isomorphicDecode } from "@exodus/bytes/encoding-lite.js";
-import { type MidiEvent, type MidiHeader, parseMidi } from "midi-file";
+import { type MidiData, type MidiEvent, parseMidi } from "midi-file";
 import type { Job } from "@/lib/jobs/job";
 import { concatenateBytes } from "../bytes";
 import { UnreadableFileError } from "../errors";
@@ -38,7 +38,7 @@ function unwrapRiff(bytes: Uint8Array): Uint8Array {
   return dataChunk.bytes.subarray(CHUNK_HEADER_BYTES);
 }
 
-function parseChunks(chunks: readonly Chunk[]): ReturnType<typeof parseMidi> {
+function parseChunks(chunks: readonly Chunk[]): MidiData {
   if (chunks.some((chunk) => chunk.isTruncated)) throw new UnreadableFileError("malformedMidi");
   try {
     return parseMidi(concatenateBytes(chunks.map((chunk) => chunk.bytes)));
@@ -48,10 +48,7 @@ function parseChunks(chunks: readonly Chunk[]): ReturnType<typeof parseMidi> {
 }
 
 /** Parses a Standard MIDI File. It may be wrapped in RIFF and may hold chunks of unknown types. */
-export async function parseMidiFile(
-  bytes: Uint8Array,
-  job: Job,
-): Promise<{ header: MidiHeader; tracks: MidiEvent[][] }> {
+export async function parseMidiFile(bytes: Uint8Array, job: Job): Promise<MidiData> {
   const chunks = listChunks(unwrapRiff(bytes), false);
   const { header } = parseChunks(chunks.slice(0, 1));
   const trackChunks = chunks.filter(({ id }) => id === "MTrk");

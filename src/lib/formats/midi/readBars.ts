@@ -3,7 +3,8 @@ import type { BarSpan } from "@/lib/quantiser/types";
 import { getTimeSignatureTicks } from "@/lib/score/time";
 import type { Bar } from "@/lib/score/types";
 import { assertMeasureCount, assertScoreLength } from "../limits";
-import type { SongEvents, Timed } from "./collectEvents";
+import type { SongChanges } from "./readSongChanges";
+import type { Timed } from "./timedEvents";
 
 /** Creates the bars up to `endTick`. A change of metre inside a bar cuts that bar short. */
 export function createBarSpans(timeSigs: readonly Timed<string>[], endTick: number): BarSpan[] {
@@ -38,7 +39,7 @@ function sampleChanges<Value>(
 }
 
 /** Moves each change of tempo or key to the nearest bar line. */
-export function createBars(song: SongEvents, spans: readonly BarSpan[]): Bar[] {
+export function createBars(song: SongChanges, spans: readonly BarSpan[]): Bar[] {
   const tempos = sampleChanges(song.tempos, spans);
   const keys = sampleChanges(song.keys, spans);
   return spans.map(({ timeSig, startTick, endTick }, index) => {

@@ -4,7 +4,7 @@ import { TICKS_PER_QUARTER } from "@/lib/score/time";
 import { NO_STRING, type SourceNote } from "../conversion/assignStrings";
 import { DRUM_CHANNEL } from "../conversion/generalMidi";
 import { UnreadableFileError } from "../errors";
-import type { ChannelEvents } from "./collectEvents";
+import type { ChannelEvents } from "./groupByChannel";
 import { CONTROLLERS, MAX_BEND_VALUE } from "./protocol";
 
 const MAX_DATA_VALUE = 127;
@@ -88,7 +88,7 @@ function applyController(
   }
 }
 
-export function readChannel({ channel, name = "", events }: ChannelEvents): PlayedChannel {
+export function readChannel({ channel, events }: ChannelEvents, name: string): PlayedChannel {
   const state: ChannelState = {
     name,
     isDrums: channel === DRUM_CHANNEL,

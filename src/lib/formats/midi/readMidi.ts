@@ -5,13 +5,14 @@ import type { BarSpan } from "@/lib/quantiser/types";
 import { assembleScore, createImportReport, type TrackDraft } from "../conversion/assembleScore";
 import { assignStrings, collectBeatNotes } from "../conversion/assignStrings";
 import { chooseInstrument } from "../conversion/chooseInstrument";
-import { UnreadableFileError } from "../errors";
 import { assertFileSize, assertTrackCount, MAX_MIDI_FILE_MEGABYTES } from "../limits";
 import type { ImportContext, ImportReport, ImportResult } from "../types";
-import { collectEvents } from "./collectEvents";
+import { groupByChannel } from "./groupByChannel";
 import { parseMidiFile } from "./parseMidiFile";
 import { createBars, createBarSpans } from "./readBars";
 import { type PlayedChannel, readChannel } from "./readChannel";
+import { readSongChanges } from "./readSongChanges";
+import { readNames } from "./timedEvents";
 
 const PARSE_PROGRESS_FRACTION = 0.3;
 
@@ -38,11 +39,17 @@ export async function readMidi(bytes: Uint8Array, context: ImportContext): Promi
   assertFileSize(bytes.length, MAX_MIDI_FILE_MEGABYTES);
   const parseJob = createSubJob(context.job, 0, PARSE_PROGRESS_FRACTION);
   const file = await parseMidiFile(bytes, parseJob);
-  const song = collectEvents(file.header, file.tracks);
-  if (song.channels.length === 0) throw new UnreadableFileError("noMusic");
-  assertTrackCount(song.channels.length);
+  const song = readSongChanges(file);
+  // Laying out the bars refuses a file past the length limits before its notes are read.
+  createBarSpans(song.timeSigs, song.lastOnsetTick);
+  await parseJob.reportProgress(1);
 
-  const channels = song.channels.map(readChannel);
+  const { title, trackNames } = readNames(file);
+  const channelEvents = groupByChannel(file);
+  assertTrackCount(channelEvents.length);
+  const channels = channelEvents.map((events) =>
+    readChannel(events, trackNames[events.trackIndex]),
+  );
   const endTick = Math.max(...channels.map(({ notes }) => getRequiredEndTick(notes)));
   const barSpans = createBarSpans(song.timeSigs, endTick);
   const report = createImportReport();
@@ -53,5 +60,5 @@ export async function readMidi(bytes: Uint8Array, context: ImportContext): Promi
     tracks.push(createTrackDraft(channel, barSpans, report));
   }
   const bars = createBars(song, barSpans);
-  return assembleScore({ title: song.title, bars, tracks, report }, context);
+  return assembleScore({ title, bars, tracks, report }, context);
 }

@@ -25,6 +25,10 @@ import {
 
 const MAX_NUMERATOR = 255;
 
+function scheduleAtStart(bodies: readonly EventBody[]): ScheduledEvent[] {
+  return bodies.map((body) => ({ tick: 0, order: EVENT_ORDER.setup, body }));
+}
+
 /** MIDI has no pickups or overfull bars, so each bar gets the signature of its real length. */
 function createTimeSignature(timeSig: string, barTicks: number): EventBody {
   const { beatUnit } = parseTimeSignature(timeSig);
@@ -57,10 +61,6 @@ function createConductorEvents(score: Score, timeline: ScoreTimeline): Scheduled
     }
   }
   return events;
-}
-
-function scheduleAtStart(bodies: readonly EventBody[]): ScheduledEvent[] {
-  return bodies.map((body) => ({ tick: 0, order: EVENT_ORDER.setup, body }));
 }
 
 function createChannelSetup(track: Track, channel: number, program: number): ScheduledEvent[] {

@@ -4,6 +4,8 @@ import { JobProgressPopup } from "@/components/JobProgressPopup";
 import { ListRow } from "@/components/ui/ListRow";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useLongJob } from "@/hooks/useLongJob";
+import { useServices } from "@/hooks/useServices";
+import { track } from "@/store/analytics/track";
 import { StorageUnavailableError } from "@/store/backup/storageUnavailableError";
 import { useAppDispatch } from "@/store/hooks";
 
@@ -11,16 +13,20 @@ export function ExportBackupRow(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { showDialog } = useFeedback();
+  const { files } = useServices();
   const { progress, runJob, cancelJob } = useLongJob();
 
   async function startExport(): Promise<void> {
     try {
-      const unreadableCount = await runJob(async (job) => {
-        const { exportBackup } = await import("@/store/backup/exportBackup");
-        return dispatch(exportBackup(t("backup.fileTitle"), job));
+      const file = await runJob(async (job) => {
+        const { createBackupFile } = await import("@/store/backup/createBackupFile");
+        return dispatch(createBackupFile(t("backup.fileTitle"), job));
       });
-      if (!unreadableCount) return;
-      const message = t("backup.incompleteMessage", { count: unreadableCount });
+      if (!file) return;
+      await files.shareBytes(file.bytes, file);
+      dispatch(track("backup_exported", {}));
+      if (file.unreadableCount === 0) return;
+      const message = t("backup.incompleteMessage", { count: file.unreadableCount });
       void showDialog({ title: t("backup.incompleteTitle"), message });
     } catch (error) {
       const message =

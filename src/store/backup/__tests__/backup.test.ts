@@ -4,13 +4,13 @@ import JSZip from "jszip";
 import { createJob } from "@/lib/jobs/job";
 import { getTrackInstrument } from "@/lib/score/pitches";
 import { createAppStore } from "@/store/createAppStore";
-import { exportScoreFile } from "@/store/files/exportScoreFile";
+import { createScoreFile } from "@/store/files/createScoreFile";
 import { importScoreFile } from "@/store/files/importScoreFile";
 import { loadLibrary, readScore, saveScore } from "@/store/library/thunks";
 import { updateSettings } from "@/store/settings/settingsSlice";
 import { selectTunings } from "@/store/tunings/selectors";
 import { addCustomTuning } from "@/store/tunings/tuningsSlice";
-import { exportBackup } from "../exportBackup";
+import { createBackupFile } from "../createBackupFile";
 import { importBackup } from "../importBackup";
 
 const TUNING = {
@@ -36,9 +36,9 @@ async function createUsedDevice() {
 }
 
 async function createBackup(editZip = () => {}) {
-  const { dispatch, services } = await createUsedDevice();
-  await dispatch(exportBackup("Backup", createJob()));
-  const zip = await JSZip.loadAsync(services.files.sharedFiles[0].bytes);
+  const { dispatch } = await createUsedDevice();
+  const { bytes } = await dispatch(createBackupFile("Backup", createJob()));
+  const zip = await JSZip.loadAsync(bytes);
   editZip(zip);
   return zip.generateAsync({ type: "uint8array" });
 }
@@ -56,8 +56,8 @@ async function restoreBackup(device, bytes) {
 
 async function importPackage(device) {
   const source = await createUsedDevice();
-  await source.dispatch(exportScoreFile(SCORE.id, "package", createJob()));
-  const file = await pickBytes(device, source.services.files.sharedFiles[0].bytes);
+  const { bytes } = await source.dispatch(createScoreFile(SCORE.id, "package", createJob()));
+  const file = await pickBytes(device, bytes);
   return device.dispatch(importScoreFile(file, {}, createJob()));
 }
 
@@ -163,7 +163,9 @@ test("a backup from a later release is refused before anything changes", async (
 test("an export counts a score that it cannot read", async () => {
   const { dispatch, services } = await createUsedDevice();
   services.storage.rows.set(`score-body:${SCORE.id}`, "{");
-  expect(await dispatch(exportBackup("Backup", createJob()))).toBe(1);
+  expect(await dispatch(createBackupFile("Backup", createJob()))).toMatchObject({
+    unreadableCount: 1,
+  });
 });
 
 test.each([

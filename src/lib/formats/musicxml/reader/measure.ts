@@ -78,6 +78,16 @@ function addChordSymbol(harmony: XmlElement, cursor: MeasureCursor): void {
   if (name) cursor.chordSymbols.push({ tick, name });
 }
 
+/** Writes out the measure that a measure-repeat sign stands for, unless the file already has. */
+function copyRepeatedMeasure(staff: Staff): void {
+  const { measureCount, measureRepeatDistance } = staff.part;
+  const events = Object.values(staff.measures[measureCount]?.eventsByVoice ?? {}).flat();
+  if (events.some((event) => event.notes.length > 0)) return;
+  staff.measures[measureCount] = structuredClone(
+    staff.measures[measureCount - measureRepeatDistance],
+  );
+}
+
 /** Reads the next measure of `part`: a partwise `<measure>` or a timewise `<part>`. */
 export function readMeasure(measure: XmlElement, part: Part, writtenBar: WrittenBar): void {
   const cursor: MeasureCursor = {
@@ -125,14 +135,4 @@ export function readMeasure(measure: XmlElement, part: Part, writtenBar: Written
   // A closing repeat also closes an ending that the file leaves open.
   if (writtenBar.bar.repeatCount) part.openEndings = undefined;
   part.measureCount++;
-}
-
-/** Writes out the measure that a measure-repeat sign stands for, unless the file already has. */
-function copyRepeatedMeasure(staff: Staff): void {
-  const { measureCount, measureRepeatDistance } = staff.part;
-  const events = Object.values(staff.measures[measureCount]?.eventsByVoice ?? {}).flat();
-  if (events.some((event) => event.notes.length > 0)) return;
-  staff.measures[measureCount] = structuredClone(
-    staff.measures[measureCount - measureRepeatDistance],
-  );
 }

@@ -3,7 +3,7 @@ import { createAppArchive } from "@/lib/formats/appArchive";
 import { createSafeFileName } from "@/lib/formats/fileName";
 import { createSubJob, type Job } from "@/lib/jobs/job";
 import { encodeScore } from "@/lib/score/codec";
-import { track } from "@/store/analytics/track";
+import type { ExportFile } from "@/services/files/types";
 import { loadLibrary, readScore } from "@/store/library/thunks";
 import { getKindVersion, type StoredKind, type StoredState } from "@/store/persistence/storedKind";
 import type { AppThunk, RootState } from "@/store/types";
@@ -12,18 +12,21 @@ import { StorageUnavailableError } from "./storageUnavailableError";
 
 const READ_PROGRESS_FRACTION = 0.6;
 
+interface BackupFile extends ExportFile {
+  bytes: Uint8Array;
+  /** The number of scores and slices that are unreadable on this device, and so were left out. */
+  unreadableCount: number;
+}
+
 function encodeState(kind: StoredKind, rootState: RootState): string {
   // `_persist` is redux-persist's own bookkeeping.
   const { _persist, ...state }: StoredState = { ...rootState[kind.slice.name as keyof RootState] };
   return JSON.stringify({ version: getKindVersion(kind), state });
 }
 
-/**
- * Shares one zip of all user data, named `fileTitle` and today's date. Resolves to the number of
- * scores and slices that are unreadable on this device and so were left out.
- */
-export function exportBackup(fileTitle: string, job: Job): AppThunk<Promise<number>> {
-  return async (dispatch, getState, { services, sliceStorages }) => {
+/** Writes one zip of all user data, named `fileTitle` and today's date. */
+export function createBackupFile(fileTitle: string, job: Job): AppThunk<Promise<BackupFile>> {
+  return async (dispatch, getState, { sliceStorages }) => {
     if (!(await dispatch(loadLibrary()))) throw new StorageUnavailableError("read");
     const rootState = getState();
     const textByPath: Record<string, string> = {};
@@ -47,8 +50,6 @@ export function exportBackup(fileTitle: string, job: Job): AppThunk<Promise<numb
     const bytes = await createAppArchive("backup", textByPath, zipJob);
     await job.reportProgress(1);
     const name = createSafeFileName(`${fileTitle} ${lightFormat(new Date(), "yyyy-MM-dd")}`, "zip");
-    await services.files.shareBytes(bytes, { name, mimeType: "application/zip" });
-    dispatch(track("backup_exported", {}));
-    return unreadableCount;
+    return { bytes, name, mimeType: "application/zip", unreadableCount };
   };
 }
