@@ -34,7 +34,7 @@ test("check 3: fret 25 is rejected with a message and fret 24 is accepted", asyn
 
   await tapButtons(page, "New", "Fret 2", "Fret 5");
   await expect(page.getByRole("alert")).toContainText("There is no fret 25");
-  await expect(getCursorDescription(page)).not.toContainText("Fret 25");
+  await expect(getCursorDescription(page)).toContainText("Empty");
 
   await tapButtons(page, "Fret 2", "Fret 4");
   await expect(getCursorDescription(page)).toContainText("Fret 24 on string 6");

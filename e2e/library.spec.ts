@@ -37,7 +37,7 @@ test("a duplicate is renamed without changing its original", async ({ page }) =>
   await openLibrary(page, ["Riff"]);
 
   await tapButtons(page, "Actions for Riff", "Duplicate", "Actions for Riff copy", "Rename");
-  await page.getByLabel("Title").fill("Chorus");
+  await page.getByRole("textbox", { name: "Title" }).fill("Chorus");
   await tapButtons(page, "Save");
 
   await expect(getCards(page)).toHaveText([/^Chorus/, /^Riff/]);

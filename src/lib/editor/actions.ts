@@ -40,6 +40,8 @@ import {
 } from "./session";
 import { insertMeasure, selectTrack } from "./structure";
 
+const FOURTH_SEMITONES = 5;
+
 /** Widens the selection to its bar lines. The next tap extends it. */
 function selectTargetMeasures(session: EditSession): CommandResult {
   const { start, end } = getTargetRange(session);
@@ -87,6 +89,8 @@ export const COMMANDS_BY_ACTION = {
   insertMeasureAfter: (session) => insertMeasure(session, "after"),
   transposeUp: (session, tunings) => transposeTarget(session, 1, tunings),
   transposeDown: (session, tunings) => transposeTarget(session, -1, tunings),
+  fourthUp: (session, tunings) => transposeTarget(session, FOURTH_SEMITONES, tunings),
+  fourthDown: (session, tunings) => transposeTarget(session, -FOURTH_SEMITONES, tunings),
   shiftUp: (session, tunings) => shiftString(session, -1, tunings),
   shiftDown: (session, tunings) => shiftString(session, 1, tunings),
 } satisfies Record<string, EditorCommand>;

@@ -1,6 +1,7 @@
 // Commands that write or erase at the cursor.
 import type { FretPosition } from "@/lib/instrument/geometry";
 import { deleteBeats, insertBeat, updateBeat } from "@/lib/score/edits/beats";
+import { deleteMeasures, isBarBlank } from "@/lib/score/edits/measures";
 import {
   canTieNote,
   getNote,
@@ -143,6 +144,24 @@ export function deleteTargetBeats(session: EditSession): CommandResult {
   return { score: deleteBeats(session.score, range), cursor, anchor: null, hasWritten: false };
 }
 
+/** Also takes back the blank measure that stepping past the end of the score adds. */
+function eraseBeforeSlot(session: EditSession): CommandResult {
+  const { score, cursor } = session;
+  const lastMeasureIndex = score.bars.length - 1;
+  if (
+    cursor.measureIndex === lastMeasureIndex &&
+    lastMeasureIndex > 0 &&
+    isBarBlank(score, lastMeasureIndex)
+  ) {
+    const range = { firstMeasureIndex: lastMeasureIndex, lastMeasureIndex };
+    return { ...moveLeft(session), score: deleteMeasures(score, range) };
+  }
+  const previousCursor = { ...cursor, ...getPreviousAddress(score, cursor) };
+  return getBeat(score, previousCursor)
+    ? deleteTargetBeats({ ...session, cursor: previousCursor })
+    : moveLeft(session);
+}
+
 /**
  * Erases the selection, else the cursor's note, else its beat, else the beat before its slot. A
  * beat in mid-measure that loses its last note becomes a rest, so later beats keep their time.
@@ -151,12 +170,7 @@ export function eraseAtCursor(session: EditSession): CommandResult {
   const { score, cursor, anchor } = session;
   if (anchor) return deleteTargetBeats(session);
   const beat = getBeat(score, cursor);
-  if (!beat) {
-    const previousCursor = { ...cursor, ...getPreviousAddress(score, cursor) };
-    return getBeat(score, previousCursor)
-      ? deleteTargetBeats({ ...session, cursor: previousCursor })
-      : moveLeft(session);
-  }
+  if (!beat) return eraseBeforeSlot(session);
 
   const removesEveryNote = beat.notes.length <= 1 || !getNote(score, cursor);
   if (!removesEveryNote) return { score: removeNote(score, cursor) };

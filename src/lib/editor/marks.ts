@@ -1,7 +1,7 @@
 // Commands that change the selection, or without one the beat or note at the cursor.
 import type { Tuning } from "@/lib/instrument/tuning";
 import { listBeats, updateBeat, updateBeats } from "@/lib/score/edits/beats";
-import { getNote, moveNoteToString } from "@/lib/score/edits/notes";
+import { getNote, moveBeatsByStrings, moveNoteToString } from "@/lib/score/edits/notes";
 import { EditRejectedError } from "@/lib/score/edits/rejection";
 import { transposeBeats } from "@/lib/score/edits/transpose";
 import { getBeat, mapSharing, mergeFields } from "@/lib/score/edits/voices";
@@ -136,17 +136,21 @@ export function transposeTarget(
   return { ...edit, previewNotes: getBeat(edit.score, session.cursor)?.notes };
 }
 
-/** Moves the cursor's note, or the only note of its beat, by `offset` strings at the same pitch. */
+/** Moves the target notes by `offset` strings at the same pitch. The cursor follows a single note. */
 export function shiftString(
   session: EditSession,
   offset: number,
   tunings: readonly Tuning[],
 ): CommandResult {
-  const notes = listTargetNotes({ ...session, anchor: null });
-  if (notes.length !== 1) throw new EditRejectedError("noNote");
-  const address = { ...session.cursor, string: notes[0].string };
-  const track = session.score.tracks[address.trackIndex];
-  const instrument = getTrackInstrument(session.score, track, tunings);
-  const cursor = { ...address, string: address.string + offset };
-  return { score: moveNoteToString(session.score, address, cursor.string, instrument), cursor };
+  const { score, cursor, anchor } = session;
+  const instrument = getTrackInstrument(score, score.tracks[cursor.trackIndex], tunings);
+  if (listTargetNotes(session).length === 0) throw new EditRejectedError("noNote");
+  if (anchor || !getNote(score, cursor)) {
+    return { score: moveBeatsByStrings(score, getTargetRange(session), offset, instrument) };
+  }
+  const string = cursor.string + offset;
+  return {
+    score: moveNoteToString(score, cursor, string, instrument),
+    cursor: { ...cursor, string },
+  };
 }

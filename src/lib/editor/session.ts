@@ -8,6 +8,8 @@ export type Cursor = NoteAddress;
 
 export type Rhythm = Pick<Beat, "duration" | "dotted" | "tuplet">;
 
+export const INITIAL_RHYTHM: Rhythm = { duration: 8, dotted: false };
+
 /** The open score and where the user is in it. */
 export interface EditSession {
   score: Score;

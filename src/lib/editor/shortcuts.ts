@@ -51,6 +51,8 @@ export const SHORTCUTS: Record<EditorAction, readonly string[]> = {
   deleteMeasure: ["D"],
   transposeUp: [">", "Shift+↑"],
   transposeDown: ["<", "Shift+↓"],
+  fourthUp: ["u"],
+  fourthDown: ["U"],
   shiftUp: ["I", "Alt+↑"],
   shiftDown: ["K", "Alt+↓"],
   loop: ["o"],

@@ -5,7 +5,7 @@ import { addTrack, deleteTrack, moveTrack } from "@/lib/score/edits/tracks";
 import { getMeasureRange } from "@/lib/score/ranges";
 import type { Score, Track } from "@/lib/score/types";
 import { moveCursor } from "./cursor";
-import { type CommandResult, type EditSession, getTargetRange } from "./session";
+import { type CommandResult, type EditSession, getTargetRange, INITIAL_RHYTHM } from "./session";
 
 export function insertMeasure(session: EditSession, side: "before" | "after"): CommandResult {
   const measureIndex = session.cursor.measureIndex + (side === "after" ? 1 : 0);
@@ -42,7 +42,7 @@ export function appendTrack(
   const trackIndex = session.score.tracks.length;
   const start = { measureIndex: 0, voiceIndex: 0, beatIndex: 0, string: Infinity } as const;
   const score = addTrack(session.score, fields, tunings);
-  return { ...moveCursor(session, { ...start, trackIndex }, false), score };
+  return { ...moveCursor(session, { ...start, trackIndex }, false), score, rhythm: INITIAL_RHYTHM };
 }
 
 function followCursorTrack(session: EditSession, score: Score): CommandResult {

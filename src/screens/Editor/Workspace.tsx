@@ -6,7 +6,7 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 import { useLayout } from "@/hooks/useLayout";
 import { saveOpenScore } from "@/store/editor/autosave";
-import { selectIsDrumTrack, selectOpenScore } from "@/store/editor/selectors";
+import { selectCursorTrack, selectIsDrumTrack, selectOpenScore } from "@/store/editor/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { createStyles, SPACING } from "@/themes";
 import { HardwareKeyboard } from "./HardwareKeyboard";
@@ -35,6 +35,7 @@ export function Workspace(): ReactElement {
   const bottomInset = useBottomInset();
   const { height, hasTwoColumns, isShort } = useLayout();
   const title = useAppSelector((state) => selectOpenScore(state).title);
+  const trackId = useAppSelector((state) => selectCursorTrack(state).id);
   const isNeckEnabled = useAppSelector(
     (state) => state.editorPreferences.showNeck && !selectIsDrumTrack(state),
   );
@@ -79,7 +80,7 @@ export function Workspace(): ReactElement {
         <View style={[hasSideDock ? styles.sideDock : styles.dock, { paddingBottom: bottomInset }]}>
           {showsNeck && <SoundingNeck getPlayheadPosition={playback.getPlayheadPosition} />}
           <TransportBar playback={playback} onAction={runAction} />
-          {showsKeypad && <Keypad isWide={isTablet} onAction={runAction} />}
+          {showsKeypad && <Keypad key={trackId} isWide={isTablet} onAction={runAction} />}
         </View>
       </View>
       <EditorSheets openSheet={openSheet} playback={playback} onClose={() => setOpenSheet(null)} />

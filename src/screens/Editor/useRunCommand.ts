@@ -9,7 +9,7 @@ import type { EditorCommand } from "@/lib/editor/session";
 import { createPreviewEvents } from "@/lib/playback/score/scoreSequence";
 import { EditRejectedError } from "@/lib/score/edits/rejection";
 import type { Note } from "@/lib/score/types";
-import { applyOutcome, prepareCommand, refreshSession } from "@/store/editor/commands";
+import { applyOutcome, prepareCommand, retractPendingDigit } from "@/store/editor/commands";
 import { selectCursorInstrument, selectCursorTrack } from "@/store/editor/selectors";
 import { useAppDispatch } from "@/store/hooks";
 import type { RootState } from "@/store/types";
@@ -32,8 +32,7 @@ export function useRunCommand(): (command: EditorCommand) => Promise<boolean> {
       return dispatch(prepareCommand(command));
     } catch (error) {
       if (!(error instanceof EditRejectedError)) throw error;
-      // Ends a two-digit fret, so that the next digit starts afresh.
-      dispatch(refreshSession());
+      if (error.reason === "fretOutOfRange") dispatch(retractPendingDigit());
       const message = t(`editor.rejections.${error.reason}`, { replace: error.values });
       showToast({ message, isError: true });
       return null;

@@ -10,6 +10,7 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 import { useLayout } from "@/hooks/useLayout";
 import { searchEntries } from "@/lib/library/query";
 import type { LibraryEntry } from "@/services/storage/scoreRepository";
+import { useAppSelector } from "@/store/hooks";
 import { SPACING } from "@/themes";
 import { ScoreCard } from "./ScoreCard";
 import { ScoreMenu, type ScoreMenuState } from "./ScoreMenu";
@@ -26,6 +27,7 @@ export function ScoreList({ entries, buttons, notice }: ScoreListProps): ReactEl
   const { t } = useTranslation();
   const { hasTwoColumns } = useLayout();
   const bottomInset = useBottomInset();
+  const sortOrder = useAppSelector((state) => state.editorPreferences.librarySortOrder);
   const [query, setQuery] = useState("");
   const [menu, setMenu] = useState<ScoreMenuState | null>(null);
   const matches = useMemo(() => searchEntries(entries, query), [entries, query]);
@@ -43,10 +45,12 @@ export function ScoreList({ entries, buttons, notice }: ScoreListProps): ReactEl
         </ControlRow>
       </View>
       <FlashList
+        // Recycled rows keep their old reading order, so a reordered list starts afresh, at its top.
+        key={`${sortOrder}/${entries[0].id}`}
         data={matches}
         numColumns={hasTwoColumns ? 2 : 1}
         keyExtractor={(entry) => entry.id}
-        // A new or edited tab moves to the top, and must not be scrolled out of view.
+        // Rows that return above the first match as a query is erased must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

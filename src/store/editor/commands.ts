@@ -42,3 +42,12 @@ export function stepHistory(direction: "undo" | "redo"): AppThunk {
     dispatch(refreshSession());
   };
 }
+
+/** Takes back the first digit of a rejected two-digit fret, which was written when it was typed. */
+export function retractPendingDigit(): AppThunk {
+  return (dispatch, getState) => {
+    const { pendingDigit, undoGroup } = getState().editor;
+    const hasChangedScore = pendingDigit !== null && undoGroup !== undefined;
+    dispatch(hasChangedScore ? stepHistory("undo") : refreshSession());
+  };
+}

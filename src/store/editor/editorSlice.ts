@@ -1,6 +1,6 @@
 import { createSlice, type Draft, original, type PayloadAction } from "@reduxjs/toolkit";
 import type { Clip } from "@/lib/editor/clipboard";
-import type { EditSession } from "@/lib/editor/session";
+import { type EditSession, INITIAL_RHYTHM } from "@/lib/editor/session";
 import type { Score } from "@/lib/score/types";
 import { librarySlice } from "@/store/library/librarySlice";
 import { resetUserData } from "@/store/persistence/actions";
@@ -40,7 +40,7 @@ const initialState: EditorState = {
   cursor: { trackIndex: 0, measureIndex: 0, voiceIndex: 0, beatIndex: 0, string: 1 },
   anchor: null,
   isSelecting: false,
-  rhythm: { duration: 8, dotted: false },
+  rhythm: INITIAL_RHYTHM,
   hasWritten: false,
   pendingDigit: null,
   undoSteps: [],

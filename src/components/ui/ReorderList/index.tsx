@@ -7,6 +7,7 @@ import { Animated, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { ContextMenu } from "@/components/ui/ContextMenu";
 import { IconButton } from "@/components/ui/IconButton";
+import { cancelDragClick } from "@/components/ui/Touchable/cancelDragClick";
 import { useAnimatedNumber } from "@/hooks/useAnimatedNumber";
 import { clampToRange } from "@/lib/common/math";
 import { playHaptic } from "@/services/haptics";
@@ -57,8 +58,8 @@ export function ReorderList<Item extends { id: string }>({
         const toIndex = getTargetIndex(fromIndex, translationY);
         if (hasCompleted && toIndex !== fromIndex) onMove(fromIndex, toIndex);
         dragOffset.setValue(0);
-        // A browser follows a mouse drag with a click, which must still see the drag to ignore it.
-        setTimeout(() => setDrag(null), 0);
+        setDrag(null);
+        cancelDragClick();
       });
 
     return (
@@ -68,7 +69,7 @@ export function ReorderList<Item extends { id: string }>({
             icon={GripHorizontal}
             variant="plain"
             label={t("common.dragToReorder", { name })}
-            onPress={() => setMenu({ isOpen: drag === null, index: fromIndex, name })}
+            onPress={() => setMenu({ isOpen: true, index: fromIndex, name })}
             disabled={items.length < 2}
           />
         </View>

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Animated, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Icon } from "@/components/ui/Icon";
+import { cancelDragClick } from "@/components/ui/Touchable/cancelDragClick";
 import { useAnimatedNumber } from "@/hooks/useAnimatedNumber";
 import { playHaptic } from "@/services/haptics";
 import { createStyles, RADII, SPRINGS } from "@/themes";
@@ -32,6 +33,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
     .failOffsetY([-12, 12])
     .onUpdate(({ translationX }) => offset.setValue(Math.min(0, translationX)))
     .onEnd(({ translationX, velocityX }, hasCompleted) => {
+      cancelDragClick();
       const requiredDistance = -velocityX > FLICK_VELOCITY ? FLICK_DISTANCE : COMMIT_DISTANCE;
       if (hasCompleted && -translationX > requiredDistance) {
         playHaptic("warning");

@@ -108,6 +108,12 @@ describe("erasing", () => {
     expect(editor.getTab()).toEqual(["r 6:5"]);
   });
 
+  test("a measure added by stepping too far is taken back", async () => {
+    const editor = await openEditor(buildScore([[buildBeat(1, [[6, 0]])]]));
+    editor.pressKeys("moveRight", "erase");
+    expect(editor.getTab()).toEqual(["6:0"]);
+  });
+
   test("a chord loses only the cursor's note", async () => {
     const editor = await openEditor();
     editor.pressKeys(3, "moveUp", 5, "erase");
@@ -132,6 +138,12 @@ describe("ties and marks", () => {
     const editor = await openEditor();
     editor.pressKeys(7, "moveRight", "tie", "shiftUp");
     expect(editor.getTab()).toEqual(["5:2 ~5:2"]);
+  });
+
+  test("a selection moves to other strings together", async () => {
+    const editor = await openEditor();
+    editor.pressKeys(5, "moveUp", 7, "repeatBeat", "selectMeasure", "shiftUp");
+    expect(editor.getTab()).toEqual(["5:0+4:2 5:0+4:2"]);
   });
 
   test("a note cannot move to a string that lacks its pitch", async () => {

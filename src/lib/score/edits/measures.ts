@@ -1,7 +1,9 @@
 import { clampToRange } from "@/lib/common/math";
 import type { MeasureRange } from "@/lib/score/ranges";
+import { getVoices } from "@/lib/score/time";
 import {
   type Bar,
+  C_MAJOR,
   type KeySignature,
   MAX_TEMPO,
   type Measure,
@@ -10,8 +12,6 @@ import {
 } from "@/lib/score/types";
 import { clearBrokenTies } from "./ties";
 import { mapSharing, mergeFields } from "./voices";
-
-const C_MAJOR: KeySignature = { fifths: 0, mode: "major" };
 
 export function getTempoAt(score: Score, measureIndex: number): number {
   const bars = score.bars.slice(1, measureIndex + 1);
@@ -23,12 +23,18 @@ export function getKeyAt(score: Score, measureIndex: number): KeySignature {
 }
 
 export function countNotes(measures: readonly Measure[]): number {
-  const beats = measures.flatMap((measure) => [...measure.beats, ...(measure.secondVoice ?? [])]);
+  const beats = measures.flatMap((measure) => getVoices(measure).flat());
   return beats.reduce((noteCount, beat) => noteCount + beat.notes.length, 0);
 }
 
 export function hasNotes(measures: readonly Measure[]): boolean {
   return measures.some((measure) => countNotes([measure]) > 0);
+}
+
+/** Returns whether a bar has no signs of its own and no beat in any track. */
+export function isBarBlank(score: Score, measureIndex: number): boolean {
+  const beats = score.tracks.flatMap((track) => getVoices(track.measures[measureIndex]).flat());
+  return beats.length === 0 && Object.keys(score.bars[measureIndex]).length === 0;
 }
 
 export function updateBar(score: Score, measureIndex: number, fields: Partial<Bar>): Score {

@@ -84,6 +84,36 @@ export function removeNote(score: Score, address: NoteAddress): Score {
   }));
 }
 
+function findSamePitchPosition(note: Note, string: number, instrument: Instrument): FretPosition {
+  const stringCount = instrument.openPitches.length;
+  if (note.drumPitch !== undefined) throw new EditRejectedError("drumTrack");
+  if (string < 1 || string > stringCount) {
+    throw new EditRejectedError("stringOutOfRange", { stringCount });
+  }
+  const samePitchFret = getPitchAt(instrument, note) - getPitchAt(instrument, { string, fret: 0 });
+  const fret = note.dead ? note.fret : samePitchFret;
+  if (note.harmonic || fret < 0 || fret > MAX_FRET) {
+    throw new EditRejectedError("pitchNotOnString", { string });
+  }
+  return { string, fret };
+}
+
+/** Moves every note of `range` by `offset` strings at the same pitch, or rejects the whole edit. */
+export function moveBeatsByStrings(
+  score: Score,
+  range: BeatRange,
+  offset: number,
+  instrument: Instrument,
+): Score {
+  const moveNote = (note: Note): Note => ({
+    ...note,
+    ...findSamePitchPosition(note, note.string + offset, instrument),
+  });
+  return updateBeats(score, range, (beat) =>
+    mergeFields(beat, { notes: mapSharing(beat.notes, moveNote) }),
+  );
+}
+
 /** Moves a note to `string` at the same pitch, together with the notes that it is tied with. */
 export function moveNoteToString(
   score: Score,
@@ -93,18 +123,11 @@ export function moveNoteToString(
 ): Score {
   const note = getNote(score, address);
   if (!note) throw new EditRejectedError("noNote");
-  assertPosition(score, address.trackIndex, { string, fret: 0 });
-  const samePitchFret = getPitchAt(instrument, note) - getPitchAt(instrument, { string, fret: 0 });
-  const fret = note.dead ? note.fret : samePitchFret;
-  if (note.harmonic || fret < 0 || fret > MAX_FRET) {
-    throw new EditRejectedError("pitchNotOnString", { string });
-  }
-
   let origin = address;
   while (getNote(score, origin)?.tieFromPrev && canTieNote(score, origin, note)) {
     origin = { ...getPreviousAddress(score, origin), string: address.string };
   }
-  return moveTiedNotes(score, origin, { string, fret });
+  return moveTiedNotes(score, origin, findSamePitchPosition(note, string, instrument));
 }
 
 /** A note can be tied only to the same note in the beat before it. */

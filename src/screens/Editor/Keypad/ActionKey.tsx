@@ -4,6 +4,8 @@ import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import ArrowUpToLine from "lucide-react-native/icons/arrow-up-to-line";
+import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
+import ChevronsRight from "lucide-react-native/icons/chevrons-right";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import Copy from "lucide-react-native/icons/copy";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
@@ -29,6 +31,8 @@ const PLAIN_SYMBOLS = {
   moveRight: ArrowRight,
   moveUp: ArrowUp,
   moveDown: ArrowDown,
+  previousMeasure: ChevronsLeft,
+  nextMeasure: ChevronsRight,
   erase: Delete,
 };
 
@@ -60,8 +64,10 @@ const CAPTIONED_SYMBOLS = {
   deleteBeat: Minus,
   insertMeasureAfter: Plus,
   deleteMeasure: Minus,
-  transposeUp: "♯",
-  transposeDown: "♭",
+  transposeUp: "+1",
+  transposeDown: "-1",
+  fourthUp: "+5",
+  fourthDown: "-5",
   shiftUp: ArrowUpToLine,
   shiftDown: ArrowDownToLine,
   openMeasure: SlidersHorizontal,

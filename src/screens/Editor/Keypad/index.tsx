@@ -24,6 +24,7 @@ const FRETTED_MARKS = [
   "harmonic",
   "grace",
   "secondVoice",
+  "openBeat",
 ] as const;
 const DRUM_MARKS = ["grace", "secondVoice", "openBeat"] as const;
 
@@ -34,9 +35,9 @@ const DIGIT_ROWS = [
 
 const SELECTION_ACTIONS = ["select", "selectMeasure", "selectAll", "secondVoice"] as const;
 const EDIT_ROWS = [
-  ["copy", "cut", "paste", "duplicate"],
+  ["copy", "cut", "paste", "duplicate", "openBeat"],
   ["insertBeat", "deleteBeat", "insertMeasureAfter", "deleteMeasure", "openMeasure"],
-  ["transposeDown", "transposeUp", "shiftDown", "shiftUp", "openBeat"],
+  ["fourthDown", "transposeDown", "transposeUp", "fourthUp", "shiftDown", "shiftUp"],
 ] as const;
 
 interface KeypadProps {
@@ -102,9 +103,9 @@ export const Keypad = memo(function Keypad({ isWide, onAction }: KeypadProps): R
         </KeyRow>
         {isWide && !showsEditKeys && (
           <KeyRow
-            pinnedKeys={<ActionKeys actions={["openBeat", "openMeasure"]} onAction={onAction} />}
+            pinnedKeys={<ActionKeys actions={["openMeasure", "select"]} onAction={onAction} />}
           >
-            <ActionKeys actions={["select", ...EDIT_ROWS[0]]} onAction={onAction} />
+            <ActionKeys actions={EDIT_ROWS[0]} onAction={onAction} />
           </KeyRow>
         )}
       </View>
@@ -112,7 +113,14 @@ export const Keypad = memo(function Keypad({ isWide, onAction }: KeypadProps): R
         <KeyRow hasOnePinnedKey pinnedKeys={<ActionKeys actions={["erase"]} onAction={onAction} />}>
           {topRow}
         </KeyRow>
-        <KeyRow pinnedKeys={<ActionKeys actions={["moveDown", "moveUp"]} onAction={onAction} />}>
+        <KeyRow
+          pinnedKeys={
+            <ActionKeys
+              actions={isDrumTrack ? ["previousMeasure", "nextMeasure"] : ["moveDown", "moveUp"]}
+              onAction={onAction}
+            />
+          }
+        >
           {middleRow}
         </KeyRow>
         <KeyRow pinnedKeys={<ActionKeys actions={["moveLeft", "moveRight"]} onAction={onAction} />}>

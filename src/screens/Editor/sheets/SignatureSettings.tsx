@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Note } from "tonal";
+import { Chip } from "@/components/ui/Chip";
+import { ControlRow } from "@/components/ui/ControlRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TextField } from "@/components/ui/TextField";
@@ -20,6 +22,7 @@ import { useAppSelector } from "@/store/hooks";
 import { StepperRow } from "../StepperRow";
 import { useRunCommand } from "../useRunCommand";
 
+const COMMON_TIME_SIGNATURES = ["3/4", "4/4", "6/8", "12/8"];
 const MAX_BEAT_COUNT = 32;
 const MAX_ACCIDENTAL_COUNT = 7;
 
@@ -87,6 +90,16 @@ export function SignatureSettings({ measureIndex }: { measureIndex: number }): R
           editScore("tempo", (current) => setTempo(current, measureIndex, tempo))
         }
       />
+      <ControlRow>
+        {COMMON_TIME_SIGNATURES.map((timeSig) => (
+          <Chip
+            key={timeSig}
+            label={timeSig}
+            selected={timeSig === `${beatCount}/${beatUnit}`}
+            onPress={() => changeTimeSignature(timeSig)}
+          />
+        ))}
+      </ControlRow>
       <RowGroup>
         <StepperRow
           label={t("editor.measure.beatCount")}

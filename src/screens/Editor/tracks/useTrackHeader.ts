@@ -1,7 +1,7 @@
 import { shallowEqual } from "react-redux";
 import { useSetting } from "@/hooks/useSetting";
 import { formatPitchClass } from "@/lib/instrument/pitch";
-import { findTuning, getOpenPitches } from "@/lib/instrument/tuning";
+import { findTuning, findTuningByPitches } from "@/lib/instrument/tuning";
 import { updateTrack } from "@/lib/score/edits/voices";
 import type { Track } from "@/lib/score/types";
 import { selectOpenScore } from "@/store/editor/selectors";
@@ -30,10 +30,7 @@ export function useTrackTuning({ openPitches }: TrackHeader): { id: string | nul
   const accidentalStyle = useSetting("accidentalStyle");
   if (!openPitches) return findTuning(tunings, scoreTuningId);
   const noteNames = openPitches.map((pitch) => formatPitchClass(pitch, accidentalStyle)).reverse();
-  const matchingTuning = tunings.find((tuning) =>
-    shallowEqual(getOpenPitches(tuning), openPitches),
-  );
-  return matchingTuning ?? { id: null, name: noteNames.join(" ") };
+  return findTuningByPitches(tunings, openPitches) ?? { id: null, name: noteNames.join(" ") };
 }
 
 /** Returns a function that edits a track. Consecutive calls with one `undoGroup` undo together. */

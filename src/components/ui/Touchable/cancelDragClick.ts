@@ -1,0 +1,2 @@
+/** On phones an active gesture already cancels the press beneath it. */
+export function cancelDragClick(): void {}
