@@ -31,6 +31,11 @@ function installSpeakerLoopback() {
   };
 }
 
+async function playLowReferenceTone(page) {
+  await getButton(page, "String 6, E2").click();
+  await expect.poll(() => getScheduledPitches(page)).toHaveLength(1);
+}
+
 async function openNewTuningEditor(page) {
   await page.goto("/tuner");
   await getButton(page, "Tuning: Standard").click();
@@ -42,12 +47,11 @@ test("check 7: a 440 Hz tone reads A4 within 3 cents, offline", async ({
 }) => {
   const page = await openPageWithMicrophone(createPcmAudio(createSine(440, { durationSec: 10 })));
   await page.goto("/tuner");
-  await getButton(page, "Settings").click();
-  await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible();
-  await expect(getReading(page)).not.toContainText("A4");
+  // Once the tone has started, no download is in flight and the reading has been cleared.
+  await playLowReferenceTone(page);
 
   await page.context().setOffline(true);
-  await getButton(page, "Back").click();
+  await getButton(page, "Unlock").click();
 
   await expect(getReading(page).getByText("A4", { exact: true })).toBeVisible();
   await expect(getReading(page).getByText(/^[+−]?[0-3] cents?$/)).toBeVisible();

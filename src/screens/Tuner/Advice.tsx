@@ -6,7 +6,11 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconComponent } from "@/components/ui/Icon";
+import { useLayout } from "@/hooks/useLayout";
 import { STATUS_COLORS, type TunerStatus } from "./tunerStatus";
+
+const MIN_FONT_SIZE = 28;
+const FONT_SIZE_TO_WINDOW_HEIGHT_RATIO = 0.04;
 
 const STATUS_ICONS: Partial<Record<TunerStatus, IconComponent>> = {
   tuneUp: ArrowUp,
@@ -23,6 +27,8 @@ interface AdviceProps {
 /** What to do next, in words. It changes rarely, so screen readers announce it. */
 export const Advice = memo(function Advice({ status, detail }: AdviceProps): ReactElement {
   const { t } = useTranslation();
+  const { height } = useLayout();
+  const fontSize = Math.max(MIN_FONT_SIZE, height * FONT_SIZE_TO_WINDOW_HEIGHT_RATIO);
   const icon = STATUS_ICONS[status];
   const statusText = t(`tuner.status.${status}`);
 
@@ -36,8 +42,8 @@ export const Advice = memo(function Advice({ status, detail }: AdviceProps): Rea
   return (
     <View accessible role="status" aria-live="polite" testID="tuner-advice">
       <View style={styles.headline}>
-        {icon && <Icon icon={icon} size={26} color={STATUS_COLORS[status]} />}
-        <AppText variant="headline" color={STATUS_COLORS[status]} style={styles.status}>
+        {icon && <Icon icon={icon} size={fontSize} color={STATUS_COLORS[status]} />}
+        <AppText variant="headline" color={STATUS_COLORS[status]} style={{ fontSize }}>
           {statusText}
         </AppText>
       </View>
@@ -50,6 +56,5 @@ export const Advice = memo(function Advice({ status, detail }: AdviceProps): Rea
 
 const styles = StyleSheet.create({
   headline: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
-  status: { fontSize: 28 },
   detail: { minHeight: 20 },
 });

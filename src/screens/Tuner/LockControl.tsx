@@ -31,5 +31,5 @@ export const LockControl = memo(function LockControl(props: LockControlProps): R
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TARGET_SIZE },
+  row: { alignContent: "center", minHeight: MIN_TARGET_SIZE, marginTop: 4 },
 });

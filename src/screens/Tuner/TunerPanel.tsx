@@ -57,7 +57,7 @@ export function TunerPanel({ tuning }: { tuning: Tuning }): ReactElement {
           maxHeight={clampToRange(height - reservedHeight, MIN_GAUGE_HEIGHT, MAX_GAUGE_HEIGHT)}
         />
       </View>
-      <View style={[styles.controls, isShort && styles.half]}>
+      <View style={[styles.controls, isShort ? styles.half : styles.stackedControls]}>
         <Advice status={status} detail={describeTarget()} />
         <View>
           <PegRow
@@ -78,8 +78,8 @@ const styles = StyleSheet.create({
   panel: { flexGrow: 1, justifyContent: "center" },
   sideBySide: { flexDirection: "row", alignItems: "center", gap: SPACING.page },
   half: { flex: 1 },
+  stackedControls: { flexGrow: 0.7 },
   controls: {
-    flexGrow: 0.6,
     justifyContent: "space-evenly",
     gap: SPACING.controlGap,
   },

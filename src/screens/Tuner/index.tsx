@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { TuningList } from "@/components/TuningList";
 import { TuningSheet } from "@/components/TuningSheet";
+import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { PickerPill } from "@/components/ui/PickerPill";
 import { PillButton } from "@/components/ui/PillButton";
@@ -20,16 +21,19 @@ import { SPACING } from "@/themes";
 import { TunerPanel } from "./TunerPanel";
 
 const SIDE_COLUMN_WIDTH = 280;
+/** A narrower window has no room for both the tuning's name and the word "Metronome". */
+const TWO_PILLS_MIN_WIDTH = 375;
 
 export default function TunerScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { hasTwoColumns, isShort } = useLayout();
+  const { width, hasTwoColumns, isShort } = useLayout();
   const tuning = useAppSelector(selectTunerTuning);
   const isAppPlaying = usePlaybackInfo() !== null;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const contentStyle = [styles.content, { paddingBottom: useBottomInset() }];
+  const MetronomeButton = width < TWO_PILLS_MIN_WIDTH ? IconButton : PillButton;
 
   function chooseTuning({ id }: Tuning): void {
     dispatch(setTunerTuning(id));
@@ -45,7 +49,7 @@ export default function TunerScreen(): ReactElement {
               value={tuning.name}
               onPress={() => setIsSheetVisible(true)}
             />
-            <PillButton
+            <MetronomeButton
               icon={Metronome}
               label={t("tuner.metronome")}
               onPress={() => navigation.navigate("Metronome")}
