@@ -21,7 +21,8 @@ test("check 2: a full drag returns the neck to its angle, and Play sounds five s
   const getAngle = async () => Number(await neck.getAttribute("aria-valuenow"));
   const startAngle = await getAngle();
   const bounds = await neck.boundingBox();
-  const startX = bounds.x + 8;
+  // The gesture library skips the one move that leaves the element, so no quarter turn ends on it.
+  const startX = bounds.x + 40;
   const y = bounds.y + bounds.height / 2;
 
   await page.mouse.move(startX, y);
@@ -107,5 +108,5 @@ test("the finder opened from the editor inserts a voicing for the track's capo",
   await getButton(page, "Insert into tab").click();
 
   await expect(getButton(page, "Insert into tab")).toBeHidden();
-  await expect(page.getByText("Bm7")).toBeVisible();
+  await expect(page.getByText("Bm7", { exact: true })).toBeVisible();
 });

@@ -33,8 +33,8 @@ export function ChordSearch({ finder }: { finder: ChordFinderState }): ReactElem
             value={query}
             maxLength={MAX_CHORD_NAME_LENGTH}
             spellCheck={false}
-            selectTextOnFocus
             onChangeText={changeQuery}
+            onSubmitEditing={() => matches.length > 0 && selectSuggestion(matches[0])}
           />
         </View>
         <PillButton

@@ -11,6 +11,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useLayout } from "@/hooks/useLayout";
 import { formatChordName, getChordName } from "@/lib/chords/chordName";
 import type { ChordVoicing } from "@/lib/chords/types";
 import { getVoicingNotes } from "@/lib/chords/voicingNotes";
@@ -27,6 +28,7 @@ interface ShapeNamesProps {
 export function ShapeNames({ namedVoicings, instrument }: ShapeNamesProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { isShort } = useLayout();
   const [bestVoicing, ...otherVoicings] = namedVoicings;
 
   function openInFinder(voicing: ChordVoicing): void {
@@ -66,7 +68,13 @@ export function ShapeNames({ namedVoicings, instrument }: ShapeNamesProps): Reac
       </RowGroup>
     </>
   );
-  return <TwoColumns first={bestName} second={otherNames} />;
+  if (!isShort) return <TwoColumns first={bestName} second={otherNames} />;
+  return (
+    <>
+      {bestName}
+      {otherNames}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

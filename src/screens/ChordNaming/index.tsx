@@ -7,6 +7,7 @@ import type { NeckDot } from "@/components/FlatNeck/types";
 import { Notice } from "@/components/ui/Notice";
 import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
+import { useLayout } from "@/hooks/useLayout";
 import { usePluck } from "@/hooks/usePluck";
 import { useSetting } from "@/hooks/useSetting";
 import { createVoicing } from "@/lib/chords/createVoicing";
@@ -45,6 +46,7 @@ export default function ChordNamingScreen(): ReactElement {
   const { t } = useTranslation();
   const instrument = useAppSelector(selectChordInstrument);
   const accidentalStyle = useSetting("accidentalStyle");
+  const { isShort } = useLayout();
   const pluckPositions = usePluck(instrument);
   const mutedFrets = instrument.openPitches.map(() => MUTED_FRET);
   const [frets, setFrets] = useState(mutedFrets);
@@ -68,7 +70,7 @@ export default function ChordNamingScreen(): ReactElement {
   }
 
   const isEmpty = positions.length === 0;
-  const footer = (
+  const actions = (
     <View style={styles.actions}>
       <PillButton
         large
@@ -88,18 +90,20 @@ export default function ChordNamingScreen(): ReactElement {
       />
     </View>
   );
-  return (
-    <Screen title={t("chords.naming.title")} wide footer={footer}>
-      <FlatNeck
-        stringCount={frets.length}
-        firstFret={0}
-        lastFret={getMaxVoicingFret(instrument)}
-        dots={dots}
-        getCellLabel={(position) =>
-          formatPitchClass(getPitchAt(instrument, position), accidentalStyle)
-        }
-        onPressPosition={togglePosition}
-      />
+  const neck = (
+    <FlatNeck
+      stringCount={frets.length}
+      firstFret={0}
+      lastFret={getMaxVoicingFret(instrument)}
+      dots={dots}
+      getCellLabel={(position) =>
+        formatPitchClass(getPitchAt(instrument, position), accidentalStyle)
+      }
+      onPressPosition={togglePosition}
+    />
+  );
+  const result = (
+    <>
       {namedVoicings.length > 0 ? (
         <ShapeNames namedVoicings={namedVoicings} instrument={instrument} />
       ) : (
@@ -108,6 +112,19 @@ export default function ChordNamingScreen(): ReactElement {
       {instrument.capo > 0 && (
         <Notice message={t("chords.details.capo", { fret: instrument.capo })} />
       )}
+    </>
+  );
+
+  // A phone held sideways has room for the neck only if the rest sits beside it.
+  return (
+    <Screen title={t("chords.naming.title")} wide footer={!isShort && actions}>
+      <View style={[styles.sections, isShort && styles.sideBySide]}>
+        <View style={isShort && styles.neckColumn}>{neck}</View>
+        <View style={[styles.sections, isShort && styles.resultColumn]}>
+          {isShort && actions}
+          {result}
+        </View>
+      </View>
     </Screen>
   );
 }
@@ -115,4 +132,8 @@ export default function ChordNamingScreen(): ReactElement {
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", gap: SPACING.controlGap },
   action: { flex: 1 },
+  sections: { gap: SPACING.cardGap },
+  sideBySide: { flexDirection: "row" },
+  neckColumn: { flex: 2, minWidth: 0 },
+  resultColumn: { flex: 1 },
 });

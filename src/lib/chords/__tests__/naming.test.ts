@@ -5,7 +5,7 @@ import { identifyChords } from "../identify";
 import { CHORD_QUALITIES } from "../qualities";
 import { getChordTones } from "../tones";
 import { getVoicingPitches, parseFrets } from "../voicing";
-import { getOmittedTones, getVoicingNotes } from "../voicingNotes";
+import { getOmittedTones, getOtherNames, getVoicingNotes } from "../voicingNotes";
 
 const guitar = createInstrument(STANDARD_TUNING);
 
@@ -35,6 +35,14 @@ test("a slash chord's bass outside the chord has a name but no degree", () => {
     noteName: "B",
     degree: null,
   });
+});
+
+test.each([
+  ["Am7", ["C6/A", "C/A"]],
+  ["Am", []],
+])("the other names of open %s are %j", (chordName, expectedNames) => {
+  const [voicing] = findVoicings(parseChordName(chordName), guitar);
+  expect(getOtherNames(voicing, guitar, "sharps").map(getChordName)).toEqual(expectedNames);
 });
 
 test("open C7 omits its fifth", () => {
