@@ -1,5 +1,5 @@
 // Chinese, Japanese and Korean fonts are too large to bundle. The PDF standard names character
-// collections for them, which every reader shows in a font of its own.
+// collections for them, which a reader shows in a font of its own.
 import { type PDFContext, type PDFRef, PDFString } from "@cantoo/pdf-lib";
 
 export interface CjkFont {

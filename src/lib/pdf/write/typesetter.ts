@@ -5,7 +5,7 @@ import { loadFontkit } from "./loadFontkit";
 
 type FontRole = keyof FontFiles;
 
-export interface EncodedCharacter {
+interface EncodedCharacter {
   /** A key of the typesetter's `fontDictionary`. */
   fontKey: string;
   /** A PDF hex string. */
