@@ -13,6 +13,7 @@ from torch.nn.functional import pad
 import constants
 from constants import BAND_COUNT, INPUT_BIN_COUNT, STEMS
 from network import MaskNetwork, create_band_matrix, get_band_indices
+from wiener import compute_wiener_gains, estimate_covariances
 
 # The app runs at twice the training sample rate.
 FFT_SIZE = 2 * constants.FFT_SIZE
@@ -24,6 +25,8 @@ FRAME_COUNT = OUTPUT_FRAME_COUNT + 2 * CONTEXT_FRAME_COUNT
 OUTPUT_FRAMES = slice(CONTEXT_FRAME_COUNT, CONTEXT_FRAME_COUNT + OUTPUT_FRAME_COUNT)
 OVERLAP_HOP_COUNT = HOPS_PER_FRAME - 1
 MUTABLE_STEM_COUNT = len(STEMS) - 1
+# Odd, so that the network's strided layers see the shifted copy at a different alignment.
+SHIFT_FRAME_COUNT = 3
 # The sum of squared Hann windows at 75% overlap.
 WINDOW_GAIN = 1.5
 PCM_SCALE = 32768
@@ -53,21 +56,35 @@ class ChunkSeparator(nn.Module):
         super().__init__()
         self.network = network
         positive_bands = pad(get_band_indices(), (0, FFT_SIZE // 2 + 1 - INPUT_BIN_COUNT), value=BAND_COUNT - 1)
-        self.register_buffer("band_indices", torch.cat((positive_bands, positive_bands[1:-1].flip(0))))
+        bands = torch.cat((positive_bands, positive_bands[1:-1].flip(0)))
+        # The band of each interleaved (real, imaginary) value of a two-sided spectrum.
+        self.register_buffer("band_indices", bands.repeat_interleave(2))
         self.register_buffer("band_matrix", create_band_matrix())
         self.register_buffer("window", torch.hann_window(FFT_SIZE))
 
     def compute_spectrum(self, hops: Tensor) -> Tensor:
         frames = torch.cat([hops[:, index : index + FRAME_COUNT] for index in range(HOPS_PER_FRAME)], dim=2)
-        return FourierTransform.apply(pad((frames * self.window)[..., None], (0, 1)), False)
+        real = frames * self.window
+        return FourierTransform.apply(torch.stack((real, real * 0), dim=3), False)
 
-    def estimate_masks(self, spectrum: Tensor) -> Tensor:
-        """Returns [stem, channel, frame, band], averaged over both channel orders."""
+    def estimate_masks(self, power: Tensor, cross_power: Tensor) -> Tensor:
+        """Averages the masks of the input and of a channel-swapped, time-shifted copy of it."""
+        masks = self.network(
+            torch.stack((power, power.flip(0).roll(SHIFT_FRAME_COUNT, 1))),
+            torch.cat((cross_power, cross_power.roll(SHIFT_FRAME_COUNT, 1))),
+        )
+        return (masks[0] + masks[1].flip(1).roll(-SHIFT_FRAME_COUNT, 2)) / 2
+
+    def extract_stems(self, spectrum: Tensor, selection: Tensor) -> Tensor:
+        """Returns the spectrum of the selected stems over OUTPUT_FRAMES."""
         real, imaginary = spectrum[:, :, :INPUT_BIN_COUNT].unbind(3)
         power = (real * real + imaginary * imaginary) @ self.band_matrix
         cross_power = (real[:1] * real[1:] + imaginary[:1] * imaginary[1:]) @ self.band_matrix
-        masks = self.network(torch.stack((power, power.flip(0))), cross_power.repeat(2, 1, 1))
-        return (masks[0] + masks[1].flip(1)) / 2
+        covariances = estimate_covariances(self.estimate_masks(power, cross_power), power, cross_power)
+        band_gains = compute_wiener_gains(covariances[:, :, OUTPUT_FRAMES], selection)
+        same, opposite = (gains.index_select(2, self.band_indices) for gains in band_gains)
+        interleaved = spectrum.flatten(2)[:, OUTPUT_FRAMES]
+        return (same * interleaved + opposite * interleaved.roll(1, 0)).reshape(2, -1, FFT_SIZE, 2)
 
     def invert_spectrum(self, spectrum: Tensor) -> Tensor:
         """Overlap-adds the frames into OUTPUT_FRAME_COUNT + OVERLAP_HOP_COUNT hops."""
@@ -78,10 +95,8 @@ class ChunkSeparator(nn.Module):
     def forward(self, mixture: Tensor, muted: Tensor, overlap: Tensor) -> tuple[Tensor, ...]:
         """Subtracts the stems flagged in `muted`. `overlap` is the previous chunk's `next_overlap`."""
         hops = mixture.reshape(2, -1, HOP_SIZE)
-        spectrum = self.compute_spectrum(hops)
-        masks = self.estimate_masks(spectrum)[:MUTABLE_STEM_COUNT, :, OUTPUT_FRAMES]
-        mask = (masks * muted.reshape(-1, 1, 1, 1)).sum(dim=0).index_select(2, self.band_indices)
-        removed = self.invert_spectrum(spectrum[:, OUTPUT_FRAMES] * mask[..., None])
+        selection = pad(muted, (0, len(STEMS) - MUTABLE_STEM_COUNT))
+        removed = self.invert_spectrum(self.extract_stems(self.compute_spectrum(hops), selection))
         removed = removed + pad(overlap.reshape(2, -1, HOP_SIZE), (0, 0, 0, OUTPUT_FRAME_COUNT))
 
         original = hops[:, OUTPUT_FRAMES]

@@ -7,30 +7,52 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { IconButton } from "@/components/ui/IconButton";
-import { ListRow } from "@/components/ui/ListRow";
-import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
-import { Stepper } from "@/components/ui/Stepper";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useFilePlayer } from "@/hooks/useFilePlayer";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
+import { useLayout } from "@/hooks/useLayout";
 import { useStemJob } from "@/hooks/useStemJob";
 import type { LoopRange } from "@/lib/audio/loopRange";
 import type { StemJob } from "@/store/stems/stemsSlice";
 import { LoopControls } from "./LoopControls";
 import { PlaybackButtons } from "./PlaybackButtons";
+import { SpeedControl } from "./SpeedControl";
 import { Timeline } from "./Timeline";
-
-const SPEED_PERCENT_RANGE = { minimum: 50, maximum: 125, step: 5 };
 
 export function JobPlayer({ job }: { job: StemJob }): ReactElement {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const { title, mutedSummary, shareJob } = useStemJob(job);
   const [version, setVersion] = useState<StemVersion>("outputPath");
   const [speedPercent, setSpeedPercent] = useState(100);
   const [loop, setLoop] = useState<LoopRange | null>(null);
   const playback = useFilePlayer(job[version], { rate: speedPercent / 100, loop });
   useKeepScreenAwake();
+
+  const trackCard = (
+    <Card>
+      <View>
+        <AppText variant="title" numberOfLines={isShort ? 1 : 2}>
+          {title}
+        </AppText>
+        <AppText color="textSecondary">{mutedSummary}</AppText>
+      </View>
+      <Timeline job={job} playback={playback} loop={loop} />
+      <ControlRow>
+        <StemVersionControl value={version} onChange={setVersion} />
+      </ControlRow>
+    </Card>
+  );
+  const speedControl = <SpeedControl percent={speedPercent} onChange={setSpeedPercent} />;
+  const loopControls = (
+    <LoopControls
+      loop={loop}
+      durationSec={job.durationSec}
+      getPositionSec={playback.getPositionSec}
+      onChange={setLoop}
+    />
+  );
 
   return (
     <Screen
@@ -41,46 +63,22 @@ export function JobPlayer({ job }: { job: StemJob }): ReactElement {
       }
       footer={<PlaybackButtons playback={playback} durationSec={job.durationSec} />}
     >
-      <TwoColumns
-        first={
-          <Card>
-            <View>
-              <AppText variant="title" numberOfLines={2}>
-                {title}
-              </AppText>
-              <AppText color="textSecondary">{mutedSummary}</AppText>
-            </View>
-            <Timeline job={job} playback={playback} loop={loop} />
-            <ControlRow>
-              <StemVersionControl value={version} onChange={setVersion} />
-            </ControlRow>
-          </Card>
-        }
-        second={
-          <>
-            <RowGroup>
-              <ListRow
-                label={t("stems.player.speed")}
-                description={t("stems.player.speedDescription")}
-              >
-                <Stepper
-                  label={t("stems.player.speed")}
-                  value={speedPercent}
-                  valueText={t("common.percent", { value: speedPercent })}
-                  onChange={setSpeedPercent}
-                  {...SPEED_PERCENT_RANGE}
-                />
-              </ListRow>
-            </RowGroup>
-            <LoopControls
-              loop={loop}
-              durationSec={job.durationSec}
-              getPositionSec={playback.getPositionSec}
-              onChange={setLoop}
-            />
-          </>
-        }
-      />
+      {isShort ? (
+        <TwoColumns
+          first={trackCard}
+          second={
+            <>
+              {speedControl}
+              {loopControls}
+            </>
+          }
+        />
+      ) : (
+        <>
+          {trackCard}
+          <TwoColumns first={speedControl} second={loopControls} />
+        </>
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Grid } from "@/components/ui/Grid";
@@ -56,7 +57,7 @@ export function LoopControls({
         />
       </Grid>
       {loop ? (
-        <>
+        <View>
           <LoopPointRow
             label={t("stems.player.loopStart")}
             value={loop.startSec}
@@ -72,7 +73,7 @@ export function LoopControls({
             onChange={(endSec) => onChange({ ...loop, endSec })}
           />
           <PillButton label={t("stems.player.clearLoop")} onPress={() => onChange(null)} />
-        </>
+        </View>
       ) : (
         <AppText variant="description" color="textSecondary">
           {t("stems.player.loopHint")}

@@ -1,0 +1,29 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ListRow } from "@/components/ui/ListRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { Stepper } from "@/components/ui/Stepper";
+
+const PERCENT_RANGE = { minimum: 50, maximum: 125, step: 5 };
+
+interface SpeedControlProps {
+  percent: number;
+  onChange: (percent: number) => void;
+}
+
+export function SpeedControl({ percent, onChange }: SpeedControlProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RowGroup>
+      <ListRow label={t("stems.player.speed")} description={t("stems.player.speedDescription")}>
+        <Stepper
+          label={t("stems.player.speed")}
+          value={percent}
+          valueText={t("common.percent", { value: percent })}
+          onChange={onChange}
+          {...PERCENT_RANGE}
+        />
+      </ListRow>
+    </RowGroup>
+  );
+}
