@@ -22,7 +22,11 @@ export function usePlaybackInfo(): PlaybackInfo | null {
 export function usePlayback(owner: string): Playback {
   const { transport } = useServices();
   const handleSoundError = useSoundErrorHandler();
-  const isPlaying = usePlaybackInfo()?.owner === owner;
+  // A boolean snapshot keeps other owners' playback from re-rendering the caller.
+  const isPlaying = useSyncExternalStore(
+    transport.addChangeListener,
+    () => transport.getPlaybackInfo()?.owner === owner,
+  );
 
   const startPlayback = useCallback(
     (sequence: Sequence, backgroundTitle?: string) =>
