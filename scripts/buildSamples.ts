@@ -3,6 +3,7 @@
 import { execFileSync } from "node:child_process";
 import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { CLICK_PITCHES, isPitchedSound, type SoundName } from "@/lib/instrument/sounds";
+import { renderNarrowClick } from "@/lib/listening/narrowClick";
 import { SAMPLE_PITCHES } from "@/lib/playback/sampleBank";
 import { findOnsetIndex, getPeakLevel, measureCentsOffset } from "./samples/analysis";
 import { RENDER_SAMPLE_RATE, renderNotes } from "./samples/renderNotes";
@@ -30,6 +31,8 @@ const CLICK_DRUM_PITCHES: Record<number, number> = {
   [CLICK_PITCHES.beat]: 76,
   [CLICK_PITCHES.subdivision]: 77,
 };
+
+const NARROW_CLICK_PITCHES: number[] = [CLICK_PITCHES.narrowDownbeat, CLICK_PITCHES.narrowBeat];
 
 function trimSilence(samples: Float32Array, maxDurationSec: number): Float32Array {
   const silenceLevel = getPeakLevel(samples) * SILENCE_RATIO;
@@ -65,7 +68,7 @@ function writeSample(sound: SoundName, pitch: number, samples: Float32Array, gai
 }
 
 function buildSound(soundfontPath: string, sound: SoundName): void {
-  const pitches = SAMPLE_PITCHES[sound];
+  const pitches = SAMPLE_PITCHES[sound].filter((pitch) => !NARROW_CLICK_PITCHES.includes(pitch));
   const midiPitches =
     sound === "click" ? pitches.map((pitch) => CLICK_DRUM_PITCHES[pitch]) : pitches;
   const maxDurationSec = { drums: 2, click: 0.08 }[sound as string] ?? 3.5;
@@ -101,4 +104,7 @@ if (!soundfontPath) throw new Error("Usage: tsx scripts/buildSamples.ts <FluidR3
 const sounds = Object.keys(SAMPLE_PITCHES) as SoundName[];
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 for (const sound of sounds) buildSound(soundfontPath, sound);
+for (const pitch of NARROW_CLICK_PITCHES) {
+  writeSample("click", pitch, renderNarrowClick(pitch, RENDER_SAMPLE_RATE), MAX_PEAK_LEVEL);
+}
 writeImportList(sounds);

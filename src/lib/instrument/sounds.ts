@@ -5,7 +5,14 @@ export type GuitarSound = (typeof GUITAR_SOUNDS)[number];
 export type SoundName = GuitarSound | "bass" | "drums" | "click";
 
 /** The pitches that select the samples of the "click" sound. */
-export const CLICK_PITCHES = { downbeat: 96, beat: 89, subdivision: 84 } as const;
+export const CLICK_PITCHES = {
+  downbeat: 96,
+  beat: 89,
+  subdivision: 84,
+  /** Tones at these pitches, played while the microphone is scored. */
+  narrowDownbeat: 111,
+  narrowBeat: 108,
+} as const;
 
 /** The General MIDI drum numbers that the "drums" sound has samples for. */
 export const MIN_DRUM_PITCH = 35;

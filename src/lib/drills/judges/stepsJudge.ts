@@ -1,0 +1,54 @@
+import { getStepPitches } from "@/lib/drills/builders";
+import type { Mark, StepsExercise } from "@/lib/drills/exercise";
+import { computePercent } from "@/lib/drills/results";
+import { type Attempt, createAttemptDetector } from "@/lib/listening/attemptDetector";
+import { matchChord } from "@/lib/listening/chordMatch";
+import { identifyNote, matchesNote } from "@/lib/listening/noteMatch";
+import { type Judge, LEAD_IN_SEC } from "./types";
+
+/** A wrong sound this far below the last attempt is a finger landing on or leaving a string. */
+const MIN_POWER_RATIO = 0.06;
+/** A knock has died away before it is analysed, while strings keep this much of their power. */
+const MIN_SUSTAIN_RATIO = 0.02;
+
+function judgeAttempt({ partials }: Attempt, pitches: readonly number[]): Mark {
+  if (pitches.length > 1) {
+    const { isMatch, missingPitch } = matchChord(partials, pitches);
+    return isMatch ? { kind: "hit" } : { kind: "missed", missingPitch };
+  }
+  if (matchesNote(partials, pitches)) return { kind: "hit" };
+  return { kind: "missed", heardPitch: identifyNote(partials) ?? undefined };
+}
+
+function computeNewPower({ partials }: Attempt): number {
+  return partials.reduce(
+    (sum, { amplitude, priorAmplitude }) => sum + Math.max(0, amplitude - priorAmplitude / 2) ** 2,
+    0,
+  );
+}
+
+export function createStepsJudge({ instrument, steps }: StepsExercise): Judge {
+  const detectAttempts = createAttemptDetector();
+  const marks: Mark[] = [];
+  let lastPower = 0;
+  const isFinished = (): boolean => marks.length === steps.length;
+
+  function processAttempt(attempt: Attempt): void {
+    const power = computeNewPower(attempt);
+    if (attempt.timeSec < LEAD_IN_SEC || power < MIN_SUSTAIN_RATIO * attempt.power) return;
+    const mark = judgeAttempt(attempt, getStepPitches(steps[marks.length], instrument));
+    if (mark.kind === "missed" && power < MIN_POWER_RATIO * lastPower) return;
+    marks.push(mark);
+    lastPower = power;
+  }
+
+  return {
+    processUpdate(update) {
+      const previousCount = marks.length;
+      for (const attempt of detectAttempts(update)) if (!isFinished()) processAttempt(attempt);
+      return marks.length > previousCount;
+    },
+    getResult: () => ({ percent: computePercent(marks, steps.length), marks: [...marks] }),
+    isFinished,
+  };
+}
