@@ -48,6 +48,12 @@ describe("containers and encodings", () => {
     expect((await importContent(xml)).notes).toEqual(TAB_NOTES);
   });
 
+  test("ignores notes that are commented out", async () => {
+    const note = buildNote("E4", 2, `<!-- ${buildNote("G4")} -->`);
+    const { notes } = await importMeasures(`<!-- ${buildNote("C4")} -->${note}${note}`);
+    expect(notes.map(([, pitch]) => pitch)).toEqual([64, 64]);
+  });
+
   test("reports a title that is not in the declared encoding", async () => {
     const { report } = await importContent(Buffer.from(buildTabFile({ title }), "latin1"));
     expect(report.garbledNameCount).toBe(1);

@@ -13,7 +13,7 @@ const DEFAULT_BEND_RANGE_SEMITONES = 2;
 const MIN_BEND_SEMITONES = 0.45;
 const MAX_BEND_SEMITONES = 12;
 
-export type PlayedNote = TimedNote & SourceNote;
+type PlayedNote = TimedNote & SourceNote;
 
 export interface PlayedChannel {
   name: string;

@@ -1,7 +1,8 @@
 import { decodeXML } from "entities";
 import { createSubJob, type Job } from "@/lib/jobs/job";
 import type { ZipArchive } from "../zip";
-import { decodeXmlBytes, findChild, parseXml } from "./xml";
+import { decodeXmlBytes, parseXml } from "./parseXml";
+import { findChild } from "./xml";
 
 const CONTAINER_PATH = "META-INF/container.xml";
 

@@ -1,7 +1,4 @@
-import { isomorphicDecode, legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
-import { decodeXML, escapeUTF8 } from "entities";
-import { Parser } from "saxen";
-import type { Job } from "@/lib/jobs/job";
+import { decodeXML } from "entities";
 import { UnreadableFileError } from "../errors";
 
 export interface XmlElement {
@@ -14,84 +11,10 @@ export interface XmlElement {
   parent: XmlElement | null;
 }
 
-interface ParseOptions {
-  /** Parsing attributes is slow, so only the elements with these names get theirs. */
-  namesWithAttributes: ReadonlySet<string>;
-  /** Receives each complete grandchild of the root, and returns true to drop it from the tree. */
-  consumeElement?: (element: XmlElement) => boolean;
-  job: Job;
-}
-
 /** The element name under which a processing instruction appears in the tree. */
 export const INSTRUCTION_NAME = "?";
 
-const DECLARATION_BYTES = 200;
-const CHUNK_LENGTH = 65_536;
 const MAX_MAGNITUDE = 1e12;
-const NO_ATTRIBUTES = {};
-
-/** Decodes `bytes` by their byte-order mark, or else by the encoding that the XML declares. */
-export function decodeXmlBytes(bytes: Uint8Array): string {
-  const declaration = isomorphicDecode(bytes.subarray(0, DECLARATION_BYTES));
-  // A declaration that is legible byte by byte is not in UTF-16, whatever it claims.
-  const encoding = /<\?xml[^>]*encoding\s*=\s*["'](?!utf-16)([\w-]+)/i.exec(declaration)?.[1];
-  try {
-    return legacyHookDecode(bytes, encoding);
-  } catch {
-    throw new UnreadableFileError("unsupportedEncoding", { encoding: String(encoding) });
-  }
-}
-
-/** Resolves to the root element. No DTD is read, and only XML's five entities are expanded. */
-export async function parseXml(xml: string, options: ParseOptions): Promise<XmlElement> {
-  const { namesWithAttributes, consumeElement, job } = options;
-  const topLevel: XmlElement = {
-    name: "",
-    attributes: {},
-    rawText: "",
-    children: [],
-    parent: null,
-  };
-  let current = topLevel;
-  let depth = 0;
-
-  const parser = new Parser()
-    .on("openTag", (name, getAttributes) => {
-      const attributes = namesWithAttributes.has(name) ? getAttributes() : NO_ATTRIBUTES;
-      const element: XmlElement = { name, attributes, rawText: "", children: [], parent: current };
-      current.children.push(element);
-      current = element;
-      depth++;
-    })
-    .on("closeTag", () => {
-      const element = current;
-      current = element.parent ?? topLevel;
-      depth--;
-      if (depth === 2 && consumeElement?.(element)) current.children.pop();
-    })
-    .on("text", (text) => {
-      if (current.children.length === 0) current.rawText += text;
-    })
-    .on("cdata", (text) => {
-      current.rawText += escapeUTF8(text);
-    })
-    .on("question", (rawText) => {
-      if (depth === 0) return;
-      const name = INSTRUCTION_NAME;
-      current.children.push({ name, attributes: {}, rawText, children: [], parent: current });
-    })
-    .on("error", () => {
-      throw new UnreadableFileError("malformedXml");
-    });
-
-  for (let offset = 0; offset < xml.length; offset += CHUNK_LENGTH) {
-    await job.reportProgress(offset / xml.length);
-    parser.write(xml.slice(offset, offset + CHUNK_LENGTH));
-  }
-  parser.end();
-  if (topLevel.children.length !== 1) throw new UnreadableFileError("malformedXml");
-  return topLevel.children[0];
-}
 
 export function findChild(element: XmlElement | undefined, name: string): XmlElement | undefined {
   return element?.children.find((child) => child.name === name);

@@ -1,14 +1,8 @@
 import type { Job } from "@/lib/jobs/job";
 import { UnreadableFileError } from "../../errors";
 import { assertMeasureCount, assertTrackCount } from "../../limits";
-import {
-  decodeXmlBytes,
-  findChild,
-  getChildText,
-  listChildren,
-  parseXml,
-  type XmlElement,
-} from "../xml";
+import { decodeXmlBytes, parseXml } from "../parseXml";
+import { findChild, getChildText, listChildren, type XmlElement } from "../xml";
 import { createWrittenBar } from "./bars";
 import { readMeasure } from "./measure";
 import { createPart } from "./parts";
