@@ -1,6 +1,6 @@
 /** General MIDI drum numbers by keypad row: cymbals, toms, and the most used drums nearest the thumb. */
 export const DRUM_PAD_ROWS = [
-  [49, 51, 53, 44, 56],
+  [49, 51, 53, 44],
   [50, 47, 43, 37],
   [36, 38, 42, 46],
 ] as const;

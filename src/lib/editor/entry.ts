@@ -1,6 +1,6 @@
 // Commands that write or erase at the cursor.
 import type { FretPosition } from "@/lib/instrument/geometry";
-import { deleteBeats, insertBeat, updateBeat } from "@/lib/score/edits/beats";
+import { deleteBeats, insertBeat, updateBeat, updateBeats } from "@/lib/score/edits/beats";
 import { deleteMeasures, isBarBlank } from "@/lib/score/edits/measures";
 import {
   canTieNote,
@@ -72,7 +72,9 @@ function writeNotes(session: EditSession, notes: Note[]): CommandResult {
 }
 
 export function enterRest(session: EditSession): CommandResult {
-  return writeNotes(leaveWrittenBeat(session), []);
+  if (!session.anchor) return writeNotes(leaveWrittenBeat(session), []);
+  const range = getTargetRange(session);
+  return { score: updateBeats(session.score, range, (beat) => ({ ...beat, notes: [] })) };
 }
 
 /** Returns a session whose cursor is on a rest or slot: its own, or one after its notes. */

@@ -1,7 +1,7 @@
 import type { Score } from "@/lib/score/types";
 
 export const LIBRARY_SORT_ORDERS = ["edited", "created", "title"] as const;
-export type LibrarySortOrder = (typeof LIBRARY_SORT_ORDERS)[number];
+type LibrarySortOrder = (typeof LIBRARY_SORT_ORDERS)[number];
 
 type Entry = Pick<Score, "title" | "createdAt" | "updatedAt">;
 

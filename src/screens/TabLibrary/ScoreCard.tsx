@@ -1,9 +1,9 @@
 import { format } from "date-fns/format";
 import { isToday } from "date-fns/isToday";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { type GestureResponderEvent, StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
@@ -33,13 +33,26 @@ export const ScoreCard = memo(function ScoreCard({
   const date = isToday(entry.updatedAt)
     ? t("library.today", { time: format(entry.updatedAt, "HH:mm") })
     : format(entry.updatedAt, "d MMM yyyy");
+  const isLongPress = useRef(false);
+
+  function handleLongPress(): void {
+    isLongPress.current = true;
+    onOpenMenu(entry);
+  }
+
+  /** A browser would turn the lifted finger into a click on the menu that has just opened. */
+  function handleTouchEnd(event: GestureResponderEvent): void {
+    if (isLongPress.current && event.cancelable) event.preventDefault();
+  }
 
   return (
     <SwipeToDelete onDelete={() => void confirmDelete(entry)}>
       <Card style={styles.card}>
         <Touchable
           onPress={() => navigation.navigate("Editor", { scoreId: entry.id })}
-          onLongPress={() => onOpenMenu(entry)}
+          onLongPress={handleLongPress}
+          onPressIn={() => (isLongPress.current = false)}
+          onTouchEnd={handleTouchEnd}
           style={styles.summary}
         >
           <AppText variant="cardTitle" numberOfLines={1}>

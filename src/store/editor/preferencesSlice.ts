@@ -17,7 +17,7 @@ const preferencesSchema = z.object({
   librarySortOrder: z.enum(LIBRARY_SORT_ORDERS),
 });
 
-export type EditorPreferences = z.infer<typeof preferencesSchema>;
+type EditorPreferences = z.infer<typeof preferencesSchema>;
 
 const initialState: EditorPreferences = {
   viewMode: "both",

@@ -82,6 +82,12 @@ describe("advancing", () => {
     expect(editor.getTab()).toEqual(["6:3 r r"]);
   });
 
+  test("a selection turns into rests", async () => {
+    const editor = await openEditor();
+    editor.pressKeys(3, "repeatBeat", "repeatBeat", "selectLeft", "rest");
+    expect(editor.getTab()).toEqual(["6:3 r r"]);
+  });
+
   test("repeating a beat never overwrites the next one", async () => {
     const editor = await openEditor();
     editor.pressKeys(3, "moveRight", 5, "moveLeft", "repeatBeat");

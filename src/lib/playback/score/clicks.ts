@@ -13,7 +13,7 @@ interface Click {
 }
 
 /** Compound metres such as 6/8 and 12/8 are counted in dotted notes. */
-function getPulseTicks(timeSig: string): number {
+export function getPulseTicks(timeSig: string): number {
   const { beatCount, beatUnit } = parseTimeSignature(timeSig);
   const isCompound = beatUnit >= 8 && beatCount > 3 && beatCount % 3 === 0;
   return (TICKS_PER_WHOLE / beatUnit) * (isCompound ? 3 : 1);

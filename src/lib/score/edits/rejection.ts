@@ -1,4 +1,4 @@
-export type RejectionReason =
+type RejectionReason =
   | "fretOutOfRange"
   | "stringOutOfRange"
   | "stringOccupied"

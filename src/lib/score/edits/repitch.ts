@@ -21,7 +21,7 @@ export interface LossyEdit {
   droppedNoteCount: number;
 }
 
-export interface PitchMapping {
+interface PitchMapping {
   source: Instrument;
   target: Instrument;
   semitones: number;

@@ -8,7 +8,7 @@ import { createStyles, FONTS, MIN_TARGET_SIZE } from "@/themes";
 /** Keys have a fixed size, so their text grows only a little with the system's text size. */
 const MAX_FONT_SCALE = 1.15;
 
-export interface KeyProps extends Omit<TouchableProps, "children"> {
+interface KeyProps extends Omit<TouchableProps, "children"> {
   /** Read by screen readers. */
   label: string;
   /** An icon, or a few characters. */
