@@ -1,12 +1,9 @@
-import Check from "lucide-react-native/icons/check";
-import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
-import ChevronsRight from "lucide-react-native/icons/chevrons-right";
-import X from "lucide-react-native/icons/x";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { applyOpacity, RADII, useTheme } from "@/themes";
 import { type Frame, getMarkFrame, getMountedMeasureRange, type StaffWindow } from "./frames";
+import { MARK_APPEARANCES } from "./markAppearances";
 import type { BeatMark } from "./types";
 
 interface MarksProps {
@@ -14,18 +11,12 @@ interface MarksProps {
   marks: readonly BeatMark[];
 }
 
-const APPEARANCE_BY_KIND = {
-  hit: { icon: Check, color: "successText" },
-  missed: { icon: X, color: "dangerText" },
-  early: { icon: ChevronsLeft, color: "warningText" },
-  late: { icon: ChevronsRight, color: "warningText" },
-} as const;
 const ICON_SIZE = 14;
 const TINT_OPACITY = 0.18;
 
 const Mark = memo(function Mark(props: Frame & Pick<BeatMark, "kind">): ReactElement {
   const { kind, ...frame } = props;
-  const { icon, color } = APPEARANCE_BY_KIND[kind];
+  const { icon, color } = MARK_APPEARANCES[kind];
   const backgroundColor = applyOpacity(useTheme().colors[color], TINT_OPACITY);
   return (
     <View style={[styles.mark, frame, { backgroundColor }]}>

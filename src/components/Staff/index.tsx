@@ -36,7 +36,12 @@ export function Staff(props: StaffProps): ReactElement {
       {inline ? (
         music
       ) : (
-        <ScrollView tabIndex={0} contentContainerStyle={styles.content} {...scrollViewProps}>
+        <ScrollView
+          nestedScrollEnabled
+          tabIndex={0}
+          contentContainerStyle={styles.content}
+          {...scrollViewProps}
+        >
           {music}
         </ScrollView>
       )}

@@ -11,7 +11,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { DrillId, DrillResult } from "@/lib/trainer/drills";
 import { useAppSelector } from "@/store/hooks";
-import { TrendChart } from "./TrendChart";
+import { TrendChart } from "@/components/ui/TrendChart";
 
 const TREND_RESULT_COUNT = 8;
 
