@@ -1,5 +1,6 @@
 import { installationKind, installationSlice } from "./analytics/installationSlice";
 import { chordsReducers, chordsStoredKinds } from "./chords";
+import { drillsReducers, drillsStoredKinds } from "./drills";
 import { editorReducers, editorStoredKinds } from "./editor";
 import { fretboardReducers, fretboardStoredKinds } from "./fretboard";
 import { journalReducers, journalStoredKinds } from "./journal";
@@ -26,6 +27,7 @@ export const SLICE_REDUCERS = {
   ...chordsReducers,
   ...fretboardReducers,
   ...metronomeReducers,
+  ...drillsReducers,
   ...practiceReducers,
   ...journalReducers,
   ...transcriptionReducers,
@@ -42,6 +44,7 @@ export const STORED_KINDS: readonly StoredKind[] = [
   ...chordsStoredKinds,
   ...fretboardStoredKinds,
   ...metronomeStoredKinds,
+  ...drillsStoredKinds,
   ...practiceStoredKinds,
   ...journalStoredKinds,
   ...transcriptionStoredKinds,

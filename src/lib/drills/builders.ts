@@ -39,6 +39,12 @@ export function findExerciseChord(chordName: string, instrument: Instrument): Ex
   return { name: formatChordName(chord), frets: voicing.frets, fingers: voicing.fingers };
 }
 
+/** Formats a stored chord name for display: "F#m" becomes "F♯m". */
+export function formatStoredChordName(chordName: string): string {
+  const chord = parseChordName(chordName);
+  return chord ? formatChordName(chord) : chordName;
+}
+
 function createBeat(notesPerBeat: NotesPerBeat, positions: readonly FretPosition[]): Beat {
   const notes = positions.map(({ string, fret }) => ({ string, fret, tieFromPrev: false }));
   return { ...RHYTHM_BY_NOTES_PER_BEAT[notesPerBeat], dotted: false, notes };

@@ -64,8 +64,8 @@ export interface Mark {
   heardPitch?: number;
   /** A note of a missed chord that did not sound. */
   missingPitch?: number;
-  /** Changes only: the index of the chord that was played, or expected if it was missed. */
-  chordIndex?: number;
+  /** Timed only: the beat was missed because nothing was played. */
+  isSilent?: boolean;
 }
 
 export interface ExerciseResult {

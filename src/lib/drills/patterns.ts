@@ -21,6 +21,7 @@ export interface StrummingPattern {
   description: string;
 }
 
+export const COMMON_CHORD_NAMES: readonly string[] = drillPatterns.chords;
 export const PICKING_PATTERNS = drillPatterns.picking as readonly PickingPattern[];
 export const STRUMMING_PATTERNS: readonly StrummingPattern[] = drillPatterns.strumming;
 

@@ -23,6 +23,15 @@ export function computeTiming(marks: readonly Mark[]): ExerciseResult["timing"] 
   return { averageMs: Math.round(averageMs), spreadMs: Math.round(spreadMs) };
 }
 
+export function getOffsetDirection(offsetMs: number): "early" | "exact" | "late" {
+  if (offsetMs === 0) return "exact";
+  return offsetMs < 0 ? "early" : "late";
+}
+
+export function hasHeardPlaying(marks: readonly Mark[]): boolean {
+  return marks.some((mark) => !mark.isSilent);
+}
+
 /** Returns the index of the chord that a changes exercise expects after `marks`. */
 export function getNextChordIndex(marks: readonly Mark[], chordCount: number): number {
   return countMarks(marks, "hit") % chordCount;

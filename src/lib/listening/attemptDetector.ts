@@ -1,5 +1,5 @@
 import type { ListenerUpdate } from "./listener";
-import type { Onset } from "./onsetDetector";
+import { isDistinctOnset, type Onset } from "./onset";
 import type { SoundPartial } from "./partials";
 
 /** Onsets closer than this are the strings of one strum. */
@@ -13,6 +13,8 @@ const RING_SEC = 0.32;
 export interface Attempt {
   timeSec: number;
   power: number;
+  /** False for a sound so faint that only its pitch could prove it to be playing. */
+  isDistinct: boolean;
   partials: SoundPartial[];
 }
 
@@ -30,6 +32,7 @@ export function createAttemptDetector(): (update: ListenerUpdate) => Attempt[] {
         attempts.push({
           timeSec: onsetSec,
           power: Math.max(...strumOnsets.map(({ power }) => power)),
+          isDistinct: strumOnsets.some(isDistinctOnset),
           partials: findPartials({ onsetSec, startSec: lastOnsetSec + SETTLING_SEC, endSec }),
         });
       }

@@ -3,6 +3,7 @@ import { computePercentile, createRange } from "@/lib/common/math";
 import { CLICK_PITCHES } from "@/lib/instrument/sounds";
 import { createDecimator } from "@/lib/pitch/decimator";
 import { createSequence, type Sequence } from "@/lib/playback/sequence";
+import { type Onset, removePickContacts } from "./onset";
 import { ANALYSIS_RATE, createOnsetDetector } from "./onsetDetector";
 
 const CLICK_COUNT = 8;
@@ -50,12 +51,11 @@ export interface LatencyMeter {
 export function createLatencyMeter(inputRate: number): LatencyMeter {
   const { sampleRate, decimateSamples } = createDecimator(inputRate, ANALYSIS_RATE);
   const detectOnsets = createOnsetDetector(sampleRate, Infinity);
-  const onsetTimesSec: number[] = [];
+  const onsets: Onset[] = [];
   return {
     pushFrame({ samples, timeSec }) {
-      const onsets = detectOnsets(decimateSamples(samples), timeSec + samples.length / inputRate);
-      onsetTimesSec.push(...onsets.map((onset) => onset.timeSec));
+      onsets.push(...detectOnsets(decimateSamples(samples), timeSec + samples.length / inputRate));
     },
-    getLatencyMs: () => estimateLatencyMs(onsetTimesSec),
+    getLatencyMs: () => estimateLatencyMs(removePickContacts(onsets).map(({ timeSec }) => timeSec)),
   };
 }

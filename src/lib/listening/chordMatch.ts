@@ -1,6 +1,11 @@
 import { computeSum } from "@/lib/common/math";
 import { getPitchClass } from "@/lib/instrument/pitch";
-import { findHarmonicNumber, getHarmonicInterval, type SoundPartial } from "./partials";
+import {
+  findHarmonicNumber,
+  getHarmonicInterval,
+  getNewAmplitude,
+  type SoundPartial,
+} from "./partials";
 
 /** Far above the top note, the harmonics of a chord lie so close that they explain any partial. */
 const SEMITONES_ABOVE_CHORD = 20;
@@ -10,8 +15,8 @@ const EVIDENCE_HARMONIC_NUMBERS = [1, 2, 3];
 /** Higher harmonics are too weak to pass for another string's note. */
 const MAX_MASKING_HARMONIC_NUMBER = 6;
 /** Fractions of the summed amplitude. */
-const MAX_FOREIGN_SHARE = 0.12;
-const MIN_TONE_SHARE = 0.01;
+const MAX_FOREIGN_SHARE = 0.2;
+const MIN_TONE_SHARE = 0.006;
 const MAX_FOREIGN_TO_TONE_RATIO = 1.5;
 
 export interface ChordMatch {
@@ -20,6 +25,10 @@ export interface ChordMatch {
   foreignShare: number;
   /** A note that does not sound in an otherwise right chord. */
   missingPitch?: number;
+}
+
+function sumAmplitudes(partials: readonly SoundPartial[]): number {
+  return computeSum(partials.map(({ amplitude }) => amplitude));
 }
 
 function isHarmonicOfAny(
@@ -55,22 +64,22 @@ export function matchChord(
   const partials = allPartials.filter(({ pitch }) => pitch >= minPitch && pitch <= maxPitch);
   if (partials.length === 0) return { isMatch: false, foreignShare: 1 };
 
-  const amplitudeSum = computeSum(partials.map(({ amplitude }) => amplitude));
-  const computeShare = (isIncluded: (pitch: number) => boolean): number =>
-    computeSum(partials.map(({ pitch, amplitude }) => (isIncluded(pitch) ? amplitude : 0))) /
-    amplitudeSum;
-
+  const amplitudeSum = sumAmplitudes(partials);
   let weakestTone = { pitch: pitches[0], share: 1 };
   for (const pitch of pitches) {
     const evidencePitches = listEvidencePitches(pitch, pitches);
     if (evidencePitches.length === 0) continue;
-    const share = computeShare((partialPitch) => isHarmonicOfAny(partialPitch, evidencePitches, 1));
+    const evidence = partials.filter((partial) =>
+      isHarmonicOfAny(partial.pitch, evidencePitches, 1),
+    );
+    const share = sumAmplitudes(evidence) / amplitudeSum;
     if (share < weakestTone.share) weakestTone = { pitch, share };
   }
 
-  const foreignShare = computeShare(
-    (pitch) => !isHarmonicOfAny(pitch, pitches, MAX_HARMONIC_NUMBER),
+  const foreignPartials = partials.filter(
+    ({ pitch }) => !isHarmonicOfAny(pitch, pitches, MAX_HARMONIC_NUMBER),
   );
+  const foreignShare = computeSum(foreignPartials.map(getNewAmplitude)) / amplitudeSum;
   if (foreignShare > MAX_FOREIGN_SHARE) return { isMatch: false, foreignShare };
   const minToneShare = Math.max(MIN_TONE_SHARE, foreignShare / MAX_FOREIGN_TO_TONE_RATIO);
   return weakestTone.share >= minToneShare

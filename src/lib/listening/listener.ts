@@ -2,7 +2,8 @@ import type { MicrophoneFrame } from "@/lib/audio/types";
 import { createDecimator } from "@/lib/pitch/decimator";
 import { appendToHistory, createHighPassFilter } from "@/lib/pitch/filters";
 import { MAX_PLAYING_HZ } from "./narrowClick";
-import { ANALYSIS_RATE, createOnsetDetector, type Onset, ONSET_DELAY_SEC } from "./onsetDetector";
+import type { Onset } from "./onset";
+import { ANALYSIS_RATE, createOnsetDetector, ONSET_DELAY_SEC } from "./onsetDetector";
 import { createPartialFinder, type SoundPartial } from "./partials";
 
 const HISTORY_SEC = 1.6;

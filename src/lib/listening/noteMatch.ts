@@ -1,5 +1,10 @@
 import { computeSum } from "@/lib/common/math";
-import { findHarmonicNumber, getHarmonicInterval, type SoundPartial } from "./partials";
+import {
+  findHarmonicNumber,
+  getHarmonicInterval,
+  getNewAmplitude,
+  type SoundPartial,
+} from "./partials";
 
 const MAX_HARMONIC_NUMBER = 10;
 /** Favours the pitch of which the partials are the lowest harmonics, which settles the octave. */
@@ -8,9 +13,6 @@ const AMPLITUDE_EXPONENT = 0.7;
 /** Candidate pitches have one of the strongest partials as one of their first harmonics. */
 const CANDIDATE_PARTIAL_COUNT = 3;
 const CANDIDATE_HARMONIC_NUMBERS = [1, 2, 3, 4];
-/** Below 1, so that a string that is plucked again keeps some of its weight. */
-const PRIOR_GAIN = 0.7;
-const MIN_RETAINED_RATIO = 0.1;
 const MIN_RELATIVE_SALIENCE = 0.8;
 const MIN_SALIENCE = 0.25;
 const MIN_CLEAR_SALIENCE = 0.4;
@@ -22,12 +24,8 @@ interface WeightedPartial {
   weight: number;
 }
 
-/** Weights each partial by how much of it is new, so that strings that ring on count for little. */
 function weighPartials(partials: readonly SoundPartial[]): WeightedPartial[] {
-  const weights = partials.map(({ amplitude, priorAmplitude }) => {
-    const newAmplitude = amplitude - PRIOR_GAIN * priorAmplitude;
-    return Math.max(newAmplitude, MIN_RETAINED_RATIO * amplitude) ** AMPLITUDE_EXPONENT;
-  });
+  const weights = partials.map((partial) => getNewAmplitude(partial) ** AMPLITUDE_EXPONENT);
   const weightSum = computeSum(weights);
   return partials.map(({ pitch }, index) => ({ pitch, weight: weights[index] / weightSum }));
 }

@@ -1,3 +1,4 @@
+import type { Onset } from "./onset";
 import { createFluxMeter, FLUX_WINDOW_LENGTH, type FluxReading } from "./spectralFlux";
 
 /** The rate to which input is decimated for the detector and for pitch analysis. */
@@ -14,13 +15,6 @@ const PEAK_DELAY_RATIO = 0.36;
 
 /** An onset is reported no later than this after it happens. */
 export const ONSET_DELAY_SEC = 0.08;
-
-export interface Onset {
-  timeSec: number;
-  fluxDb: number;
-  /** The highest power just after the onset. */
-  power: number;
-}
 
 /** Receives the next consecutive samples and the time of their end. */
 type DetectOnsets = (samples: Float32Array, endSec: number) => Onset[];

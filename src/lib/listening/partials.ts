@@ -10,6 +10,10 @@ const LOW_BIN_COUNT = 340;
 /** A shorter window has no gaps between a low note's partials, and overestimates the noise. */
 const MIN_RESOLVED_SEC = 0.2;
 const NOISE_FLOOR_SCALE = 0.5;
+const HARMONIC_TOLERANCE_SEMITONES = 0.45;
+/** Below 1, so that a string that is plucked again keeps some of its weight. */
+const PRIOR_GAIN = 0.7;
+const MIN_RETAINED_RATIO = 0.1;
 
 /** A sinusoid that sounds after an onset. */
 export interface SoundPartial {
@@ -48,7 +52,10 @@ export function createPartialFinder(sampleRate: number, a4Hz: number): FindParti
   };
 }
 
-const HARMONIC_TOLERANCE_SEMITONES = 0.45;
+/** Returns how much of `partial` is new, so that strings that ring on count for little. */
+export function getNewAmplitude({ amplitude, priorAmplitude }: SoundPartial): number {
+  return Math.max(amplitude - PRIOR_GAIN * priorAmplitude, MIN_RETAINED_RATIO * amplitude);
+}
 
 /** Returns which harmonic of `pitch` lies at `partialPitch`, or 0 if none does. */
 export function findHarmonicNumber(partialPitch: number, pitch: number): number {

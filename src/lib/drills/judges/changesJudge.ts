@@ -27,7 +27,7 @@ export function createChangesJudge(exercise: ChangesExercise): Judge {
     // Strumming the held chord again is neither a change nor a mistake.
     if (held.isMatch && (!next.isMatch || held.foreignShare <= next.foreignShare)) return;
     const kind = next.isMatch ? "hit" : "missed";
-    marks.push({ kind, chordIndex, missingPitch: next.missingPitch });
+    marks.push({ kind, missingPitch: next.missingPitch });
   }
 
   return {

@@ -37,7 +37,8 @@ export function createStepsJudge({ instrument, steps }: StepsExercise): Judge {
     const power = computeNewPower(attempt);
     if (attempt.timeSec < LEAD_IN_SEC || power < MIN_SUSTAIN_RATIO * attempt.power) return;
     const mark = judgeAttempt(attempt, getStepPitches(steps[marks.length], instrument));
-    if (mark.kind === "missed" && power < MIN_POWER_RATIO * lastPower) return;
+    const isFaint = !attempt.isDistinct || power < MIN_POWER_RATIO * lastPower;
+    if (mark.kind === "missed" && isFaint) return;
     marks.push(mark);
     lastPower = power;
   }

@@ -2,7 +2,7 @@ import { clampToRange } from "@/lib/common/math";
 import type { Mark } from "@/lib/drills/exercise";
 import { computePercent, computeTiming } from "@/lib/drills/results";
 import type { ListenerUpdate } from "@/lib/listening/listener";
-import type { Onset } from "@/lib/listening/onsetDetector";
+import { isDistinctOnset, type Onset, removePickContacts } from "@/lib/listening/onset";
 import { checkLegato, checkOnset, getRingSec, type TimedTarget } from "./timedTarget";
 import type { Judge } from "./types";
 
@@ -77,21 +77,23 @@ export function createTimedJudge(
 
     let missedMark: Mark | undefined;
     for (const onset of candidates) {
-      const mark = checkOnset(target, onset.timeSec, ringSec, update);
+      const mark = checkOnset(target, onset, ringSec, update);
       if (mark.kind === "hit") {
         consumeOnset(onset);
         return createTimedMark(onset.timeSec - target.timeSec, toleranceMs);
       }
-      missedMark ??= mark;
+      if (isDistinctOnset(onset)) missedMark ??= mark;
     }
     if (checkLegato(target, ringSec, update)) return { kind: "hit" };
-    return missedMark ?? { kind: "missed" };
+    return missedMark ?? { kind: "missed", isSilent: true };
   }
 
   return {
     processUpdate(update) {
       const previousCount = marks.length;
-      pendingOnsets.push(...update.onsets);
+      if (update.onsets.length > 0) {
+        pendingOnsets = removePickContacts([...pendingOnsets, ...update.onsets]);
+      }
       while (marks.length < targets.length) {
         const mark = judgeTarget(marks.length, update);
         if (!mark) break;

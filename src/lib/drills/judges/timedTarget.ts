@@ -3,6 +3,7 @@ import type { Mark } from "@/lib/drills/exercise";
 import { matchChord } from "@/lib/listening/chordMatch";
 import type { ListenerUpdate } from "@/lib/listening/listener";
 import { hasNoteGrown, identifyNote, matchesNote } from "@/lib/listening/noteMatch";
+import { isDistinctOnset, type Onset } from "@/lib/listening/onset";
 import type { SoundPartial } from "@/lib/listening/partials";
 import type { BeatAddress } from "@/lib/score/types";
 
@@ -45,15 +46,15 @@ function checkPitches({ pitches, bendSemitones }: TimedTarget, partials: SoundPa
   return { kind: "missed", heardPitch: identifyNote(partials) ?? undefined };
 }
 
-/** Marks the sound that starts at `onsetSec` as a hit or a miss of `target`, by pitch alone. */
+/** Marks the sound that starts at `onset` as a hit or a miss of `target`, by pitch alone. */
 export function checkOnset(
   target: TimedTarget,
-  onsetSec: number,
+  onset: Onset,
   ringSec: number,
   update: ListenerUpdate,
 ): Mark {
-  if (target.pitches.length === 0) return { kind: "hit" };
-  return checkPitches(target, findPartialsAt(onsetSec, ringSec, update));
+  if (target.pitches.length === 0) return { kind: isDistinctOnset(onset) ? "hit" : "missed" };
+  return checkPitches(target, findPartialsAt(onset.timeSec, ringSec, update));
 }
 
 /** Tests whether `target` began on time without an attack, as a hammer-on or a slide does. */

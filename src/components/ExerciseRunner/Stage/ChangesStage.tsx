@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { TwoColumns } from "@/components/ui/TwoColumns";
+import { usePlaybackValue } from "@/hooks/usePlaybackValue";
+import { formatAudioTime } from "@/lib/audio/time";
+import { clampToRange } from "@/lib/common/math";
+import type { ChangesExercise } from "@/lib/drills/exercise";
+import { CHANGES_COUNT_IN_SEC } from "@/lib/drills/judges/changesJudge";
+import { getNextChordIndex } from "@/lib/drills/results";
+import { ChordCards } from "./ChordCards";
+import { MarkFeedback } from "./MarkFeedback";
+import type { StageProps } from "./types";
+
+function Scoreboard({ exercise, result }: StageProps<ChangesExercise>): ReactElement {
+  const { t } = useTranslation();
+  const { changeCount = 0, marks } = result;
+  const elapsedSec = (usePlaybackValue(true, Math.floor) ?? 0) - CHANGES_COUNT_IN_SEC;
+  const remainingSec = clampToRange(exercise.durationSec - elapsedSec, 0, exercise.durationSec);
+  const isCountingIn = elapsedSec < 0;
+  return (
+    <View>
+      <AppText testID="change-count" variant="display" centered>
+        {isCountingIn ? -elapsedSec : changeCount}
+      </AppText>
+      <AppText variant="title" color="textSecondary" centered>
+        {isCountingIn
+          ? t("drills.run.getReady")
+          : t("drills.run.cleanChanges", { count: changeCount })}
+      </AppText>
+      <MarkFeedback marks={marks} />
+      <AppText role="timer" variant="pageTitle" centered style={styles.clock}>
+        {formatAudioTime(remainingSec)}
+      </AppText>
+    </View>
+  );
+}
+
+export function ChangesStage(props: StageProps<ChangesExercise>): ReactElement {
+  const { chords } = props.exercise;
+  if (props.phase !== "running") return <ChordCards chords={chords} activeIndex={null} />;
+  const nextIndex = getNextChordIndex(props.result.marks, chords.length);
+  return (
+    <View style={styles.stage}>
+      <TwoColumns
+        first={<Scoreboard {...props} />}
+        second={<ChordCards chords={chords} activeIndex={nextIndex} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flexGrow: 1, justifyContent: "center" },
+  clock: { fontVariant: ["tabular-nums"] },
+});
