@@ -4,7 +4,7 @@ import { formatNoteName, getPitchClass } from "@/lib/instrument/pitch";
 import { includesPosition, shiftPositions } from "./positions";
 import { getNotePitchClass, type KeyMode } from "./spelling";
 
-export interface CagedShape {
+interface CagedShape {
   /** "C", or "Cm" for the minor shape. */
   name: string;
   description: string;

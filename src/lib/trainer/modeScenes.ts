@@ -217,7 +217,9 @@ export function createModeScene(view: NeckView, instrument: Instrument): ModeSce
 }
 
 /** Returns the changes that make the neck show a scale, mode, arpeggio or interval. */
-export function getPatternViewChanges(tonic: string, patternId: string): Partial<NeckView> {
+export function getPatternViewChanges(root: string, patternId: string): Partial<NeckView> {
+  // A chord's root, such as E♯, is not always a usable tonic.
+  const tonic = createNoteSet(root, findPattern(patternId).intervals).root;
   return INTERVALS.some((interval) => interval.id === patternId)
     ? { mode: "intervals", tonic, intervalId: patternId }
     : { mode: "scales", tonic, patternId };

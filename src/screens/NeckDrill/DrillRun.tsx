@@ -1,6 +1,6 @@
 import Mic from "lucide-react-native/icons/mic";
 import Volume2 from "lucide-react-native/icons/volume-2";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { FlatNeck } from "@/components/FlatNeck";
@@ -44,7 +44,9 @@ export function DrillRun({ onListeningChange, ...options }: DrillRunProps): Reac
   );
   useKeepScreenAwake();
   const { prompt, verdict } = session;
-  const isMiss = verdict?.isCorrect === false;
+  // The verdict is painted first; the solution's dots and buttons follow in a second render.
+  const isSolutionShown = useDeferredValue(verdict) === verdict && verdict !== null;
+  const isMiss = isSolutionShown && !verdict.isCorrect;
   const isFullSize = height >= FULL_SIZE_MIN_HEIGHT;
   const stringCount = setup.instrument.openPitches.length;
   const fittedCellHeight = getCellHeightToFit(height * NECK_HEIGHT_FRACTION, stringCount);
@@ -53,7 +55,7 @@ export function DrillRun({ onListeningChange, ...options }: DrillRunProps): Reac
     <FlatNeck
       {...setup.view.fretWindow}
       stringCount={stringCount}
-      dots={createDrillDots(session, setup.instrument, colors)}
+      dots={createDrillDots(session, isSolutionShown, setup.instrument, colors)}
       focusFret={getCenterFret(prompt.visibleFrets)}
       activeString={prompt.askedString}
       litPositions={litPositions}
@@ -63,18 +65,22 @@ export function DrillRun({ onListeningChange, ...options }: DrillRunProps): Reac
       }
     />
   );
+  // A small phone has room below a tappable neck for the question or the verdict, but not both.
+  const isQuestionHidden = verdict !== null && !isFullSize && !isShort && !prompt.choice;
   const question = (
     <View style={styles.question}>
-      <AppText
-        role="heading"
-        aria-level={2}
-        aria-live="polite"
-        variant={isFullSize ? "headline" : "title"}
-        centered
-        style={isFullSize && styles.twoLines}
-      >
-        {t(`fretboard.drills.${drillId}.question`, { ...prompt.questionValues })}
-      </AppText>
+      {!isQuestionHidden && (
+        <AppText
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          variant={isFullSize ? "headline" : "title"}
+          centered
+          style={isFullSize && styles.twoLines}
+        >
+          {t(`fretboard.drills.${drillId}.question`, { ...prompt.questionValues })}
+        </AppText>
+      )}
       <VerdictLine session={session} isListening={microphone.status === "listening"} />
       <AnswerOptions
         session={session}

@@ -11,9 +11,10 @@ const CLUE_APPEARANCES: Record<PromptClue["role"], Omit<NeckDot, keyof FretPosit
   note: { color: LAYER_COLORS.turquoise },
 };
 
-/** Shows the clues and correct taps, and after the verdict every answer and the wrong tap. */
+/** Shows the clues and the scored taps, and with `isSolutionShown` every correct position. */
 export function createDrillDots(
   { prompt, foundPositions, verdict }: DrillSession,
+  isSolutionShown: boolean,
   instrument: Instrument,
   colors: Colors,
 ): NeckDot[] {
@@ -26,7 +27,7 @@ export function createDrillDots(
 
   const wrongResponse = verdict?.isCorrect ? undefined : verdict?.response;
   const wrongPositions = wrongResponse?.kind === "position" ? [wrongResponse.position] : [];
-  const correctPositions = verdict ? prompt.answerPositions.flat() : foundPositions;
+  const correctPositions = isSolutionShown ? prompt.answerPositions.flat() : foundPositions;
   const verdictDots = [
     ...correctPositions.map((position) => createVerdictDot(position, true)),
     ...wrongPositions.map((position) => createVerdictDot(position, false)),
