@@ -26,7 +26,7 @@ import {
 } from "@/store/editor/selectors";
 import { useAppSelector } from "@/store/hooks";
 import { getDrumName } from "../getDrumName";
-import { StepperRow } from "../StepperRow";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { useRunCommand } from "../useRunCommand";
 
 const MAX_TUPLET_SIZE = 15;

@@ -14,7 +14,7 @@ import { updateBar } from "@/lib/score/edits/measures";
 import type { Bar } from "@/lib/score/types";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppSelector } from "@/store/hooks";
-import { StepperRow } from "../StepperRow";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { useRunCommand } from "../useRunCommand";
 import { SignatureSettings } from "./SignatureSettings";
 

@@ -8,7 +8,7 @@ import { enableTrainer, MAX_SPEED_PERCENT, MIN_SPEED_PERCENT } from "@/lib/edito
 import { updateEditorPreferences } from "@/store/editor/preferencesSlice";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { StepperRow } from "../StepperRow";
+import { StepperRow } from "@/components/ui/StepperRow";
 import type { EditorPlayback } from "../useEditorPlayback";
 
 const SPEED_RANGE = { minimum: MIN_SPEED_PERCENT, maximum: MAX_SPEED_PERCENT, step: 5 };

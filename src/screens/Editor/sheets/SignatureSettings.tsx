@@ -19,7 +19,7 @@ import { parseTimeSignature } from "@/lib/score/time";
 import { DURATIONS, type KeySignature, MAX_TEMPO, MIN_TEMPO, type Score } from "@/lib/score/types";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppSelector } from "@/store/hooks";
-import { StepperRow } from "../StepperRow";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { useRunCommand } from "../useRunCommand";
 
 const COMMON_TIME_SIGNATURES = ["3/4", "4/4", "6/8", "12/8"];

@@ -7,7 +7,7 @@ import { mergeFields } from "@/lib/score/edits/voices";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppSelector } from "@/store/hooks";
 import { NameField } from "../NameField";
-import { StepperRow } from "../StepperRow";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { useRunCommand } from "../useRunCommand";
 import { SignatureSettings } from "./SignatureSettings";
 

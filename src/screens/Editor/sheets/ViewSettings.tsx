@@ -11,7 +11,7 @@ import {
   updateEditorPreferences,
 } from "@/store/editor/preferencesSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { StepperRow } from "../StepperRow";
+import { StepperRow } from "@/components/ui/StepperRow";
 
 export function ViewSettings(): ReactElement {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { hasNotes } from "@/lib/score/edits/measures";
 import { type RetuneMode, retuneTrack } from "@/lib/score/edits/retune";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppSelector } from "@/store/hooks";
-import { StepperRow } from "../StepperRow";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { useRunCommand } from "../useRunCommand";
 import { type TrackHeader, useTrackTuning, useUpdateTrack } from "./useTrackHeader";
 
