@@ -19,6 +19,9 @@ export function createRecordingAudioOutput() {
         stop(stopTime) {
           note.stopTime = Math.min(note.stopTime, stopTime);
         },
+        cancelStop() {
+          note.stopTime = Infinity;
+        },
       };
     },
     scheduleCallback(atTime, callback) {

@@ -1,6 +1,6 @@
 import type { SoundName } from "@/lib/instrument/sounds";
 
-export const BUS_NAMES = ["guitar", "bass", "drums", "click"] as const;
+export const BUS_NAMES = ["click", "drums", "bass", "guitar"] as const;
 export type BusName = (typeof BUS_NAMES)[number];
 
 /** One recording of the bank. */
@@ -32,6 +32,8 @@ export interface PlayOptions {
 export interface PlayHandle {
   /** Fades the note out from `atTime`. A note that has not started by then never sounds. */
   stop: (atTime: number) => void;
+  /** Withdraws a `stop` whose time has not come, so that the note lasts its own duration. */
+  cancelStop: () => void;
 }
 
 /** Plays samples at times on the audio clock, which counts seconds. */

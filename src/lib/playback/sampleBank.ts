@@ -9,6 +9,9 @@ import {
 } from "@/lib/instrument/sounds";
 import type { Sample } from "./audioOutput";
 
+/** No sample rings for longer than this. */
+export const MAX_RING_SEC = 10;
+
 const SAMPLE_INTERVAL_SEMITONES = 3;
 
 function listSampledPitches(lowestPitch: number, highestPitch: number): number[] {

@@ -78,9 +78,9 @@ export class Transport {
     if (!playback) return;
     const switchSec = Math.max(0, this.getElapsedSec(playback) + SEQUENCE_LEAD_SEC);
     playback.sequence = createNextSequence(switchSec);
-    playback.scheduledUntilSec = switchSec;
-    this.sequenceScheduler.cancelNotesFrom(playback.originTimeSec + switchSec);
-    this.fillLookahead(playback);
+    playback.scheduledUntilSec = this.getElapsedSec(playback) + LOOKAHEAD_SEC;
+    const events = playback.sequence.getEvents(switchSec, playback.scheduledUntilSec);
+    this.sequenceScheduler.replaceEvents(switchSec, events, playback.originTimeSec, this.a4Hz);
   }
 
   /** Stops the sequence; with `owner`, only if that owner started it. */

@@ -109,6 +109,9 @@ export function createAudioOutput(
         stop(stopTimeSec) {
           if (activeSources.has(voice.source)) voice.stop(stopTimeSec);
         },
+        cancelStop() {
+          if (activeSources.has(voice.source)) voice.cancelStop();
+        },
       };
     },
 

@@ -1,4 +1,5 @@
 import type { PlayHandle, PlayOptions } from "@/lib/playback/audioOutput";
+import { MAX_RING_SEC } from "@/lib/playback/sampleBank";
 
 const RELEASE_TIME_CONSTANT_SEC = 0.01;
 /** Eight time constants, by which the release has fallen 70 dB. */
@@ -49,6 +50,13 @@ export function startVoice(
     source.stop(stopTimeSec + RELEASE_DURATION_SEC);
   }
 
+  function cancelStop(): void {
+    envelope.gain.cancelScheduledValues(releaseTimeSec);
+    releaseTimeSec = Infinity;
+    // A source's stop time can be replaced but not removed.
+    stop(atTime + (durationSec ?? MAX_RING_SEC));
+  }
+
   if (durationSec !== undefined) stop(atTime + durationSec);
-  return { source, envelope, stop };
+  return { source, envelope, stop, cancelStop };
 }

@@ -77,6 +77,46 @@ test("replacing the sequence swaps the notes that have not sounded", async () =>
   expect(output.getAudibleNotes().map((note) => note.pitch)).toEqual([52, 52, 52, 55, 55, 55]);
 });
 
+test("replacing the sequence leaves unchanged notes scheduled", async () => {
+  await transport.startSequence(createPulse(52, 4), OWNER);
+  transport.replaceSequence(() => createPulse(52, 4));
+  expect(output.notes).toHaveLength(4);
+});
+
+test("a slow replacement loses no unchanged note", async () => {
+  await transport.startSequence(createPulse(52, 4), OWNER);
+  output.advanceClock(0.4);
+
+  transport.replaceSequence(() => {
+    output.blockThread(0.3);
+    return createPulse(52, 4);
+  });
+
+  expect(output.notes.map((note) => note.stopTime)).toEqual(Array(4).fill(Infinity));
+});
+
+test("a slow replacement keeps the old note in place of one that became overdue", async () => {
+  await transport.startSequence(createPulse(52, 4), OWNER);
+  output.advanceClock(0.4);
+
+  transport.replaceSequence(() => {
+    output.blockThread(0.3);
+    return createPulse(55, 4);
+  });
+
+  const uncutNotes = output.notes.filter((note) => note.stopTime === Infinity);
+  expect(uncutNotes.map((note) => note.pitch)).toEqual([52, 52, 55, 55]);
+});
+
+test("a note rings on when the note that would have choked it is cancelled", async () => {
+  await transport.startSequence(createPulse(52, 2, { chokeGroup: "string-4" }), OWNER);
+  output.advanceClock(0.2);
+
+  transport.replaceSequence(() => createSequence([], 2));
+
+  expect(output.notes[0].stopTime).toBe(Infinity);
+});
+
 test("starting a sequence stops the one that is playing", async () => {
   await transport.startSequence(createPulse(52, 20), { owner: "metronome" });
   await transport.startSequence(createPulse(55, 2), OWNER);
