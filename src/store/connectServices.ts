@@ -1,6 +1,7 @@
 import type { Unsubscribe } from "@/lib/common/emitter";
 import type { Services } from "@/services/types";
 import type { AppStore } from "./createAppStore";
+import { pauseMetronome, syncMetronomeStatus } from "./metronome/stopThunks";
 import { setEntitlement } from "./pro/proSlice";
 import { deleteOrphanedStemFiles } from "./stems/thunks";
 
@@ -22,6 +23,11 @@ export function connectServices(store: AppStore, services: Services): Unsubscrib
       .catch((error) => console.warn("Playback notification failed", error));
   }
 
+  function handleInterruption(): void {
+    store.dispatch(pauseMetronome());
+    transport.stopSequence();
+  }
+
   applyReferencePitch();
   store
     .dispatch(deleteOrphanedStemFiles())
@@ -29,7 +35,8 @@ export function connectServices(store: AppStore, services: Services): Unsubscrib
   const unsubscribers = [
     store.subscribe(applyReferencePitch),
     transport.addChangeListener(updateNotification),
-    audioSession.addInterruptionListener(() => transport.stopSequence()),
+    transport.addChangeListener(() => store.dispatch(syncMetronomeStatus())),
+    audioSession.addInterruptionListener(handleInterruption),
     purchase.setEntitlementListener(async (purchaseId) => {
       store.dispatch(setEntitlement(purchaseId));
       await store.flushState();

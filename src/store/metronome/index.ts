@@ -1,4 +1,8 @@
-import type { StoredKind } from "@/store/persistence/storedKind";
+import { playbackSlice } from "./playbackSlice";
+import { setupKind, setupSlice } from "./setupSlice";
 
-export const metronomeReducers = {};
-export const metronomeStoredKinds: StoredKind[] = [];
+export const metronomeReducers = {
+  metronome: setupSlice.reducer,
+  metronomePlayback: playbackSlice.reducer,
+};
+export const metronomeStoredKinds = [setupKind];

@@ -1,0 +1,38 @@
+import type { SoundEvent } from "@/lib/playback/sequence";
+import { getSymbol } from "./pattern";
+import { DRUM_PITCHES, type DrumName, type Groove, type GrooveStep } from "./types";
+
+/** The symbols of a drum pattern: an accent, a normal stroke and a ghost note. */
+export const DRUM_STROKE_GAINS: Record<string, number> = { X: 1.2, x: 0.75, o: 0.3 };
+
+const HI_HAT_DRUMS: readonly DrumName[] = ["hiHat", "openHiHat", "pedalHiHat"];
+
+function createStroke(drum: DrumName, symbol: string, timeSec: number): SoundEvent[] {
+  const gain = DRUM_STROKE_GAINS[symbol];
+  if (!gain) return [];
+  const chokeGroup = HI_HAT_DRUMS.includes(drum) ? "hi-hat" : undefined;
+  return [{ timeSec, sound: "drums", pitch: DRUM_PITCHES[drum], gain, chokeGroup, bus: "drums" }];
+}
+
+export function createDrumEvents(
+  groove: Groove,
+  fillInterval: number,
+  step: GrooveStep,
+): SoundEvent[] {
+  const { timeSec, barIndex, stepIndex, stepsPerBar } = step;
+  const hasFill = (index: number): boolean =>
+    fillInterval > 0 && index % fillInterval === fillInterval - 1;
+
+  const fillStepIndex = stepIndex - (stepsPerBar - groove.fill[0].pattern.length);
+  if (hasFill(barIndex) && fillStepIndex >= 0) {
+    return groove.fill.flatMap(({ drum, pattern }) =>
+      createStroke(drum, pattern[fillStepIndex], timeSec),
+    );
+  }
+
+  const strokes = groove.drums.flatMap(({ drum, pattern }) =>
+    createStroke(drum, getSymbol(pattern, step), timeSec),
+  );
+  const hasCrash = stepIndex === 0 && hasFill(barIndex - 1) && !groove.omitsCrash;
+  return hasCrash ? [...strokes, ...createStroke("crash", "x", timeSec)] : strokes;
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { BackingPickers } from "@/components/MetronomeControls/BackingPickers";
+import { ControlRow } from "@/components/ui/ControlRow";
+import { Notice } from "@/components/ui/Notice";
+import { useAppSelector } from "@/store/hooks";
+import { selectLockedGroove } from "@/store/metronome/selectors";
+import { GroovePicker } from "./GroovePicker";
+
+export function BandPickers(): ReactElement {
+  const { t } = useTranslation();
+  const lockedGroove = useAppSelector(selectLockedGroove);
+  return (
+    <>
+      <ControlRow>
+        <GroovePicker />
+        <BackingPickers />
+      </ControlRow>
+      {lockedGroove && <Notice message={t("metronome.band.locked", { name: lockedGroove.name })} />}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/ui/Notice";
+import { PillButton } from "@/components/ui/PillButton";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { stopMetronome } from "@/store/metronome/stopThunks";
+
+export function PausedNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const pausedBeat = useAppSelector((state) => state.metronomePlayback.pausedBeat);
+  if (!pausedBeat) return null;
+  return (
+    <Notice message={t("metronome.paused", { bar: pausedBeat.barIndex + 1 })}>
+      <PillButton label={t("common.stop")} onPress={() => dispatch(stopMetronome())} />
+    </Notice>
+  );
+}
