@@ -1,5 +1,5 @@
 import { useCallback, useState } from "react";
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
 import { getInstrumentSound } from "@/lib/playback/pluck";
 import {
   createStepSequence,
@@ -26,11 +26,14 @@ export interface StepPlayback {
   stopPlayback: () => void;
 }
 
-/** Plays steps on the default instrument under the name `owner`, following them on the audio clock. */
-export function useStepPlayback(owner: string): StepPlayback {
+/**
+ * Plays steps under the name `owner`, following them on the audio clock. The sound is that of
+ * `instrument`, or of the default instrument if it is omitted.
+ */
+export function useStepPlayback(owner: string, instrument?: Instrument): StepPlayback {
   const { transport } = useServices();
-  const instrument = useAppSelector(selectDefaultInstrument);
-  const sound = getInstrumentSound(instrument, useSetting("guitarSound"));
+  const defaultInstrument = useAppSelector(selectDefaultInstrument);
+  const sound = getInstrumentSound(instrument ?? defaultInstrument, useSetting("guitarSound"));
   const { isPlaying, startPlayback, stopPlayback } = usePlayback(owner);
   const [steps, setSteps] = useState<readonly PlaybackStep[]>([]);
   const [stepIndex, setStepIndex] = useState(0);
