@@ -1,4 +1,4 @@
-import type { StoredKind } from "@/store/persistence/storedKind";
+import { journalKind, journalSlice } from "./journalSlice";
 
-export const journalReducers = {};
-export const journalStoredKinds: StoredKind[] = [];
+export const journalReducers = { journal: journalSlice.reducer };
+export const journalStoredKinds = [journalKind];

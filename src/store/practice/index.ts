@@ -1,4 +1,4 @@
-import type { StoredKind } from "@/store/persistence/storedKind";
+import { courseKind, courseSlice } from "./courseSlice";
 
-export const practiceReducers = {};
-export const practiceStoredKinds: StoredKind[] = [];
+export const practiceReducers = { course: courseSlice.reducer };
+export const practiceStoredKinds = [courseKind];

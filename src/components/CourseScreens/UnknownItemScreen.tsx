@@ -1,0 +1,24 @@
+import SearchX from "lucide-react-native/icons/search-x";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { PillButton } from "@/components/ui/PillButton";
+import { Screen } from "@/components/ui/Screen";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+
+/** Shown when a link has an unknown `lessonId` or `unitId`. */
+export function UnknownItemScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Screen title={t("course.title")}>
+      <EmptyState icon={SearchX} title={t("course.unknownTitle")}>
+        <PillButton
+          variant="primary"
+          label={t("course.openCourse")}
+          onPress={() => navigation.popTo("Course")}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import NotebookPen from "lucide-react-native/icons/notebook-pen";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { PillButton } from "@/components/ui/PillButton";
+import { Screen } from "@/components/ui/Screen";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+
+/** Replaces the form when a link refers to a session or timer that does not exist. */
+export function MissingSessionScreen({ reason }: { reason: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Screen title={t("journal.title")}>
+      <EmptyState icon={NotebookPen} title={reason}>
+        <PillButton
+          variant="primary"
+          label={t("journal.entry.openJournal")}
+          onPress={() => navigation.popTo("Journal")}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { lightFormat } from "date-fns/lightFormat";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/ui/Notice";
+import { getLocalDay } from "@/lib/journal/days";
+import { formatDay } from "@/lib/journal/formatDay";
+
+export function StaleTimerNotice({ startedAt }: { startedAt: string }): ReactElement {
+  const { t } = useTranslation();
+  const startDate = new Date(startedAt);
+  const day = formatDay(getLocalDay(startDate), "weekdayAndDate");
+  return (
+    <Notice
+      message={t("journal.timer.staleMessage", { time: lightFormat(startDate, "HH:mm"), day })}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import FastForward from "lucide-react-native/icons/fast-forward";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { PillButton } from "@/components/ui/PillButton";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { countCompletedLessons, type CourseProgress } from "@/lib/course/courseProgress";
+import type { Unit } from "@/lib/course/types";
+import { LessonRow } from "./LessonRow";
+
+interface UnitPathProps {
+  unit: Unit;
+  progress: CourseProgress;
+}
+
+export function UnitPath({ unit, progress }: UnitPathProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { lessons } = unit;
+  return (
+    <>
+      <View>
+        {lessons.map((lesson, index) => (
+          <LessonRow
+            key={lesson.id}
+            lesson={lesson}
+            progress={progress[lesson.id]}
+            isFirst={index === 0}
+            isLast={index === lessons.length - 1}
+          />
+        ))}
+      </View>
+      {countCompletedLessons(lessons, progress) < lessons.length && (
+        <PillButton
+          icon={FastForward}
+          label={t("course.test.open")}
+          onPress={() => navigation.navigate("UnitTest", { unitId: unit.id })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import Play from "lucide-react-native/icons/play";
+import { type ReactElement, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ChordDiagram } from "@/components/ChordDiagram";
+import { describeFingering } from "@/components/ChordDiagram/describeFingering";
+import { Neck3D } from "@/components/Neck3D";
+import type { Neck3DHandle } from "@/components/Neck3D/types";
+import { Chip } from "@/components/ui/Chip";
+import { ControlRow } from "@/components/ui/ControlRow";
+import { PillButton } from "@/components/ui/PillButton";
+import { useLayout } from "@/hooks/useLayout";
+import { usePluck } from "@/hooks/usePluck";
+import { useServices } from "@/hooks/useServices";
+import { getVoicingPositions } from "@/lib/chords/voicing";
+import { clampToRange } from "@/lib/common/math";
+import { COURSE_INSTRUMENT } from "@/lib/course/instrument";
+import { getShape } from "@/lib/course/shapes";
+import type { PictureOfKind } from "@/lib/course/types";
+import { SLOW_NOTE_SEC } from "@/lib/trainer/playbackSteps";
+import { SPACING } from "@/themes";
+
+const STAGE_HEIGHT = { windowRatio: 0.33, minimum: 220, maximum: 380 };
+const DIAGRAM_WIDTH = 112;
+const FALLBACK_DIAGRAM_WIDTH = 180;
+
+export function HandPicture({ shapeIds }: PictureOfKind<"hand">): ReactElement {
+  const { t } = useTranslation();
+  const { transport } = useServices();
+  const windowHeight = useLayout().height;
+  const pluckPositions = usePluck(COURSE_INSTRUMENT);
+  const neckRef = useRef<Neck3DHandle>(null);
+  const shapes = useMemo(() => shapeIds.map(getShape), [shapeIds]);
+  const [shapeIndex, setShapeIndex] = useState(0);
+  const shape = shapes[shapeIndex];
+  const positions = getVoicingPositions(shape);
+  const { windowRatio, minimum, maximum } = STAGE_HEIGHT;
+
+  async function playShape(intervalSec?: number): Promise<void> {
+    // The previous shape would keep sounding on the strings that this one omits.
+    transport.stopPreviews();
+    await pluckPositions(positions, intervalSec);
+    neckRef.current?.vibrateStrings(positions, intervalSec);
+  }
+
+  return (
+    <>
+      <Neck3D
+        ref={neckRef}
+        frets={shape.frets}
+        fingers={shape.fingers}
+        description={t("chords.namedShape", {
+          name: shape.label,
+          shape: describeFingering(shape, t),
+        })}
+        fallback={<ChordDiagram voicing={shape} width={FALLBACK_DIAGRAM_WIDTH} />}
+        style={{ height: clampToRange(windowRatio * windowHeight, minimum, maximum) }}
+      />
+      {shapes.length > 1 && (
+        <ControlRow>
+          {shapes.map(({ label }, index) => (
+            <Chip
+              key={label}
+              label={label}
+              selected={index === shapeIndex}
+              onPress={() => setShapeIndex(index)}
+            />
+          ))}
+        </ControlRow>
+      )}
+      <ControlRow style={styles.example}>
+        <ChordDiagram voicing={shape} width={DIAGRAM_WIDTH} />
+        <View style={styles.buttons}>
+          <PillButton
+            variant="primary"
+            icon={Play}
+            label={t("common.play")}
+            onPress={() => void playShape()}
+          />
+          {positions.length > 1 && (
+            <PillButton
+              label={t("course.lesson.stringByString")}
+              onPress={() => void playShape(SLOW_NOTE_SEC)}
+            />
+          )}
+        </View>
+      </ControlRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  example: { columnGap: SPACING.page },
+  buttons: { gap: SPACING.controlGap },
+});

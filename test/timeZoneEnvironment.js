@@ -1,0 +1,21 @@
+const { TestEnvironment } = require("jest-environment-node");
+
+/**
+ * Adds the global `setTimeZone(ianaName)`. A test cannot set TZ itself, because its `process.env`
+ * is a copy.
+ */
+module.exports = class TimeZoneEnvironment extends TestEnvironment {
+  originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  async setup() {
+    await super.setup();
+    this.global.setTimeZone = (timeZone) => {
+      process.env.TZ = timeZone;
+    };
+  }
+
+  async teardown() {
+    process.env.TZ = this.originalTimeZone;
+    await super.teardown();
+  }
+};
