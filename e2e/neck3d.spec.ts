@@ -140,3 +140,16 @@ test("without WebGL, a large diagram takes the neck's place", async ({ page }) =
   await expect.poll(async () => (await diagram.boundingBox()).width).toBeGreaterThan(200);
   await expect(getNeck(page)).toHaveCount(0);
 });
+
+test("a shader that fails to compile also brings up the diagram", async ({
+  page,
+  consoleProblems,
+}) => {
+  await page.addInitScript(() => {
+    WebGL2RenderingContext.prototype.compileShader = () => {};
+  });
+  await page.goto("/chords");
+
+  await expect(page.getByRole("img", { name: /^From the lowest string/ })).toBeVisible();
+  expect(consoleProblems.splice(0).join()).toContain("Shader program failed to link");
+});

@@ -27,6 +27,7 @@ const OUTPUT_DIRECTORY = "src/data/generated/hand";
 const BONES_PER_VERTEX = 3;
 /** Restores the volume that subdivision removes. */
 const INFLATION_MM = 0.5;
+const FOREARM_START_Y = -95;
 const MAX_DETAIL_DISTANCE_MM = 30;
 
 function extractModelAndLicense(): Uint8Array {
@@ -71,9 +72,11 @@ function getDetailCoordinates(vertex: HandVertex, digits: DigitMeasurements[]): 
 function serializeMesh(surface: HandSurface, digits: DigitMeasurements[]): string {
   const { vertices } = surface;
   const bones = vertices.flatMap(getStrongestBones);
-  // Fingertips first: the translucent forearm must be drawn after whatever shows through it.
+  // The translucent forearm is drawn last. The rest keeps its order, which suits the vertex cache.
+  const getSortKey = ([index]: number[]): number =>
+    Math.min(FOREARM_START_Y, vertices[index].position.y);
   const triangles = [...surface.triangles].sort(
-    (left, right) => vertices[right[0]].position.y - vertices[left[0]].position.y,
+    (left, right) => getSortKey(right) - getSortKey(left),
   );
   return JSON.stringify({
     positions: roundValues(

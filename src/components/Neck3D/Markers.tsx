@@ -2,6 +2,7 @@ import Circle from "lucide-react-native/icons/circle";
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useLayoutEffect, useMemo, useState } from "react";
 import { Animated, StyleSheet, Text, View } from "react-native";
+import { shallowEqual } from "react-redux";
 import { useAnimatedNumber } from "@/hooks/useAnimatedNumber";
 import { layoutMarker, listMarkers, type StringMarker } from "@/lib/hand/markers";
 import { FONTS } from "@/themes";
@@ -24,8 +25,11 @@ function Marker({ marker, frameEmitter }: MarkerProps): ReactElement {
 
   useLayoutEffect(() => {
     opacity.setValue(0);
+    let previousLayout = {};
     return frameEmitter.addListener(({ viewMatrix, stage, poseProgress }) => {
       const layout = layoutMarker(marker, viewMatrix, stage, poseProgress);
+      if (shallowEqual(layout, previousLayout)) return;
+      previousLayout = layout;
       center.setValue(layout);
       scale.setValue(Math.min(1, layout.size / LAYOUT_SIZE));
       opacity.setValue(layout.opacity);

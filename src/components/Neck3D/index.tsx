@@ -8,6 +8,7 @@ import { createEmitter } from "@/lib/common/emitter";
 import { planGrip } from "@/lib/hand/grip";
 import { STRUM_INTERVAL_SEC } from "@/lib/playback/pluck";
 import { applyOpacity, createStyles, RADII, useTheme } from "@/themes";
+import { AngleSlider } from "./AngleSlider";
 import { Controls } from "./Controls";
 import { GestureSurface } from "./GestureSurface";
 import { isWebGlAvailable } from "./isWebGlAvailable";
@@ -69,7 +70,9 @@ function InteractiveNeck({
         />
       </View>
       <Markers grip={grip} frameEmitter={frameEmitter} />
-      <GestureSurface description={description} viewStore={viewStore} />
+      <GestureSurface viewStore={viewStore}>
+        <AngleSlider description={description} viewStore={viewStore} />
+      </GestureSurface>
       <Controls viewStore={viewStore} handMode={handMode} onHandModeChange={setHandMode} />
     </>
   );

@@ -13,7 +13,7 @@ const SPHERES_PER_BARRE_BONE = 30;
 const FINGER_RANGES_DEG = { base: [-30, 90], spread: [-40, 40], middle: [0, 110], end: [-30, 85] };
 const THUMB_RANGES_DEG = { abduction: [0, 80], middle: [-15, 60], end: [-35, 80] };
 
-export interface PoseReport {
+interface PoseReport {
   /** For each pressing finger, how far its skin is from its target; for a barre, the worst string. */
   contactErrorsMm: number[];
   /** Fingers that do not press between their fret and the one before. */

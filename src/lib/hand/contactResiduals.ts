@@ -18,7 +18,8 @@ const HEIGHT_WEIGHT = 6;
 const PRESS_WEIGHT = 3;
 const BARRE_ALIGNMENT_WEIGHT = 2;
 const THUMB_WEIGHT = 2;
-const POSTURE_WEIGHT = 0.8;
+const LANDING_WEIGHT = 1.2;
+const THUMB_JOINT_WEIGHT = 0.8;
 const HINT_WEIGHT = 0.18;
 
 /** A finger comes down at least this steeply, so that it lands on its tip. */
@@ -81,7 +82,7 @@ function listPressGoals(
       axis: "z",
       minimum: tipZ + MIN_LANDING_SINE * BONE_LENGTHS_MM[finger][2],
       maximum: Infinity,
-      weight: POSTURE_WEIGHT,
+      weight: LANDING_WEIGHT,
     },
   ];
 }
@@ -171,7 +172,7 @@ function listThumbPadResiduals(skeleton: HandSkeleton, grip: Grip): Residual[] {
     {
       point: getBonePoint(skeleton, THUMB, 1, 1),
       gapMm: THUMB_JOINT_GAP_MM,
-      weight: POSTURE_WEIGHT,
+      weight: THUMB_JOINT_WEIGHT,
     },
   ].map(({ point, gapMm, weight }) => {
     const { distanceMm, normal } = measureNeckDistance(grip.frets.length, point.position, 0);

@@ -18,6 +18,12 @@ export interface Parameter {
   stepCost: number;
 }
 
+interface StoppingCriteria {
+  maxIterationCount: number;
+  /** Above this cost, a step that gains little does not end the search. */
+  acceptableCost: number;
+}
+
 interface Estimate {
   values: number[];
   residuals: Residual[];
@@ -26,9 +32,11 @@ interface Estimate {
 
 const INITIAL_DAMPING = 1;
 const DAMPING_DECREASE = 0.35;
-const DAMPING_INCREASE = 8;
-const MIN_RELATIVE_IMPROVEMENT = 0.04;
-const MAX_STALLED_ITERATION_COUNT = 2;
+const DAMPING_INCREASE = 15;
+/** A search that runs out of iterations ends with short steps, which settle its largest weights. */
+const FINAL_ITERATION_COUNT = 4;
+const FINAL_DAMPING = 10;
+const MIN_RELATIVE_IMPROVEMENT = 0.02;
 /** Added to the diagonal to hold a parameter that is being pushed past its bound. */
 const BOUND_STIFFNESS = 1e9;
 
@@ -105,7 +113,7 @@ function computeNextValues(
 export function minimizeResiduals(
   parameters: readonly Parameter[],
   listResiduals: (values: readonly number[]) => Residual[],
-  maxIterationCount: number,
+  { maxIterationCount, acceptableCost }: StoppingCriteria,
 ): number[] {
   function evaluateValues(values: number[]): Estimate {
     const residuals = listResiduals(values);
@@ -120,14 +128,14 @@ export function minimizeResiduals(
 
   let best = evaluateValues(parameters.map((parameter) => parameter.preferred));
   let damping = INITIAL_DAMPING;
-  let stalledCount = 0;
   for (let iteration = 0; iteration < maxIterationCount; iteration++) {
+    if (iteration === maxIterationCount - FINAL_ITERATION_COUNT)
+      damping = Math.max(damping, FINAL_DAMPING);
     const candidate = evaluateValues(computeNextValues(parameters, best, damping));
     const improvement = 1 - candidate.cost / best.cost;
     damping *= improvement > 0 ? DAMPING_DECREASE : DAMPING_INCREASE;
     if (improvement > 0) best = candidate;
-    stalledCount = Math.abs(improvement) < MIN_RELATIVE_IMPROVEMENT ? stalledCount + 1 : 0;
-    if (stalledCount === MAX_STALLED_ITERATION_COUNT) break;
+    if (Math.abs(improvement) < MIN_RELATIVE_IMPROVEMENT && best.cost < acceptableCost) break;
   }
   return best.values;
 }

@@ -46,21 +46,25 @@ function computeDerivatives(
   direction: Vector3,
   weight: number,
 ): number[] {
-  return indices.map((index) => {
-    const hinge = hinges[index];
-    if (!hinge) return weight * direction.getComponent(index - PALM_PARAMETER_OFFSET);
-    // The triple product direction · (axis × arm), without allocating vectors.
+  // This is a hot loop, so the triple product axis · (arm × force) is written out.
+  const { x: forceX, y: forceY, z: forceZ } = direction.clone().multiplyScalar(weight);
+  const derivatives: number[] = [];
+  for (let term = 0; term < indices.length; term++) {
+    const hinge = hinges[indices[term]];
+    if (!hinge) {
+      derivatives[term] = weight * direction.getComponent(indices[term] - PALM_PARAMETER_OFFSET);
+      continue;
+    }
     const { pivot, axis } = hinge;
     const x = position.x - pivot.x;
     const y = position.y - pivot.y;
     const z = position.z - pivot.z;
-    return (
-      weight *
-      (direction.x * (axis.y * z - axis.z * y) +
-        direction.y * (axis.z * x - axis.x * z) +
-        direction.z * (axis.x * y - axis.y * x))
-    );
-  });
+    derivatives[term] =
+      axis.x * (y * forceZ - z * forceY) +
+      axis.y * (z * forceX - x * forceZ) +
+      axis.z * (x * forceY - y * forceX);
+  }
+  return derivatives;
 }
 
 /** Creates the residual of a point that is `errorMm` too far along `direction`. */

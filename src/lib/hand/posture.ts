@@ -103,7 +103,7 @@ function listPalmParameters(grip: Grip): Parameter[] {
   const x = createLength(isParallel ? handX : handX - SLANT_OFFSET_MM, 40);
   const y = createLength(getHalfWidthMm(grip.frets.length, handX) + KNUCKLE_DISTANCE_MM, 12);
   const z = createLength(KNUCKLE_HEIGHT_MM, 12);
-  const yaw = createAngle([-18, isParallel ? -3 : 15, 40], 4.5);
+  const yaw = createAngle([-18, isParallel ? -3 : 15, 40], 5);
   const roll = createAngle([-28, -14, 8], 6);
   const pitch = createAngle([95, 121, 145], 7);
   return [x, y, z, yaw, roll, pitch];

@@ -21,7 +21,7 @@ export const ANGLE_INDICES = {
 /** Each digit's angles in radians, then the palm's x, y, z, yaw, roll and pitch in neck space. */
 export type HandPose = readonly number[];
 
-export interface Hinge {
+interface Hinge {
   pivot: Vector3;
   axis: Vector3;
 }

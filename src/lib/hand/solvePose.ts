@@ -11,7 +11,7 @@ import {
   type HandPose,
 } from "./skeleton";
 
-const MAX_ITERATION_COUNT = 15;
+const STOPPING_CRITERIA = { maxIterationCount: 15, acceptableCost: 45 };
 const COUPLING_WEIGHT = 5;
 /** One tendon bends a finger's last two joints together, in about this ratio. */
 const END_TO_MIDDLE_FLEXION_RATIO = 0.62;
@@ -38,5 +38,5 @@ export function solvePose(grip: Grip): HandPose {
       ...listCouplingResiduals(pose, grip),
     ];
   }
-  return minimizeResiduals(listPoseParameters(grip), listResiduals, MAX_ITERATION_COUNT);
+  return minimizeResiduals(listPoseParameters(grip), listResiduals, STOPPING_CRITERIA);
 }

@@ -8,8 +8,8 @@ export const SCALE_LENGTH_MM = 628;
 export const FRET_HEIGHT_MM = 1.2;
 export const FRETBOARD_THICKNESS_MM = 5.5;
 export const NUT_LENGTH_MM = 5;
-export const NUT_STRING_HEIGHT_MM = 2;
-export const BRIDGE_STRING_HEIGHT_MM = 4.6;
+const NUT_STRING_HEIGHT_MM = 2;
+const BRIDGE_STRING_HEIGHT_MM = 4.6;
 export const CAPO_RADIUS_MM = 5;
 export const NECK_END_X = getFretX(MAX_FRET) + 10;
 

@@ -28,10 +28,7 @@ const SIDE_DOT_RADIUS_MM = 1.1;
 /** Lifts an inlay off its wood by more than the depth buffer's resolution. */
 const INLAY_LIFT_MM = 0.2;
 
-export type NeckSurfaces = Record<
-  "back" | "fretboard" | "veneer" | "bone" | "pearl" | "metal",
-  Surface
->;
+type NeckSurfaces = Record<"back" | "fretboard" | "veneer" | "bone" | "pearl" | "metal", Surface>;
 
 /** Lists the headstock's cross-sections from the nut outwards, bent into an arch at the far end. */
 function listHeadstockSections(stringCount: number): Patch {

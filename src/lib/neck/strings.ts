@@ -19,7 +19,7 @@ const VIBRATION_FREQUENCY_HZ = 11;
 const VIBRATION_AMPLITUDE_MM = 2.2;
 
 /** Each string is a ribbon of vertex pairs, which the shader turns to face the camera. */
-export interface StringRibbons {
+interface StringRibbons {
   positions: Float32Array;
   /** For each vertex: its side (−1 or 1), the string's radius and the string's index. */
   details: Float32Array;

@@ -39,7 +39,7 @@ export const VIEW_PRESETS = {
   back: { angleDeg: 180, tiltDeg: 0, zoom: 1 },
 } satisfies Record<string, NeckView>;
 
-export type ViewPresetName = keyof typeof VIEW_PRESETS;
+type ViewPresetName = keyof typeof VIEW_PRESETS;
 export const VIEW_PRESET_NAMES = Object.keys(VIEW_PRESETS) as ViewPresetName[];
 
 export function wrapAngleDeg(angleDeg: number): number {

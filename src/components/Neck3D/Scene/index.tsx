@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useRef, useState } from "react";
-import type { Group, WebGLRenderer } from "three";
+import { type ReactElement, useEffect, useRef } from "react";
+import type { Group } from "three";
 import { computeSkeleton } from "@/lib/hand/skeleton";
 import { listBoneTransforms, listJointSpheres } from "@/lib/hand/skinning";
 import { computeViewMatrix, FIELD_OF_VIEW_DEG, getFocalLength } from "@/lib/neck/view";
@@ -9,6 +9,7 @@ import { HandMesh } from "./HandMesh";
 import { CapoMesh, NeckMeshes } from "./NeckMeshes";
 import { StringMesh } from "./StringMesh";
 import { setUniforms } from "./uniforms";
+import { useCheckedRender } from "./useCheckedRender";
 import { useRedrawOnSurfaceChange } from "./useRedrawOnSurfaceChange";
 import { useSceneMotion } from "./useSceneMotion";
 import { useStringStates } from "./useStringStates";
@@ -28,10 +29,10 @@ function SceneContent(props: SceneProps): ReactElement {
   // Most props reach the scene through uniforms, so fiber cannot tell that a frame is due.
   useEffect(() => invalidate());
   useRedrawOnSurfaceChange();
+  useCheckedRender();
 
   useFrame(({ size, viewport }) => {
     const root = rootRef.current;
-    // A hidden tab measures zero.
     if (!root || size.width === 0) return;
     const nowMs = performance.now();
     const { pose, poseProgress, focusX, view, isMoving } = getMotion(nowMs);
@@ -66,23 +67,9 @@ function SceneContent(props: SceneProps): ReactElement {
   );
 }
 
-/** A shader that the device cannot compile is thrown as a render error. */
 export function Scene(props: SceneProps): ReactElement {
-  const [shaderError, setShaderError] = useState<Error | null>(null);
-  if (shaderError) throw shaderError;
-
-  function handleCreated({ gl }: { gl: WebGLRenderer }): void {
-    gl.debug.onShaderError = (context, program) =>
-      setShaderError(new Error(`Shader program failed: ${context.getProgramInfoLog(program)}`));
-  }
-
   return (
-    <Canvas
-      frameloop="demand"
-      camera={CAMERA}
-      onCreated={handleCreated}
-      style={{ pointerEvents: "none" }}
-    >
+    <Canvas frameloop="demand" camera={CAMERA} style={{ pointerEvents: "none" }}>
       <SceneContent {...props} />
     </Canvas>
   );

@@ -3,12 +3,14 @@ import { renderApp } from "@test/renderApp";
 
 test("a screen reader turns the neck", async () => {
   await renderApp("chords");
-  const neck = await screen.findByRole("slider", { name: /^3D neck/ });
+  const neck = await screen.findByRole("adjustable", { name: /^3D neck/ });
   await waitFor(() =>
     expect(screen.queryByLabelText("Loading", { includeHiddenElements: true })).toBeNull(),
   );
 
   fireEvent(neck, "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
 
-  expect(screen.getByRole("slider", { name: /^3D neck/ })).toHaveAccessibilityValue({ now: 330 });
+  expect(screen.getByRole("adjustable", { name: /^3D neck/ })).toHaveAccessibilityValue({
+    now: 330,
+  });
 });
