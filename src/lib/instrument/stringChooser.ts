@@ -1,32 +1,48 @@
-import { findPositions, type FretPosition, type Instrument } from "./geometry";
+import { findPositions, type FretPosition, type Instrument, MAX_FRET } from "./geometry";
 
 /** A position for each pitch of a chord, in the same order; null where no string is left. */
 export type Placement = (FretPosition | null)[];
 
+export interface HandState {
+  /** The fret under the index finger. */
+  handFret: number;
+  cost: number;
+}
+
 export interface StringChoiceCost {
   getShapeCost: (positions: readonly FretPosition[]) => number;
+  /** A shape that costs this much more than the chord's cheapest is left out of the search. */
+  shapeCostMargin?: number;
   /** The cost of moving to the chord at `chordIndex`. Without it, chords are placed independently. */
   getTransitionCost?: (
     previousPositions: readonly FretPosition[],
     positions: readonly FretPosition[],
     chordIndex: number,
   ) => number;
+  /** Lists at least one hand position that holds a shape. The path then runs over these too. */
+  listHandStates?: (positions: readonly FretPosition[]) => HandState[];
+  /** The costs of shifting the hand before the chord at `chordIndex`, indexed by distance in frets. */
+  getShiftCosts?: (chordIndex: number) => readonly number[];
 }
 
 interface Candidate {
   placement: Placement;
   positions: FretPosition[];
   shapeCost: number;
+  handStates: readonly HandState[];
 }
 
 interface PathNode {
   candidate: Candidate;
+  handFret: number;
   totalCost: number;
   previous: PathNode | null;
 }
 
 const MAX_CANDIDATE_COUNT = 24;
 const HIGHEST_FRET_WEIGHT = 1000;
+const SINGLE_HAND_STATE: readonly HandState[] = [{ handFret: 0, cost: 0 }];
+const FREE_SHIFT_COSTS: readonly number[] = Array.from({ length: MAX_FRET + 1 }, () => 0);
 
 /** Minimises the highest fret, then the sum of the frets. */
 export const LOWEST_POSITION_COST: StringChoiceCost = {
@@ -90,43 +106,84 @@ function listCandidates(
   let placements = listPlacements(options, omittedCount);
   while (placements.length === 0) placements = listPlacements(options, ++omittedCount);
 
-  return placements
+  const shapes = placements
     .map((placement) => {
       const positions = placement.filter((position) => position !== null);
       return { placement, positions, shapeCost: cost.getShapeCost(positions) };
     })
-    .sort((left, right) => left.shapeCost - right.shapeCost)
-    .slice(0, MAX_CANDIDATE_COUNT);
+    .sort((left, right) => left.shapeCost - right.shapeCost);
+  const maxShapeCost = shapes[0].shapeCost + (cost.shapeCostMargin ?? Infinity);
+  return shapes
+    .filter(({ shapeCost }, index) => index < MAX_CANDIDATE_COUNT && shapeCost <= maxShapeCost)
+    .map((shape) => ({
+      ...shape,
+      handStates: cost.listHandStates?.(shape.positions) ?? SINGLE_HAND_STATE,
+    }));
 }
 
-/** Runs the Viterbi algorithm over the candidates of consecutive chords. */
-function findCheapestPath(
-  candidatesByChord: readonly Candidate[][],
-  getTransitionCost: NonNullable<StringChoiceCost["getTransitionCost"]>,
-): Placement[] {
-  let nodes: PathNode[] = [];
-  candidatesByChord.forEach((candidates, chordIndex) => {
-    nodes = candidates.map((candidate) => {
-      let previous: PathNode | null = null;
-      let pathCost = chordIndex === 0 ? 0 : Infinity;
-      for (const node of nodes) {
-        const moveCost = getTransitionCost(
-          node.candidate.positions,
-          candidate.positions,
-          chordIndex,
-        );
-        if (previous === null || node.totalCost + moveCost < pathCost) {
+/** Lists the shapes among which `chooseStrings` chooses, cheapest first. */
+export function listCandidatesByChord(
+  chords: readonly (readonly number[])[],
+  instrument: Instrument,
+  cost: StringChoiceCost,
+): Candidate[][] {
+  const candidateCache = new Map<string, Candidate[]>();
+  return chords.map((pitches) => {
+    const cacheKey = pitches.join();
+    const candidates = candidateCache.get(cacheKey) ?? listCandidates(pitches, instrument, cost);
+    candidateCache.set(cacheKey, candidates);
+    return candidates;
+  });
+}
+
+/** Extends the cheapest path to each hand state of `candidate`. A node group shares one candidate. */
+function extendPaths(
+  nodeGroups: readonly PathNode[][],
+  candidate: Candidate,
+  chordIndex: number,
+  cost: StringChoiceCost,
+): PathNode[] {
+  const shiftCosts = cost.getShiftCosts?.(chordIndex) ?? FREE_SHIFT_COSTS;
+  const transitionCosts = nodeGroups.map(
+    (nodes) =>
+      cost.getTransitionCost?.(nodes[0].candidate.positions, candidate.positions, chordIndex) ?? 0,
+  );
+  return candidate.handStates.map(({ handFret, cost: handCost }) => {
+    let previous: PathNode | null = null;
+    let pathCost = 0;
+    for (let groupIndex = 0; groupIndex < nodeGroups.length; groupIndex++) {
+      const nodes = nodeGroups[groupIndex];
+      const transitionCost = transitionCosts[groupIndex];
+      // This loop runs for every pair of states without JIT, so it avoids function calls.
+      for (let nodeIndex = 0; nodeIndex < nodes.length; nodeIndex++) {
+        const node = nodes[nodeIndex];
+        const shift = handFret - node.handFret;
+        const nodeCost = node.totalCost + transitionCost + shiftCosts[shift < 0 ? -shift : shift];
+        if (nodeCost < pathCost || previous === null) {
           previous = node;
-          pathCost = node.totalCost + moveCost;
+          pathCost = nodeCost;
         }
       }
-      return { candidate, totalCost: pathCost + candidate.shapeCost, previous };
-    });
+    }
+    return { candidate, handFret, totalCost: pathCost + candidate.shapeCost + handCost, previous };
+  });
+}
+
+/** Runs the Viterbi algorithm over the shapes and hand positions of consecutive chords. */
+function findCheapestPath(
+  candidatesByChord: readonly Candidate[][],
+  cost: StringChoiceCost,
+): Placement[] {
+  let nodeGroups: PathNode[][] = [];
+  candidatesByChord.forEach((candidates, chordIndex) => {
+    nodeGroups = candidates.map((candidate) =>
+      extendPaths(nodeGroups, candidate, chordIndex, cost),
+    );
   });
 
   const placements: Placement[] = [];
-  nodes.sort((left, right) => left.totalCost - right.totalCost);
-  for (let node: PathNode | null = nodes[0]; node; node = node.previous) {
+  const lastNodes = nodeGroups.flat().sort((left, right) => left.totalCost - right.totalCost);
+  for (let node: PathNode | null = lastNodes[0]; node; node = node.previous) {
     placements.push(node.candidate.placement);
   }
   return placements.reverse();
@@ -138,15 +195,8 @@ export function chooseStrings(
   instrument: Instrument,
   cost: StringChoiceCost,
 ): Placement[] {
-  const candidateCache = new Map<string, Candidate[]>();
-  const candidatesByChord = chords.map((pitches) => {
-    const cacheKey = pitches.join();
-    const candidates = candidateCache.get(cacheKey) ?? listCandidates(pitches, instrument, cost);
-    candidateCache.set(cacheKey, candidates);
-    return candidates;
-  });
-
-  return cost.getTransitionCost
-    ? findCheapestPath(candidatesByChord, cost.getTransitionCost)
+  const candidatesByChord = listCandidatesByChord(chords, instrument, cost);
+  return cost.getTransitionCost || cost.listHandStates
+    ? findCheapestPath(candidatesByChord, cost)
     : candidatesByChord.map((candidates) => candidates[0].placement);
 }

@@ -8,7 +8,7 @@ import { selectDefaultTuning } from "@/store/tunings/selectors";
 import type { AppThunk, RootState } from "@/store/types";
 import { readScore, replaceScore, saveScore } from "./thunks";
 
-function createUniqueTitle(state: RootState, title: string): string {
+export function createUniqueTitle(state: RootState, title: string): string {
   const usedTitles = Object.values(state.library.entriesById).map((entry) => entry.title);
   return createUniqueName(title, usedTitles);
 }

@@ -1,4 +1,4 @@
-import type { StoredKind } from "@/store/persistence/storedKind";
+import { transcriptionKind, transcriptionSlice } from "./transcriptionSlice";
 
-export const transcriptionReducers = {};
-export const transcriptionStoredKinds: StoredKind[] = [];
+export const transcriptionReducers = { transcription: transcriptionSlice.reducer };
+export const transcriptionStoredKinds = [transcriptionKind];

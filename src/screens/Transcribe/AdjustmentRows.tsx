@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ListRow } from "@/components/ui/ListRow";
+import { OptionSheet } from "@/components/ui/OptionSheet";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { StepperRow } from "@/components/ui/StepperRow";
+import { createRange } from "@/lib/common/math";
+import type { Adjustments } from "@/lib/transcription/notateChords";
+
+/** The option that stands for a `preferredFret` of null. */
+const AUTOMATIC_FRET = 0;
+const MAX_PREFERRED_FRET = 17;
+const MAX_BEAT_SHIFT = 3.5;
+/** Half a beat also corrects a pulse that was heard on the offbeats. */
+const BEAT_SHIFT_STEP = 0.5;
+
+interface AdjustmentRowsProps {
+  /** The tempo with `adjustments` applied. */
+  tempo: number;
+  adjustments: Adjustments;
+  onChange: (adjustments: Adjustments) => void;
+}
+
+export function AdjustmentRows({
+  tempo,
+  adjustments,
+  onChange,
+}: AdjustmentRowsProps): ReactElement {
+  const { t } = useTranslation();
+  const [isPositionSheetOpen, setIsPositionSheetOpen] = useState(false);
+  const selectedFret = adjustments.preferredFret ?? AUTOMATIC_FRET;
+
+  function formatPosition(fret: number): string {
+    return fret === AUTOMATIC_FRET
+      ? t("transcribe.review.automaticPosition")
+      : t("transcribe.review.aroundFret", { fret });
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          label={t("transcribe.review.tempo")}
+          description={t("transcribe.review.tempoValue", { tempo })}
+        >
+          <SegmentedControl
+            label={t("transcribe.review.tempo")}
+            options={[
+              { value: 0.5, label: t("transcribe.review.halfTempo") },
+              { value: 1, label: t("transcribe.review.heardTempo") },
+              { value: 2, label: t("transcribe.review.doubleTempo") },
+            ]}
+            value={adjustments.tempoScale}
+            onChange={(tempoScale) => onChange({ ...adjustments, tempoScale })}
+          />
+        </ListRow>
+        <ListRow
+          label={t("transcribe.review.position")}
+          value={formatPosition(selectedFret)}
+          onPress={() => setIsPositionSheetOpen(true)}
+        />
+        <StepperRow
+          label={t("transcribe.review.beatShift")}
+          description={t("transcribe.review.beatShiftDescription")}
+          value={adjustments.beatShift}
+          minimum={-MAX_BEAT_SHIFT}
+          maximum={MAX_BEAT_SHIFT}
+          step={BEAT_SHIFT_STEP}
+          onChange={(beatShift) => onChange({ ...adjustments, beatShift })}
+        />
+      </RowGroup>
+      <OptionSheet
+        visible={isPositionSheetOpen}
+        title={t("transcribe.review.position")}
+        options={createRange(AUTOMATIC_FRET, MAX_PREFERRED_FRET).map((fret) => ({
+          value: fret,
+          label: formatPosition(fret),
+        }))}
+        value={selectedFret}
+        onChange={(fret) =>
+          onChange({ ...adjustments, preferredFret: fret === AUTOMATIC_FRET ? null : fret })
+        }
+        onClose={() => setIsPositionSheetOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import Play from "lucide-react-native/icons/play";
+import Square from "lucide-react-native/icons/square";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { PillButton } from "@/components/ui/PillButton";
+import { useFilePlayer } from "@/hooks/useFilePlayer";
+import { getTakePath } from "@/services/transcription/takeFiles";
+
+export function PlayTakeButton({ takeId }: { takeId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { isPlaying, startPlayback, pausePlayback, seekTo } = useFilePlayer(getTakePath(takeId));
+
+  // The tab always plays from its start, so the take does too, for comparison.
+  function playFromStart(): void {
+    seekTo(0);
+    startPlayback();
+  }
+
+  return isPlaying ? (
+    <PillButton label={t("transcribe.take.stop")} icon={Square} onPress={pausePlayback} />
+  ) : (
+    <PillButton label={t("transcribe.take.play")} icon={Play} onPress={playFromStart} />
+  );
+}
