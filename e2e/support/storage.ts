@@ -10,7 +10,11 @@ export async function seedStorage(page, prepareStore) {
   const store = await createAppStore(services);
   await prepareStore(store);
   await store.flushState();
+  await writeStorageRows(page, [...services.storage.rows]);
+}
 
+/** Writes `[key, value]` rows into the page's IndexedDB. */
+export async function writeStorageRows(page, storageRows) {
   await page.route("**/blank", (route) =>
     route.fulfill({ contentType: "text/html", body: '<link rel="icon" href="data:,">' }),
   );
@@ -29,6 +33,6 @@ export async function seedStorage(page, prepareStore) {
           transaction.addEventListener("complete", () => resolve(null));
         });
       }),
-    [...services.storage.rows],
+    storageRows,
   );
 }
