@@ -9,7 +9,7 @@ import type { SettingsStackParams } from "./routes/settings";
 import type { StemsStackParams } from "./routes/stems";
 import type { TabsStackParams, TabsTabParams } from "./routes/tabs";
 import type { TranscribeStackParams } from "./routes/transcribe";
-import type { TunerStackParams, TunerTabParams } from "./routes/tuner";
+import type { TunerTabParams } from "./routes/tuner";
 
 export type HomeTabParamList = {
   Chords: ChordsTabParams;
@@ -32,8 +32,7 @@ export type RootStackParamList = {
   SettingsStackParams &
   StemsStackParams &
   TabsStackParams &
-  TranscribeStackParams &
-  TunerStackParams;
+  TranscribeStackParams;
 
 declare global {
   namespace ReactNavigation {

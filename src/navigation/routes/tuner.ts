@@ -1,12 +1,8 @@
-import type { RouteDefinition, RouteDefinitions } from "@/navigation/routeDefinition";
+import type { RouteDefinition } from "@/navigation/routeDefinition";
 
 export type TunerTabParams = undefined;
-
-export type TunerStackParams = {};
 
 export const tunerTabRoute: RouteDefinition = {
   path: "tuner",
   loadScreen: () => import("@/screens/Tuner"),
 };
-
-export const tunerStackRoutes: RouteDefinitions<TunerStackParams> = {};
