@@ -1,6 +1,7 @@
 const expoPreset = require("jest-expo/jest-preset");
 
 const SCRIPT_PATTERN = "\\.[jt]sx?$";
+const ASSET_TRANSFORM = { "\\.(flac|glb|onnx)$": "<rootDir>/test/assetTransformer.js" };
 
 const MODULE_ALIASES = {
   "^@/(.*)$": "<rootDir>/src/$1",
@@ -53,7 +54,7 @@ function createPhoneProject(platform) {
     transform: {
       [SCRIPT_PATTERN]: scriptTransform,
       "\\.mjs$": scriptTransform,
-      "\\.(flac|glb|onnx)$": "<rootDir>/test/assetTransformer.js",
+      ...ASSET_TRANSFORM,
     },
   };
 }
@@ -66,7 +67,10 @@ module.exports = {
       ...sharedConfig,
       displayName: "node",
       testMatch: ["**/*.test.ts"],
-      transform: { "\\.m?[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }] },
+      transform: {
+        "\\.m?[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }],
+        ...ASSET_TRANSFORM,
+      },
     },
     createPhoneProject("ios"),
     createPhoneProject("android"),
