@@ -12,6 +12,8 @@ import { renderPlucks, splitIntoFrames, type TimedPluck } from "./syntheticAudio
 export const PERFORMANCE_RATE = 12_000;
 
 const STEP_INTERVAL_SEC = 0.7;
+/** Synthetic strings have no pick noise, so each is damped just before the next attack. */
+const RING_RATIO = 0.75;
 const TAIL_SEC = 1.5;
 const DEAD_NOTE_PITCH = 45;
 
@@ -49,7 +51,9 @@ export function renderPerformance(
   const plucks = listPlucks(exercise).map(({ timeSec, pitches }, index, allPlucks) => ({
     timeSec: timeSec + delaySec,
     pitches: pitches.map((pitch) => pitch + semitones),
-    durationSec: Math.min(STEP_INTERVAL_SEC, (allPlucks[index + 1]?.timeSec ?? Infinity) - timeSec),
+    durationSec:
+      RING_RATIO *
+      Math.min(STEP_INTERVAL_SEC, (allPlucks[index + 1]?.timeSec ?? Infinity) - timeSec),
     strumIntervalSec: 0.005,
   }));
   const durationSec = (plucks.at(-1)?.timeSec ?? 0) + TAIL_SEC;

@@ -11,24 +11,18 @@ import {
 const SEMITONES_ABOVE_CHORD = 20;
 const SEMITONES_BELOW_CHORD = 3.5;
 const MAX_HARMONIC_NUMBER = 10;
-const EVIDENCE_HARMONIC_NUMBERS = [1, 2, 3];
-/** Higher harmonics are too weak to pass for another string's note. */
-const MAX_MASKING_HARMONIC_NUMBER = 6;
+const EVIDENCE_INTERVALS = [1, 2, 3].map(getHarmonicInterval);
 /** Fractions of the summed amplitude. */
 const MAX_FOREIGN_SHARE = 0.2;
-const MIN_TONE_SHARE = 0.006;
-const MAX_FOREIGN_TO_TONE_RATIO = 1.5;
+const MIN_TONE_SHARE = 0.004;
+const MAX_FOREIGN_TO_TONE_RATIO = 4;
 
 export interface ChordMatch {
   isMatch: boolean;
-  /** The fraction of the sound that belongs to no note of the chord. */
+  /** The fraction of the sound that is new and belongs to no note of the chord. */
   foreignShare: number;
   /** A note that does not sound in an otherwise right chord. */
   missingPitch?: number;
-}
-
-function sumAmplitudes(partials: readonly SoundPartial[]): number {
-  return computeSum(partials.map(({ amplitude }) => amplitude));
 }
 
 function isHarmonicOfAny(
@@ -42,19 +36,39 @@ function isHarmonicOfAny(
   });
 }
 
-/** Lists the harmonics of `pitch` and its octaves in the chord that no other chord tone shares. */
-function listEvidencePitches(pitch: number, chordPitches: readonly number[]): number[] {
-  const isSameTone = (other: number): boolean => getPitchClass(other) === getPitchClass(pitch);
-  const otherTones = chordPitches.filter((other) => !isSameTone(other));
-  return chordPitches
-    .filter(isSameTone)
-    .flatMap((tone) =>
-      EVIDENCE_HARMONIC_NUMBERS.map((number) => tone + getHarmonicInterval(number)),
-    )
-    .filter((harmonic) => !isHarmonicOfAny(harmonic, otherTones, MAX_MASKING_HARMONIC_NUMBER));
+function filterByPitch(
+  partials: readonly SoundPartial[],
+  pitches: readonly number[],
+): SoundPartial[] {
+  return partials.filter(({ pitch }) => isHarmonicOfAny(pitch, pitches, 1));
 }
 
-/** A chord matches if each of its tones sounds in some octave, and little else does. */
+function sumAmplitudes(partials: readonly SoundPartial[]): number {
+  return computeSum(partials.map(({ amplitude }) => amplitude));
+}
+
+function sumNewAmplitudes(partials: readonly SoundPartial[]): number {
+  return computeSum(partials.map(getNewAmplitude));
+}
+
+/** Lists the low harmonics of every octave of `tone` in the chord, and those that only it has. */
+function listToneHarmonics(
+  tone: number,
+  pitches: readonly number[],
+): Record<"all" | "own", number[]> {
+  const isSameTone = (pitch: number): boolean => getPitchClass(pitch) === getPitchClass(tone);
+  const otherPitches = pitches.filter((pitch) => !isSameTone(pitch));
+  const all = pitches
+    .filter(isSameTone)
+    .flatMap((pitch) => EVIDENCE_INTERVALS.map((interval) => pitch + interval));
+  const own = all.filter((pitch) => !isHarmonicOfAny(pitch, otherPitches, MAX_HARMONIC_NUMBER));
+  return { all, own };
+}
+
+/**
+ * A chord matches if little else sounds, and if each of its tones sounds in some octave and is
+ * stronger than its rivals a semitone away, which is what tells major from minor.
+ */
 export function matchChord(
   allPartials: readonly SoundPartial[],
   pitches: readonly number[],
@@ -62,27 +76,21 @@ export function matchChord(
   const minPitch = Math.min(...pitches) - SEMITONES_BELOW_CHORD;
   const maxPitch = Math.max(...pitches) + SEMITONES_ABOVE_CHORD;
   const partials = allPartials.filter(({ pitch }) => pitch >= minPitch && pitch <= maxPitch);
-  if (partials.length === 0) return { isMatch: false, foreignShare: 1 };
-
-  const amplitudeSum = sumAmplitudes(partials);
-  let weakestTone = { pitch: pitches[0], share: 1 };
-  for (const pitch of pitches) {
-    const evidencePitches = listEvidencePitches(pitch, pitches);
-    if (evidencePitches.length === 0) continue;
-    const evidence = partials.filter((partial) =>
-      isHarmonicOfAny(partial.pitch, evidencePitches, 1),
-    );
-    const share = sumAmplitudes(evidence) / amplitudeSum;
-    if (share < weakestTone.share) weakestTone = { pitch, share };
-  }
-
   const foreignPartials = partials.filter(
     ({ pitch }) => !isHarmonicOfAny(pitch, pitches, MAX_HARMONIC_NUMBER),
   );
-  const foreignShare = computeSum(foreignPartials.map(getNewAmplitude)) / amplitudeSum;
+  const amplitudeSum = sumAmplitudes(partials);
+  const foreignShare = amplitudeSum > 0 ? sumNewAmplitudes(foreignPartials) / amplitudeSum : 1;
   if (foreignShare > MAX_FOREIGN_SHARE) return { isMatch: false, foreignShare };
+
   const minToneShare = Math.max(MIN_TONE_SHARE, foreignShare / MAX_FOREIGN_TO_TONE_RATIO);
-  return weakestTone.share >= minToneShare
-    ? { isMatch: true, foreignShare }
-    : { isMatch: false, foreignShare, missingPitch: weakestTone.pitch };
+  const missingPitch = pitches.find((tone) => {
+    const harmonics = listToneHarmonics(tone, pitches);
+    if (harmonics.own.length === 0) return false;
+    const rivalPitches = harmonics.all.flatMap((pitch) => [pitch - 1, pitch + 1]);
+    const rivalAmplitude = sumNewAmplitudes(filterByPitch(foreignPartials, rivalPitches));
+    const toneAmplitude = sumAmplitudes(filterByPitch(partials, harmonics.own));
+    return toneAmplitude < Math.max(minToneShare * amplitudeSum, rivalAmplitude);
+  });
+  return { isMatch: missingPitch === undefined, foreignShare, missingPitch };
 }

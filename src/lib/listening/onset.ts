@@ -1,6 +1,6 @@
 /** About 50 dB on the tuner's scale, which household noise seldom reaches. */
 const MIN_DISTINCT_POWER = 2.5e-5;
-const MIN_DISTINCT_FLUX_DB = 7;
+const MIN_DISTINCT_FLUX_DB = 8;
 /** The pick or finger touches the string this long before it lets go, and far more quietly. */
 const MAX_CONTACT_LEAD_SEC = 0.14;
 const MAX_CONTACT_POWER_RATIO = 0.04;

@@ -18,17 +18,20 @@ function Scoreboard({ exercise, result }: StageProps<ChangesExercise>): ReactEle
   const { changeCount = 0, marks } = result;
   const elapsedSec = (usePlaybackValue(true, Math.floor) ?? 0) - CHANGES_COUNT_IN_SEC;
   const remainingSec = clampToRange(exercise.durationSec - elapsedSec, 0, exercise.durationSec);
-  const isCountingIn = elapsedSec < 0;
+  const [number, caption] =
+    elapsedSec < 0
+      ? [-elapsedSec, t("drills.run.getReady")]
+      : [changeCount, t("drills.run.cleanChanges", { count: changeCount })];
   return (
     <View>
-      <AppText testID="change-count" variant="display" centered>
-        {isCountingIn ? -elapsedSec : changeCount}
-      </AppText>
-      <AppText variant="title" color="textSecondary" centered>
-        {isCountingIn
-          ? t("drills.run.getReady")
-          : t("drills.run.cleanChanges", { count: changeCount })}
-      </AppText>
+      <View accessible role="group" aria-label={`${number} ${caption}`}>
+        <AppText variant="display" centered>
+          {number}
+        </AppText>
+        <AppText variant="title" color="textSecondary" centered>
+          {caption}
+        </AppText>
+      </View>
       <MarkFeedback marks={marks} />
       <AppText role="timer" variant="pageTitle" centered style={styles.clock}>
         {formatAudioTime(remainingSec)}

@@ -11,8 +11,9 @@ const MIN_PITCHED_WINDOW_SEC = 0.12;
 const MAX_WINDOW_SEC = 0.25;
 /** An onset this soon after another is a later string of the same stroke. */
 const MAX_STROKE_SEC = 0.1;
-/** An extra stroke is about as loud and as sharp as the last scored one; finger noise is not. */
-const MIN_EXTRA_RATIO = 0.5;
+/** An extra stroke is sharp, and about as loud as the last scored one; finger noise is not. */
+const MIN_EXTRA_FLUX_DB = 4;
+const MIN_EXTRA_POWER_RATIO = 0.5;
 
 export interface TimedJudgeOptions {
   toleranceMs: number;
@@ -48,8 +49,8 @@ export function createTimedJudge(
     return (
       lastStroke !== null &&
       onset.timeSec - lastStroke.timeSec > MAX_STROKE_SEC &&
-      onset.power >= MIN_EXTRA_RATIO * lastStroke.power &&
-      onset.fluxDb >= MIN_EXTRA_RATIO * lastStroke.fluxDb
+      onset.power >= MIN_EXTRA_POWER_RATIO * lastStroke.power &&
+      onset.fluxDb >= MIN_EXTRA_FLUX_DB
     );
   }
 
