@@ -18,7 +18,6 @@ from muon import Muon
 from network import MaskNetwork
 from objective import compute_loss, measure_sdr
 
-PEAK_LEARNING_RATE = 2e-3
 WEIGHT_DECAY = 0.05
 WARMUP_STEP_COUNT = 40
 DECAY_START_PROGRESS = 0.25
@@ -88,21 +87,21 @@ class GradientWorker:
         return is_fresh
 
 
-def create_optimisers(network: MaskNetwork) -> list[torch.optim.Optimizer]:
+def create_optimisers(network: MaskNetwork, learning_rate: float) -> list[torch.optim.Optimizer]:
     matrices, others = [], []
     for name, parameter in network.named_parameters():
         is_hidden_weight = "weight" in name and not name.startswith(("input_layer", "output_layer"))
         (matrices if is_hidden_weight and parameter.ndim > 1 else others).append(parameter)
     return [
-        Muon(matrices, lr=PEAK_LEARNING_RATE, weight_decay=WEIGHT_DECAY),
-        torch.optim.Adam(others, lr=PEAK_LEARNING_RATE, betas=(0.9, 0.98), fused=True),
+        Muon(matrices, lr=learning_rate, weight_decay=WEIGHT_DECAY),
+        torch.optim.Adam(others, lr=learning_rate, betas=(0.9, 0.98), fused=True),
     ]
 
 
-def get_learning_rate(step: int, progress: float) -> float:
+def get_learning_rate_scale(step: int, progress: float) -> float:
     warmup = min(1, (step + 1) / WARMUP_STEP_COUNT)
     decay = min(1, (1 - progress) / (1 - DECAY_START_PROGRESS))
-    return PEAK_LEARNING_RATE * warmup * decay
+    return warmup * decay
 
 
 def parse_options() -> argparse.Namespace:
@@ -110,6 +109,7 @@ def parse_options() -> argparse.Namespace:
     parser.add_argument("--clips", type=Path, required=True, help="output of render_clips.py")
     parser.add_argument("--checkpoint", type=Path, required=True)
     parser.add_argument("--minutes", type=float, required=True, help="total, including resumed time")
+    parser.add_argument("--learning-rate", type=float, default=2e-3, help="before warm-up and decay")
     parser.add_argument("--worker-count", type=int, default=2)
     return parser.parse_args()
 
@@ -121,7 +121,7 @@ def main() -> None:
     validation_batches = [create_batch(validation_clips, 2, 256) for _ in range(20)]
     clips = load_clips(options.clips, "training")
     network = create_network().share_memory()
-    optimisers = create_optimisers(network)
+    optimisers = create_optimisers(network, options.learning_rate)
     step = torch.tensor(0).share_memory_()
     elapsed_seconds, batch_count = 0.0, 0
     if options.checkpoint.exists():
@@ -140,8 +140,9 @@ def main() -> None:
         while elapsed_seconds < checkpoint_seconds:
             losses.append(compute_gradients(network, clips))
             batch_count += 1 + sum(worker.add_gradients() for worker in workers)
+            scale = get_learning_rate_scale(int(step), elapsed_seconds / total_seconds)
             for optimiser in optimisers:
-                optimiser.param_groups[0]["lr"] = get_learning_rate(int(step), elapsed_seconds / total_seconds)
+                optimiser.param_groups[0]["lr"] = options.learning_rate * scale
                 optimiser.step()
             step += 1
             elapsed_seconds = time.time() - start_time
