@@ -1,11 +1,13 @@
 import { clampToRange, computeSum, createRange } from "@/lib/common/math";
-import { ENVELOPE_RATE_HZ, listAccents, sampleEnvelope } from "./accents";
+import { type Accent, ENVELOPE_RATE_HZ, listAccents, sampleEnvelope } from "./accents";
 import { renderBeatSupport, trackBeats } from "./beatTracker";
 import { estimateTempo } from "./tempo";
 import type { DetectedChord, TakeClick } from "./types";
 
 /** A chord within this many beats of a beat is on it. */
 const ON_BEAT_TOLERANCE = 0.2;
+/** Offbeats that carry this many times the weight of the beats are the real beats. */
+const MAX_OFFBEAT_RATIO = 2;
 /** Most takes start on a downbeat. */
 const FIRST_CHORD_BONUS = 3;
 /** The delay from a scheduled click to the recorded note covers speaker, player and microphone. */
@@ -32,16 +34,36 @@ export function convertTimeToBeats(beatTimesSec: readonly number[], timeSec: num
   return index + (timeSec - beatTimesSec[index]) / (beatTimesSec[index + 1] - beatTimesSec[index]);
 }
 
+function isOnBeat(beats: number): boolean {
+  return Math.abs(beats - Math.round(beats)) <= ON_BEAT_TOLERANCE;
+}
+
+/** Returns `beatTimesSec`, or their offbeats if those are far more accented, as after a pickup. */
+function chooseBeatPhase(accents: readonly Accent[], beatTimesSec: number[]): number[] {
+  let beatWeight = 0;
+  let offbeatWeight = 0;
+  for (const { timeSec, weight } of accents) {
+    const beats = convertTimeToBeats(beatTimesSec, timeSec);
+    if (isOnBeat(beats)) beatWeight += weight;
+    else if (isOnBeat(beats + 0.5)) offbeatWeight += weight;
+  }
+  if (offbeatWeight <= MAX_OFFBEAT_RATIO * beatWeight) return beatTimesSec;
+  const precedingBeatSec = 2 * beatTimesSec[0] - beatTimesSec[1];
+  return beatTimesSec.map(
+    (timeSec, index) => ((beatTimesSec[index - 1] ?? precedingBeatSec) + timeSec) / 2,
+  );
+}
+
 /** Returns the beat of the bar on which the long and full chords fall. */
 function findDownbeatIndex(
-  chords: readonly DetectedChord[],
+  accents: readonly Accent[],
   beatTimesSec: readonly number[],
   beatsPerBar: number,
 ): number {
   const scores = Array.from({ length: beatsPerBar }, () => 0);
-  listAccents(chords).forEach(({ timeSec, weight }, index) => {
+  accents.forEach(({ timeSec, weight }, index) => {
     const beats = convertTimeToBeats(beatTimesSec, timeSec);
-    if (Math.abs(beats - Math.round(beats)) > ON_BEAT_TOLERANCE) return;
+    if (!isOnBeat(beats)) return;
     const bonus = index === 0 ? FIRST_CHORD_BONUS : 0;
     scores[Math.round(beats) % beatsPerBar] += weight + bonus;
   });
@@ -52,7 +74,7 @@ function findDownbeatIndex(
 export function findBeatGrid(chords: readonly DetectedChord[], beatsPerBar: number): BeatGrid {
   const accents = listAccents(chords);
   const estimatedTempo = estimateTempo(accents, beatsPerBar);
-  const beatTimesSec = trackBeats(accents, estimatedTempo);
+  const beatTimesSec = chooseBeatPhase(accents, trackBeats(accents, estimatedTempo));
 
   const firstSec = chords[0].onsetSec;
   const lastSec = chords[chords.length - 1].onsetSec;
@@ -60,7 +82,7 @@ export function findBeatGrid(chords: readonly DetectedChord[], beatsPerBar: numb
     convertTimeToBeats(beatTimesSec, lastSec) - convertTimeToBeats(beatTimesSec, firstSec);
   return {
     beatTimesSec,
-    downbeatIndex: findDownbeatIndex(chords, beatTimesSec, beatsPerBar),
+    downbeatIndex: findDownbeatIndex(accents, beatTimesSec, beatsPerBar),
     tempo: beatCount >= beatsPerBar ? (60 * beatCount) / (lastSec - firstSec) : estimatedTempo,
   };
 }

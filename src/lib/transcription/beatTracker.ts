@@ -1,7 +1,10 @@
 // Follows a drifting pulse by dynamic programming over the accents.
 import { type Accent, ENVELOPE_RATE_HZ, renderEnvelope } from "./accents";
 
-/** An accent supports a beat at these offsets, in beats, with these weights. */
+/**
+ * An accent supports a beat at these offsets, in beats, with these weights. The two half-beat
+ * weights sum to 1, so that a syncopated passage does not pull the beats onto the offbeats.
+ */
 const SUBDIVISION_WEIGHTS = [
   { offset: 0, weight: 1 },
   { offset: -0.5, weight: 0.5 },
@@ -9,7 +12,7 @@ const SUBDIVISION_WEIGHTS = [
   { offset: -0.25, weight: 0.3 },
   { offset: 0.25, weight: 0.3 },
 ];
-/** Most takes start on a beat, which settles the phase of an even run of notes. */
+/** Most takes start on a beat, which settles the choice between beats and offbeats. */
 const FIRST_ACCENT_BONUS = 2;
 const MAX_PERIOD_CHANGE = 0.12;
 /** The cost of a beat, for each squared relative deviation from the period. */

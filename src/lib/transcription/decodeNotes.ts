@@ -4,7 +4,7 @@ import { getPitchRange } from "@/lib/formats/conversion/chooseInstrument";
 import type { Instrument } from "@/lib/instrument/geometry";
 import { type Activations, getFrameTimeSec } from "./activations";
 import { getActivation, listOnsetPeaks, type OnsetPeak } from "./onsetPeaks";
-import type { DetectedNote } from "./types";
+import type { DecodedNote } from "./types";
 
 /** The semitones from a fundamental to its second to fifth harmonics. */
 const OVERTONE_INTERVALS = new Set([12, 19, 24, 28]);
@@ -133,10 +133,10 @@ function findReleaseFrame(notes: Float32Array, peak: OnsetPeak, maxFrameIndex: n
 }
 
 /** Decodes the notes that `instrument` can play, in time order. Silence or noise gives none. */
-export function decodeNotes(activations: Activations, instrument: Instrument): DetectedNote[] {
+export function decodeNotes(activations: Activations, instrument: Instrument): DecodedNote[] {
   const peaks = selectPlayedPeaks(listOnsetPeaks(activations, getPitchRange(instrument)));
   const nextOnsetByPitch = new Map<number, number>();
-  const notes: DetectedNote[] = [];
+  const notes: DecodedNote[] = [];
   for (const peak of peaks.reverse()) {
     const maxFrameIndex = nextOnsetByPitch.get(peak.pitch) ?? activations.levelsDb.length;
     const releaseFrameIndex = findReleaseFrame(activations.notes, peak, maxFrameIndex);
@@ -145,6 +145,7 @@ export function decodeNotes(activations: Activations, instrument: Instrument): D
       onsetSec: Math.max(0, getFrameTimeSec(activations, peak.frameIndex) - PEAK_DELAY_SEC),
       offsetSec: getFrameTimeSec(activations, releaseFrameIndex),
       pitch: peak.pitch,
+      strength: peak.strength,
     });
   }
   return notes.reverse();

@@ -15,7 +15,7 @@ import type { DetectedChord, DetectedNote } from "./types";
 /** A player's timing error is the larger of these two. */
 const TIMING_SPREAD_SEC = 0.035;
 const TIMING_SPREAD_BEATS = 0.06;
-/** A first chord this early still counts as being on its beat. */
+/** A chord this early still counts as being on its beat. */
 const EARLY_TOLERANCE_BEATS = 0.12;
 /** A chord that rings this far into a beat fills it. */
 const RELEASE_THRESHOLD_BEATS = 0.25;
@@ -67,7 +67,7 @@ function listPlayedNotes(
   return chords.flatMap(({ offsetSec, notes }, index) => {
     const releaseBeat = Math.max(
       Math.ceil(convertToBeats(offsetSec) - RELEASE_THRESHOLD_BEATS),
-      Math.ceil(onsetBeats[index] + RELEASE_THRESHOLD_BEATS),
+      Math.floor(onsetBeats[index] + EARLY_TOLERANCE_BEATS) + 1,
     );
     const isRestShort = (onsetBeats[index + 1] ?? Infinity) - releaseBeat < MIN_REST_BEATS;
     const startTick = onsetBeats[index] * TICKS_PER_QUARTER;

@@ -11,6 +11,11 @@ export interface DetectedNote {
   pitch: number;
 }
 
+export interface DecodedNote extends DetectedNote {
+  /** How sure the model is of the note, from 0 to 2. */
+  strength: number;
+}
+
 /** A single note, or the notes of one strum. */
 export interface DetectedChord<Note extends DetectedNote = DetectedNote> {
   onsetSec: number;

@@ -6,8 +6,7 @@ import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 import { createInstrument } from "@/lib/instrument/tuning";
-import { groupChords } from "@/lib/transcription/chords";
-import { decodeNotes } from "@/lib/transcription/decodeNotes";
+import { decodeChords } from "@/lib/transcription/decodeChords";
 import { useAppSelector } from "@/store/hooks";
 import { selectTranscriptionTuning } from "@/store/transcription/selectors";
 import { KeptTakeView } from "./KeptTakeView";
@@ -24,8 +23,7 @@ export default function TranscribeScreen(): ReactElement {
   const { activations, progress, ...transcriber } = useTranscriber();
   const recording = useTakeRecording(transcriber.handleRecordingEnd);
   const chords = useMemo(
-    () =>
-      activations && groupChords(decodeNotes(activations, createInstrument(tuning, setup.capo))),
+    () => activations && decodeChords(activations, createInstrument(tuning, setup.capo)),
     [activations, tuning, setup.capo],
   );
   const notice = transcriber.notice && <Notice {...transcriber.notice} />;
