@@ -2,11 +2,13 @@
 export function createRecordingAudioOutput() {
   let currentTimeSec = 0;
   const callbacks = [];
+  const preparedSounds = new Set();
 
   const output = {
     notes: [],
     busGains: {},
-    prepareSounds: async () => {},
+    prepareSounds: async (sounds) => sounds.forEach((sound) => preparedSounds.add(sound)),
+    areSoundsReady: (sounds) => sounds.every((sound) => preparedSounds.has(sound)),
     preloadSounds: async () => {},
     getCurrentTimeSec: () => currentTimeSec,
     getOutputLatencySec: () => 0,

@@ -40,6 +40,8 @@ export interface PlayHandle {
 export interface AudioOutput {
   /** Starts the audio clock and loads `sounds`. It must resolve before they are played. */
   prepareSounds: (sounds: readonly SoundName[]) => Promise<void>;
+  /** True if `sounds` can be played without waiting for `prepareSounds`. */
+  areSoundsReady: (sounds: readonly SoundName[]) => boolean;
   /** Loads `sounds` ahead of use without taking the speaker. */
   preloadSounds: (sounds: readonly SoundName[]) => Promise<void>;
   play: (sample: Sample, atTime: number, options?: PlayOptions) => PlayHandle;

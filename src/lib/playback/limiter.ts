@@ -1,7 +1,7 @@
 /** A wave shaper's input of ±1 stands for a mix this many times full scale. */
 export const LIMITER_INPUT_RANGE = 4;
 
-const KNEE_LEVEL = 0.7;
+export const KNEE_LEVEL = 0.7;
 const CEILING_LEVEL = 0.98;
 const CURVE_POINT_COUNT = 1025;
 

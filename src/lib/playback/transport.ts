@@ -7,7 +7,7 @@ import { listEventSounds, type Sequence, type SoundEvent } from "./sequence";
 const LOOKAHEAD_SEC = 2;
 const REFILL_INTERVAL_SEC = 0.25;
 /** Time allowed for scheduling, so that the first note of a sequence is never cut short. */
-const SEQUENCE_LEAD_SEC = 0.04;
+const SEQUENCE_LEAD_SEC = 0.03;
 const PREVIEW_LEAD_SEC = 0.015;
 
 export interface PlaybackInfo {
@@ -50,11 +50,13 @@ export class Transport {
 
   /** Stops any other sequence, loads the sounds and starts `sequence` from its time 0. */
   async startSequence(sequence: Sequence, info: PlaybackInfo): Promise<void> {
+    const { sounds } = sequence;
     const request = { ...info };
     this.sequenceScheduler.stopAllNotes();
     this.setPlaybackInfo(request);
     try {
-      await this.output.prepareSounds(sequence.sounds);
+      // Any await would put the sound after React's render of the tap.
+      if (!this.output.areSoundsReady(sounds)) await this.output.prepareSounds(sounds);
     } catch (error) {
       if (this.info === request) this.setPlaybackInfo(null);
       throw error;
@@ -92,7 +94,8 @@ export class Transport {
 
   /** Plays a few `events` (a tapped note, a strum) now, without disturbing the sequence. */
   async playPreview(events: readonly SoundEvent[]): Promise<void> {
-    await this.output.prepareSounds(listEventSounds(events));
+    const sounds = listEventSounds(events);
+    if (!this.output.areSoundsReady(sounds)) await this.output.prepareSounds(sounds);
     const originTimeSec = this.output.getCurrentTimeSec() + PREVIEW_LEAD_SEC;
     this.previewScheduler.scheduleEvents(events, originTimeSec, this.a4Hz);
   }

@@ -22,6 +22,7 @@ export function createAudioOutput(
   let mixer: Mixer | null = null;
   let silentBuffer: AudioBuffer | null = null;
   let sessionClaim: Promise<Unsubscribe> | null = null;
+  let isSessionActive = false;
   let idleTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getMixer(): Mixer {
@@ -33,6 +34,7 @@ export function createAudioOutput(
     // A failed claim holds nothing, and its error went to the caller of prepareSounds.
     sessionClaim?.then((releaseClaim) => releaseClaim()).catch(() => {});
     sessionClaim = null;
+    isSessionActive = false;
   }
 
   function restartIdleTimer(): void {
@@ -45,8 +47,11 @@ export function createAudioOutput(
   async function claimSession(): Promise<void> {
     restartIdleTimer();
     sessionClaim ??= device.claimSession("playback");
+    const claim = sessionClaim;
     try {
-      await sessionClaim;
+      await claim;
+      // An interruption may have released the claim while it was pending.
+      if (sessionClaim === claim) isSessionActive = true;
     } catch (error) {
       sessionClaim = null;
       throw error;
@@ -93,6 +98,8 @@ export function createAudioOutput(
 
   return {
     preloadSounds,
+    areSoundsReady: (sounds) =>
+      isSessionActive && sounds.every((sound) => buffersBySound.has(sound)),
 
     async prepareSounds(sounds) {
       await Promise.all([claimSession(), preloadSounds(sounds)]);

@@ -137,6 +137,18 @@ test("stopping while the sounds load plays nothing", async () => {
   expect(output.notes).toEqual([]);
 });
 
+test("a preview of prepared sounds is scheduled synchronously", async () => {
+  await output.prepareSounds(["steel"]);
+  void transport.playPreview([{ timeSec: 0, sound: "steel", pitch: 64 }]);
+  expect(output.notes).toHaveLength(1);
+});
+
+test("a sequence of prepared sounds is scheduled synchronously", async () => {
+  await output.prepareSounds(["steel"]);
+  void transport.startSequence(createPulse(52, 4), OWNER);
+  expect(output.notes).toHaveLength(4);
+});
+
 test("the transport is idle once the sequence has ended", async () => {
   await transport.startSequence(createPulse(52, 4), OWNER);
   output.advanceClock(2.1);
