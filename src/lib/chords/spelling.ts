@@ -1,4 +1,5 @@
-import { Interval, Note } from "tonal";
+import * as Interval from "@tonaljs/interval";
+import * as Note from "@tonaljs/note";
 import { computeSum } from "@/lib/common/math";
 import { type AccidentalStyle, getPitchClass, getPitchName } from "@/lib/instrument/pitch";
 import { findChordTone, getChordTones } from "./tones";

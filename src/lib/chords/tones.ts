@@ -1,4 +1,5 @@
-import { Interval, Note } from "tonal";
+import * as Interval from "@tonaljs/interval";
+import * as Note from "@tonaljs/note";
 import { getPitchClass } from "@/lib/instrument/pitch";
 import { getChordQuality } from "./qualities";
 import type { Chord } from "./types";

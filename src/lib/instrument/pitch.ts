@@ -1,5 +1,6 @@
 // A pitch is a MIDI note number. Stored note names use "#" and "b"; displayed ones use ♯ and ♭.
-import { Midi, Note } from "tonal";
+import * as Midi from "@tonaljs/midi";
+import * as Note from "@tonaljs/note";
 
 export type AccidentalStyle = "sharps" | "flats";
 

@@ -1,4 +1,4 @@
-import { Key } from "tonal";
+import * as Key from "@tonaljs/key";
 import keyChords from "@/data/keyChords.json";
 import { type ResolvedChord, resolveStep } from "./progressions";
 import type { ProgressionStep } from "./progressionSchema";

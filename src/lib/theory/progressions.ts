@@ -1,4 +1,4 @@
-import { Interval } from "tonal";
+import * as Interval from "@tonaljs/interval";
 import progressions from "@/data/progressions.json";
 import { formatNoteName } from "@/lib/instrument/pitch";
 import { findArpeggio } from "./patterns";

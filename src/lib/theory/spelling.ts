@@ -1,5 +1,6 @@
 // Note names are stored names without an octave ("Bb"). Intervals are tonal's ("3m").
-import { Interval, Note } from "tonal";
+import * as Interval from "@tonaljs/interval";
+import * as Note from "@tonaljs/note";
 import { computeSum, createRange } from "@/lib/common/math";
 import {
   type AccidentalStyle,

@@ -1,4 +1,5 @@
-import { Midi, Note as TonalNote } from "tonal";
+import * as Midi from "@tonaljs/midi";
+import * as TonalNote from "@tonaljs/note";
 import { type AccidentalStyle, getPitchClass } from "@/lib/instrument/pitch";
 import type { Tuning } from "@/lib/instrument/tuning";
 import { getTrackInstrument } from "@/lib/score/pitches";

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Note } from "tonal";
+import * as Note from "@tonaljs/note";
 import { Chip } from "@/components/ui/Chip";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { RowGroup } from "@/components/ui/RowGroup";
