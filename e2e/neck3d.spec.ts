@@ -118,6 +118,12 @@ test("200 chord changes add no GPU objects and stay within 30 draw calls", async
   const initialLog = await getWebGlLog(page);
 
   await page.getByRole("button", { name: /^Voicing [123] of/ }).evaluateAll(async (cards) => {
+    // Software rasterising would take most of this test's time, so each call draws no vertices.
+    const { drawElements } = WebGL2RenderingContext.prototype;
+    WebGL2RenderingContext.prototype.drawElements = function (mode, _count, type, offset) {
+      drawElements.call(this, mode, 0, type, offset);
+    };
+
     for (let changeCount = 1; changeCount <= 200; changeCount++) {
       const { frameCount } = window.webGlLog;
       cards[changeCount % cards.length].click();

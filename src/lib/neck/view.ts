@@ -15,6 +15,8 @@ const NECK_INCLINE_DEG = 11;
 /** At zoom 1, at least this much of the scene fits the stage. */
 const FRAME_WIDTH_MM = 180;
 const FRAME_HEIGHT_MM = 130;
+/** Beyond this scale, a larger stage shows more of the guitar instead. */
+const MAX_POINTS_PER_MM = 2.7;
 /** Centres the picture in the part of the stage above the controls. */
 const CENTER_LIFT_POINTS = 22;
 const MAX_PIVOT_Y = 16;
@@ -92,14 +94,16 @@ export function computeViewMatrix(
   stage: StageSize,
   leftHanded: boolean,
 ): Matrix4 {
-  const pointsPerMm = Math.min(stage.width / FRAME_WIDTH_MM, stage.height / FRAME_HEIGHT_MM);
-  const distanceMm = getFocalLength(stage) / (pointsPerMm * view.zoom);
+  const pointsPerMm =
+    view.zoom *
+    Math.min(stage.width / FRAME_WIDTH_MM, stage.height / FRAME_HEIGHT_MM, MAX_POINTS_PER_MM);
+  const distanceMm = getFocalLength(stage) / pointsPerMm;
   // A tall stage has room to centre the hand along with the neck; a short one centres the neck.
-  const pivotY = MAX_PIVOT_Y * smoothstep(stage.height / stage.width / view.zoom, 0.55, 1.1);
+  const pivotY = MAX_PIVOT_Y * smoothstep(stage.height / pointsPerMm, 100, 200);
   const mirror = leftHanded ? -1 : 1;
   const angle = degToRad(view.angleDeg);
   return new Matrix4()
-    .makeTranslation(0, CENTER_LIFT_POINTS / (pointsPerMm * view.zoom), -distanceMm)
+    .makeTranslation(0, CENTER_LIFT_POINTS / pointsPerMm, -distanceMm)
     .multiply(new Matrix4().makeRotationZ(mirror * degToRad(NECK_INCLINE_DEG) * Math.cos(angle)))
     .multiply(new Matrix4().makeRotationX(degToRad(CAMERA_ELEVATION_DEG)))
     .multiply(new Matrix4().makeRotationY(angle))
