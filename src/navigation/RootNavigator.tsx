@@ -49,8 +49,10 @@ function HomeTabs(): ReactElement {
 
 export function RootNavigator(): ReactElement {
   const animation = useReducedMotion() ? "none" : "slide_from_right";
+  // By default iOS 26 goes back on a swipe from anywhere, which takes drags from the neck and sliders.
+  const screenOptions = { headerShown: false, animation, fullScreenGestureEnabled: false } as const;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Home" component={HomeTabs} />
       {STACK_SCREENS.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} />
