@@ -1,4 +1,5 @@
 import { utf8fromStringLoose, utf8toStringLoose } from "@exodus/bytes/utf8.js";
+import { buf as computeCrc32 } from "crc-32";
 import JSZip from "jszip";
 import type { Job } from "@/lib/jobs/job";
 import { concatenateBytes } from "./bytes";
@@ -27,18 +28,20 @@ const DIRECTORY_RECORD_BYTES = 46;
 /** The size of an entry whose real size is in a ZIP64 field. */
 const ZIP64_SIZE_MARKER = 0xffffffff;
 
-/** Reads the sizes in the central directory, which JSZip does not expose. */
-function sumDeclaredSizes(bytes: Uint8Array): number {
+/** Reads the sizes and checksums in the central directory, which JSZip does not expose. */
+function readDirectory(bytes: Uint8Array): { byteCount: number; checksums: Set<number> } {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   let endOffset = bytes.length - END_RECORD_BYTES;
   while (endOffset > 0 && view.getUint32(endOffset, true) !== END_RECORD_SIGNATURE) endOffset--;
 
+  const checksums = new Set<number>();
   let byteCount = 0;
   let offset = view.getUint32(endOffset + 16, true);
   while (
     offset + DIRECTORY_RECORD_BYTES <= endOffset &&
     view.getUint32(offset, true) === DIRECTORY_RECORD_SIGNATURE
   ) {
+    checksums.add(view.getInt32(offset + 16, true));
     const entryByteCount = view.getUint32(offset + 24, true);
     if (entryByteCount !== ZIP64_SIZE_MARKER) byteCount += entryByteCount;
     const nameLength = view.getUint16(offset + 28, true);
@@ -46,7 +49,7 @@ function sumDeclaredSizes(bytes: Uint8Array): number {
     const commentLength = view.getUint16(offset + 32, true);
     offset += DIRECTORY_RECORD_BYTES + nameLength + extraLength + commentLength;
   }
-  return byteCount;
+  return { byteCount, checksums };
 }
 
 /** Collects `stream`, and abandons it once `job` is cancelled or it passes `maxMegabytes`. */
@@ -85,11 +88,17 @@ export async function openZip(bytes: Uint8Array): Promise<ZipArchive> {
   const zip = await JSZip.loadAsync(bytes).catch(() => {
     throw new UnreadableFileError("malformedZip");
   });
+  const directory = readDirectory(bytes);
 
   async function readBytes(path: string, job: Job): Promise<Uint8Array> {
     const entry = zip.file(path);
     if (!entry) throw new UnreadableFileError("malformedZip");
-    return collectStream(entry.internalStream("uint8array"), job, MAX_SCORE_FILE_MEGABYTES);
+    const stream = entry.internalStream("uint8array");
+    const entryBytes = await collectStream(stream, job, MAX_SCORE_FILE_MEGABYTES);
+    // JSZip's own check would inflate every entry at once, before any size limit applies.
+    if (!directory.checksums.has(computeCrc32(entryBytes)))
+      throw new UnreadableFileError("malformedZip");
+    return entryBytes;
   }
 
   return {
@@ -97,7 +106,7 @@ export async function openZip(bytes: Uint8Array): Promise<ZipArchive> {
     paths: zip
       .filter((path, entry) => !entry.dir && !path.startsWith("__MACOSX/"))
       .map((entry) => entry.name),
-    unzippedByteCount: sumDeclaredSizes(bytes),
+    unzippedByteCount: directory.byteCount,
     readBytes,
     readText: async (path, job) => utf8toStringLoose(await readBytes(path, job)),
   };
