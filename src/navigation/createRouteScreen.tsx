@@ -1,11 +1,12 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { type ComponentType, type ReactElement, useEffect, useState } from "react";
+import type { ComponentType, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorBoundary } from "@/components/ui/ErrorBoundary";
 import { LoadingView } from "@/components/ui/LoadingView";
 import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
+import { createLazyModuleHook } from "@/hooks/createLazyModuleHook";
 import { ProGate } from "./ProGate";
 import type { RouteDefinition } from "./routeDefinition";
 
@@ -24,27 +25,10 @@ function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   );
 }
 
-/**
- * Creates a component that loads a screen's code on first use. Unlike React.lazy, it can retry a
- * failed load, and it does not hold its fallback on screen for Suspense's minimum of 300 ms.
- */
 function createLazyScreen(loadScreen: RouteDefinition["loadScreen"]): ComponentType {
-  let cachedModule: { default: ComponentType } | null = null;
-
-  async function loadModule(): Promise<{ default: ComponentType }> {
-    cachedModule ??= await loadScreen();
-    return cachedModule;
-  }
-
+  const useScreenModule = createLazyModuleHook(loadScreen);
   return function LazyScreen() {
-    const [screenModule, setScreenModule] = useState(cachedModule);
-    const [loadError, setLoadError] = useState<unknown>(null);
-
-    useEffect(() => {
-      loadModule().then(setScreenModule, setLoadError);
-    }, []);
-
-    if (loadError) throw loadError;
+    const screenModule = useScreenModule();
     return screenModule ? <screenModule.default /> : <LoadingView />;
   };
 }

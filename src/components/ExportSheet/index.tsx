@@ -35,7 +35,7 @@ export function ExportSheet({ visible, scoreId, onClose }: ExportSheetProps): Re
   async function exportScore(formatId: ScoreFormatId): Promise<void> {
     try {
       const file = await runJob(async (job) => {
-        const { createScoreFile } = await import("@/store/files/createScoreFile");
+        const { createScoreFile } = await import("@/store/files/fileThunks");
         return dispatch(createScoreFile(scoreId, formatId, job));
       });
       if (!file) return;

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { createRange } from "@/lib/common/math";
+import type { DrawSystem } from "@/lib/engraving/draw/drawSystem";
 import {
   findBeatAtPoint,
   findSystemIndexAtY,
@@ -24,6 +25,7 @@ import type { StaffPressHandler, StaffProps } from "./types";
 import type { Viewport } from "./useViewport";
 
 interface MusicProps extends StaffProps {
+  drawSystem: DrawSystem;
   width: number;
   /** Null mounts every system and never scrolls. */
   viewport: Viewport | null;
@@ -100,7 +102,12 @@ export function Music(props: MusicProps): ReactElement {
           aria-label={describeSystem(systems[systemIndex], t)}
           style={[styles.system, { top: systemTops[systemIndex] * scale }]}
         >
-          <SystemView system={systems[systemIndex]} scale={scale} inks={inks} />
+          <SystemView
+            system={systems[systemIndex]}
+            drawSystem={props.drawSystem}
+            scale={scale}
+            inks={inks}
+          />
         </View>
       ))}
       {props.getPlayheadPosition && (

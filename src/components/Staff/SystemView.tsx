@@ -1,11 +1,12 @@
 import { memo, type ReactElement, useMemo } from "react";
-import { drawSystem } from "@/lib/engraving/draw/drawSystem";
+import type { DrawSystem } from "@/lib/engraving/draw/drawSystem";
 import type { System } from "@/lib/engraving/layout/types";
 import type { InkColors } from "@/themes/staff";
 import { Drawing } from "./Drawing";
 
 interface SystemViewProps {
   system: System;
+  drawSystem: DrawSystem;
   /** Points per staff unit. */
   scale: number;
   inks: InkColors;
@@ -13,8 +14,8 @@ interface SystemViewProps {
 
 /** Engraves one system. The drawing is kept only while this is mounted. */
 export const SystemView = memo(function SystemView(props: SystemViewProps): ReactElement {
-  const { system, scale, inks } = props;
-  const commands = useMemo(() => drawSystem(system), [system]);
+  const { system, drawSystem, scale, inks } = props;
+  const commands = useMemo(() => drawSystem(system), [drawSystem, system]);
   return (
     <Drawing
       commands={commands}

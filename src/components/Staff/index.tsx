@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from "react-native";
+import { LoadingView } from "@/components/ui/LoadingView";
+import { useEngraver } from "@/hooks/useEngraver";
 import { SPACING } from "@/themes";
 import { CursorAnnouncer } from "./CursorAnnouncer";
 import { Music } from "./Music";
@@ -12,6 +14,7 @@ export function Staff(props: StaffProps): ReactElement {
   const { score, trackIndex, cursor, inline } = props;
   const { t } = useTranslation();
   const { viewport, scrollViewProps } = useViewport();
+  const engraver = useEngraver();
   const [width, setWidth] = useState(0);
   const track = score.tracks[trackIndex];
 
@@ -22,7 +25,15 @@ export function Staff(props: StaffProps): ReactElement {
 
   const music = (
     <View testID="staff" onLayout={handleLayout}>
-      {width > 0 && <Music {...props} width={width} viewport={inline ? null : viewport} />}
+      {!engraver && <LoadingView />}
+      {engraver && width > 0 && (
+        <Music
+          {...props}
+          drawSystem={engraver.drawSystem}
+          width={width}
+          viewport={inline ? null : viewport}
+        />
+      )}
     </View>
   );
 

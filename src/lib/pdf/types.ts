@@ -1,4 +1,5 @@
 import type { TFunction } from "i18next";
+import type { DrawSystem } from "@/lib/engraving/draw/drawSystem";
 import type { DrawCommand, TextStyle } from "@/lib/engraving/drawCommands";
 import type { ViewMode } from "@/lib/engraving/viewMode";
 import type { Tuning } from "@/lib/instrument/tuning";
@@ -21,6 +22,8 @@ export interface PdfInput extends PdfSettings {
   tunings: readonly Tuning[];
   leftHanded: boolean;
   t: TFunction;
+  /** Passed in, because the app loads the engraver on demand. */
+  drawSystem: DrawSystem;
 }
 
 /** A strip as wide as the page's content, such as a heading or one system. */

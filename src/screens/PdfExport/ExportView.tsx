@@ -12,6 +12,7 @@ import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useLayout } from "@/hooks/useLayout";
 import { useSetting } from "@/hooks/useSetting";
+import type { DrawSystem } from "@/lib/engraving/draw/drawSystem";
 import { layOutDocument } from "@/lib/pdf/layout/documentLayout";
 import { getDefaultPdfSettings } from "@/lib/pdf/settings";
 import type { Score } from "@/lib/score/types";
@@ -24,7 +25,12 @@ import { usePdfExport } from "./usePdfExport";
 
 const OPTIONS_COLUMN_WIDTH = 300;
 
-export function ExportView({ score }: { score: Score }): ReactElement {
+interface ExportViewProps {
+  score: Score;
+  drawSystem: DrawSystem;
+}
+
+export function ExportView({ score, drawSystem }: ExportViewProps): ReactElement {
   const { t } = useTranslation();
   const { hasTwoColumns } = useLayout();
   const tunings = useAppSelector(selectTunings);
@@ -35,8 +41,8 @@ export function ExportView({ score }: { score: Score }): ReactElement {
     getDefaultPdfSettings(score, new Intl.DateTimeFormat().resolvedOptions().locale),
   );
   const layout = useMemo(
-    () => layOutDocument({ ...settings, score, tunings, leftHanded, t }),
-    [settings, score, tunings, leftHanded, t],
+    () => layOutDocument({ ...settings, score, tunings, leftHanded, t, drawSystem }),
+    [settings, score, tunings, leftHanded, t, drawSystem],
   );
   const pageCount = layout.pages.length;
 

@@ -5,6 +5,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadingView } from "@/components/ui/LoadingView";
 import { Screen } from "@/components/ui/Screen";
 import { useRouteParams } from "@/hooks/useAppNavigation";
+import { useEngraver } from "@/hooks/useEngraver";
 import { useStoredScore } from "@/hooks/useStoredScore";
 import { ExportView } from "./ExportView";
 
@@ -12,11 +13,14 @@ export default function PdfExportScreen(): ReactElement {
   const { t } = useTranslation();
   const { scoreId } = useRouteParams<"PdfExport">();
   const score = useStoredScore(scoreId);
+  const engraver = useEngraver();
 
-  if (score) return <ExportView key={score.id} score={score} />;
+  if (score && engraver) {
+    return <ExportView key={score.id} score={score} drawSystem={engraver.drawSystem} />;
+  }
   return (
     <Screen title={t("pdf.title")}>
-      {score === undefined ? (
+      {score !== null ? (
         <LoadingView />
       ) : (
         <EmptyState

@@ -28,3 +28,5 @@ export function drawSystem(system: System): DrawCommand[] {
   const staffLines = canvas.commands.filter(({ ink }) => ink === "line");
   return staffLines.concat(canvas.commands.filter(({ ink }) => ink !== "line"));
 }
+
+export type DrawSystem = typeof drawSystem;

@@ -1,5 +1,4 @@
 import { computeSum } from "@/lib/common/math";
-import { drawSystem } from "@/lib/engraving/draw/drawSystem";
 import { layOutTrack } from "@/lib/engraving/layout/trackLayout";
 import type { Block, DocumentLayout, PaperSize, PdfInput, PlacedBlock } from "../types";
 import { createChordBoxBlocks } from "./chordBoxBlocks";
@@ -18,7 +17,7 @@ const FOOTER_HEIGHT = 10;
 const MAX_BLOCK_GAP = 36;
 
 function createPartBlocks(input: PdfInput, trackIndex: number, width: number): Block[] {
-  const { score, tunings, viewMode, includeChordBoxes, leftHanded } = input;
+  const { score, tunings, viewMode, includeChordBoxes, leftHanded, drawSystem } = input;
   const track = score.tracks[trackIndex];
   const { style, systems } = layOutTrack({ score, trackIndex, tunings, viewMode, width });
   const hasChordBoxes = includeChordBoxes && style.clef === "treble";

@@ -19,7 +19,7 @@ export function ExportBackupRow(): ReactElement {
   async function startExport(): Promise<void> {
     try {
       const file = await runJob(async (job) => {
-        const { createBackupFile } = await import("@/store/backup/createBackupFile");
+        const { createBackupFile } = await import("@/store/files/fileThunks");
         return dispatch(createBackupFile(t("backup.fileTitle"), job));
       });
       if (!file) return;

@@ -37,7 +37,7 @@ export function ImportBackupRow(): ReactElement {
       const file = await files.pickFile();
       if (!file) return;
       const summary = await runJob(async (job) => {
-        const { importBackup } = await import("@/store/backup/importBackup");
+        const { importBackup } = await import("@/store/files/fileThunks");
         return dispatch(importBackup(file, (title) => t("backup.copyTitle", { title }), job));
       }).finally(() => files.releasePickedFile(file));
       if (summary) showSummary(summary);
