@@ -1,8 +1,27 @@
+import type { Page } from "@playwright/test";
+
+/** Times in seconds are on the audio clock, and `scheduledAtMs` is on the page's. */
+interface SoundLogEntry {
+  sound: string;
+  pitch: number;
+  exactPitch: number;
+  timeSec: number;
+  leadSec: number;
+  scheduledAtMs: number;
+  stopTimeSec?: number;
+}
+
+declare global {
+  interface Window {
+    soundLog: SoundLogEntry[];
+  }
+}
+
 /** Runs in the page: observes Web Audio, and logs each bundled sample that is started. */
-export function installSoundLog() {
+export function installSoundLog(): void {
   const samplePathPattern = /samples\/(\w+)\/(\d+)\./;
-  const sampleByObject = new WeakMap();
-  const entryBySource = new WeakMap();
+  const sampleByObject = new WeakMap<object, string[] | null | undefined>();
+  const entryBySource = new WeakMap<AudioBufferSourceNode, SoundLogEntry>();
   window.soundLog = [];
 
   const { arrayBuffer } = Response.prototype;
@@ -20,8 +39,8 @@ export function installSoundLog() {
   };
 
   const { start, stop } = AudioBufferSourceNode.prototype;
-  AudioBufferSourceNode.prototype.start = function (timeSec, ...otherArguments) {
-    const [, sound, samplePitch] = sampleByObject.get(this.buffer) ?? [];
+  AudioBufferSourceNode.prototype.start = function (timeSec = 0, ...otherArguments) {
+    const [, sound, samplePitch] = (this.buffer && sampleByObject.get(this.buffer)) ?? [];
     if (sound) {
       const exactPitch = Number(samplePitch) + 12 * Math.log2(this.playbackRate.value);
       const leadSec = timeSec - this.context.currentTime;
@@ -46,13 +65,13 @@ export function installSoundLog() {
 }
 
 /** Lists the notes scheduled so far and not cancelled, in time order. */
-export async function getScheduledNotes(page) {
+export async function getScheduledNotes(page: Page): Promise<SoundLogEntry[]> {
   const soundLog = await page.evaluate(() => window.soundLog);
   return soundLog
     .filter(({ timeSec, stopTimeSec = Infinity }) => stopTimeSec > timeSec)
     .sort((left, right) => left.timeSec - right.timeSec);
 }
 
-export async function getScheduledPitches(page) {
+export async function getScheduledPitches(page: Page): Promise<number[]> {
   return (await getScheduledNotes(page)).map((note) => note.pitch);
 }
