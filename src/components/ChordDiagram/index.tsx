@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Circle, Line, Rect, Text } from "react-native-svg";
+import Svg, { Circle, Path, Rect, Text } from "react-native-svg";
 import { useSetting } from "@/hooks/useSetting";
 import { type DiagramLayout, layoutChordDiagram } from "@/lib/chords/diagramLayout";
 import type { Fingering } from "@/lib/chords/types";
@@ -24,6 +24,24 @@ interface ChordDiagramProps {
   width: number;
   /** The strings that sound the root, which is drawn square and in the main text colour. */
   rootStrings?: readonly number[];
+}
+
+interface LinePath {
+  role: keyof typeof LINE_COLORS;
+  thickness: number;
+  pathData: string;
+}
+
+/** Merges the lines of each style into one path, since every SVG node is a native view on a phone. */
+function mergeLines(lines: DiagramLayout["lines"]): LinePath[] {
+  const pathByStyle = new Map<string, LinePath>();
+  for (const { role, thickness, x1, y1, x2, y2 } of lines) {
+    const styleKey = `${role} ${thickness}`;
+    const path = pathByStyle.get(styleKey) ?? { role, thickness, pathData: "" };
+    path.pathData += `M${x1} ${y1}L${x2} ${y2}`;
+    pathByStyle.set(styleKey, path);
+  }
+  return [...pathByStyle.values()];
 }
 
 export const ChordDiagram = memo(function ChordDiagram({
@@ -62,10 +80,11 @@ export const ChordDiagram = memo(function ChordDiagram({
         height={(width * layout.height) / layout.width}
         viewBox={`0 0 ${layout.width} ${layout.height}`}
       >
-        {layout.lines.map(({ thickness, role, ...endPoints }, index) => (
-          <Line
+        {mergeLines(layout.lines).map(({ thickness, role, pathData }, index) => (
+          <Path
             key={index}
-            {...endPoints}
+            d={pathData}
+            fill="none"
             stroke={colors[LINE_COLORS[role]]}
             strokeWidth={thickness}
             strokeLinecap="round"

@@ -1,13 +1,15 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useRef } from "react";
+import { memo, type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Notice } from "@/components/ui/Notice";
 import { PillButton } from "@/components/ui/PillButton";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { DEFAULT_FILTERS } from "@/lib/chords/filters";
 import type { ChordVoicing } from "@/lib/chords/types";
 import { getBassNoteName } from "@/lib/chords/voicingNotes";
+import type { Instrument } from "@/lib/instrument/geometry";
 import { formatNoteName } from "@/lib/instrument/pitch";
 import { SPACING } from "@/themes";
 import type { VoicingArrangement } from "./types";
@@ -37,9 +39,42 @@ function EmptyListNotice({ finder }: { finder: ChordFinderState }): ReactElement
   );
 }
 
+interface VoicingItemProps {
+  voicing: ChordVoicing;
+  instrument: Instrument;
+  index: number;
+  voicingCount: number;
+  width: number;
+  selected: boolean;
+  onSelect: (voicing: ChordVoicing) => void;
+}
+
+const VoicingItem = memo(function VoicingItem(props: VoicingItemProps): ReactElement {
+  const { voicing, instrument, index, voicingCount, width, selected, onSelect } = props;
+  const { t } = useTranslation();
+  const position = t("chords.voicings.position", { number: index + 1, total: voicingCount });
+  const bass = getBassNoteName(voicing, instrument);
+  const caption =
+    bass === (voicing.bass ?? voicing.root)
+      ? position
+      : t("chords.voicings.inverted", { position, bass: formatNoteName(bass) });
+  return (
+    <VoicingCard
+      voicing={voicing}
+      instrument={instrument}
+      width={width}
+      name={t("chords.voicings.name", { caption })}
+      caption={caption}
+      selected={selected}
+      onPress={() => onSelect(voicing)}
+    />
+  );
+});
+
 /** The diagrams of the chord's voicings, as a carousel or a grid that follows the selection. */
 export function VoicingList({ finder, arrangement }: VoicingListProps): ReactElement {
-  const { voicings, selectedVoicing, selectVoicing, instrument } = finder;
+  const { voicings, selectedVoicing, instrument } = finder;
+  const selectVoicing = useStableCallback(finder.selectVoicing);
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlashListRef<ChordVoicing>>(null);
@@ -55,26 +90,6 @@ export function VoicingList({ finder, arrangement }: VoicingListProps): ReactEle
       void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: !isMotionReduced });
     else listRef.current?.scrollToTop({ animated: false });
   }, [voicings, selectedVoicing, isMotionReduced]);
-
-  function renderCard(voicing: ChordVoicing, index: number): ReactElement {
-    const position = t("chords.voicings.position", { number: index + 1, total: voicings.length });
-    const bass = getBassNoteName(voicing, instrument);
-    const caption =
-      bass === (voicing.bass ?? voicing.root)
-        ? position
-        : t("chords.voicings.inverted", { position, bass: formatNoteName(bass) });
-    return (
-      <VoicingCard
-        voicing={voicing}
-        instrument={instrument}
-        width={cardWidth}
-        name={t("chords.voicings.name", { caption })}
-        caption={caption}
-        selected={voicing === selectedVoicing}
-        onPress={() => selectVoicing(voicing)}
-      />
-    );
-  }
 
   if (voicings.length === 0) {
     return (
@@ -94,7 +109,17 @@ export function VoicingList({ finder, arrangement }: VoicingListProps): ReactEle
         data={voicings}
         horizontal={!isGrid}
         numColumns={columnCount}
-        renderItem={({ item, index }) => renderCard(item, index)}
+        renderItem={({ item, index }) => (
+          <VoicingItem
+            voicing={item}
+            instrument={instrument}
+            index={index}
+            voicingCount={voicings.length}
+            width={cardWidth}
+            selected={item === selectedVoicing}
+            onSelect={selectVoicing}
+          />
+        )}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useMemo } from "react";
+import { memo, type ReactElement, type Ref, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ChordDiagram } from "@/components/ChordDiagram";
 import { describeFingering } from "@/components/ChordDiagram/describeFingering";
@@ -19,7 +19,7 @@ interface VoicingStageProps extends SelectedVoicingProps {
 }
 
 /** The 3D neck with the selected voicing, or a large diagram where there is no WebGL. */
-export function VoicingStage({
+export const VoicingStage = memo(function VoicingStage({
   chord,
   instrument,
   voicing,
@@ -56,4 +56,4 @@ export function VoicingStage({
       style={{ height }}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
+import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { shallowEqual } from "react-redux";
 import { Touchable } from "@/components/ui/Touchable";
@@ -19,6 +19,8 @@ interface NeckCellProps extends FretPosition {
   isLit: boolean;
   isDimmed: boolean;
   onPress: ((position: FretPosition) => void) | undefined;
+  /** Passed in, because `useTranslation` copies the i18next instance for each caller. */
+  t: TFunction;
 }
 
 /** Compares dots by value, so that a new list of dots redraws only the cells that changed. */
@@ -34,8 +36,7 @@ function areCellPropsEqual(
 }
 
 export const NeckCell = memo(function NeckCell(props: NeckCellProps): ReactElement {
-  const { string, fret, layout, dots, label, isLit, isDimmed, onPress } = props;
-  const { t } = useTranslation();
+  const { string, fret, layout, dots, label, isLit, isDimmed, onPress, t } = props;
   const styles = useStyles();
   const text = dots.at(-1)?.label ?? label;
   const verdict = dots.at(-1)?.verdict;

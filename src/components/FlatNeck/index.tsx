@@ -99,6 +99,7 @@ export function FlatNeck(props: FlatNeckProps): ReactElement {
         isLit={litCellKeys.has(cellKey)}
         isDimmed={isStringDimmed(position.string, activeString)}
         onPress={onPressPosition && handlePress}
+        t={t}
       />
     );
   }

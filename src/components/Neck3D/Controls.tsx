@@ -7,7 +7,13 @@ import Hand from "lucide-react-native/icons/hand";
 import Rotate3d from "lucide-react-native/icons/rotate-3d";
 import ZoomIn from "lucide-react-native/icons/zoom-in";
 import ZoomOut from "lucide-react-native/icons/zoom-out";
-import { type ComponentProps, type ReactElement, useState, useSyncExternalStore } from "react";
+import {
+  type ComponentProps,
+  memo,
+  type ReactElement,
+  useState,
+  useSyncExternalStore,
+} from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { IconComponent } from "@/components/ui/Icon";
@@ -47,7 +53,11 @@ interface ControlsProps {
   onHandModeChange: (handMode: HandMode) => void;
 }
 
-export function Controls({ viewStore, handMode, onHandModeChange }: ControlsProps): ReactElement {
+export const Controls = memo(function Controls({
+  viewStore,
+  handMode,
+  onHandModeChange,
+}: ControlsProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [showsCameraButtons, setShowsCameraButtons] = useState(false);
@@ -98,7 +108,7 @@ export function Controls({ viewStore, handMode, onHandModeChange }: ControlsProp
       )}
     </View>
   );
-}
+});
 
 // The controls' own fills are translucent, so each group has an opaque backing over the scene.
 const useStyles = createStyles((colors) => ({

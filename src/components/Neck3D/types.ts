@@ -28,6 +28,8 @@ export interface Neck3DProps {
   ref?: Ref<Neck3DHandle>;
 }
 
+export type InteractiveNeckProps = Omit<Neck3DProps, "fallback" | "style">;
+
 export type HandMode = "solid" | "seeThrough" | "hidden";
 
 export interface StringPluck {

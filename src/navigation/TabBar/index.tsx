@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { Route } from "@react-navigation/native";
 import FileMusic from "lucide-react-native/icons/file-music";
 import Gauge from "lucide-react-native/icons/gauge";
 import Grid3x3 from "lucide-react-native/icons/grid-3x3";
 import Guitar from "lucide-react-native/icons/guitar";
 import Target from "lucide-react-native/icons/target";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SessionTimerPill } from "@/components/SessionTimerPill";
@@ -24,14 +25,44 @@ const TAB_ICONS: Record<HomeTabName, IconComponent> = {
   Practice: Target,
 };
 
+interface TabButtonProps extends Pick<BottomTabBarProps, "navigation"> {
+  route: Route<string>;
+  isActive: boolean;
+}
+
+const TabButton = memo(function TabButton({
+  route,
+  isActive,
+  navigation,
+}: TabButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { isShort } = useLayout();
+  const tabName = route.name as HomeTabName;
+  const color = isActive ? "text" : "textSecondary";
+  return (
+    <Touchable
+      key={route.key}
+      role="tab"
+      aria-selected={isActive}
+      haptic="tick"
+      onPress={() => navigation.navigate(route.name, route.params)}
+      style={[styles.tab, isShort && styles.compactTab, isActive && styles.activeTab]}
+    >
+      <Icon icon={TAB_ICONS[tabName]} size={isShort ? 20 : 24} color={color} />
+      <AppText color={color} numberOfLines={1} maxFontSizeMultiplier={1.1} style={styles.label}>
+        {t(`navigation.${tabName}`)}
+      </AppText>
+    </Touchable>
+  );
+});
+
 interface TabBarProps extends BottomTabBarProps {
   onHeightChange: (height: number) => void;
 }
 
 export function TabBar({ state, navigation, insets, onHeightChange }: TabBarProps): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const { isShort } = useLayout();
 
   return (
     <View
@@ -46,31 +77,14 @@ export function TabBar({ state, navigation, insets, onHeightChange }: TabBarProp
         <PlaybackPill />
       </View>
       <View role="tablist" style={styles.capsule}>
-        {state.routes.map((route, index) => {
-          const tabName = route.name as HomeTabName;
-          const isActive = index === state.index;
-          const color = isActive ? "text" : "textSecondary";
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isActive}
-              haptic="tick"
-              onPress={() => navigation.navigate(route.name, route.params)}
-              style={[styles.tab, isShort && styles.compactTab, isActive && styles.activeTab]}
-            >
-              <Icon icon={TAB_ICONS[tabName]} size={isShort ? 20 : 24} color={color} />
-              <AppText
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
-                style={styles.label}
-              >
-                {t(`navigation.${tabName}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            route={route}
+            isActive={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

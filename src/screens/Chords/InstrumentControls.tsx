@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ChipGroup } from "@/components/ChordFinder/ChipGroup";
 import { useTuningName } from "@/components/ChordFinder/useTuningName";
@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectTunings } from "@/store/tunings/selectors";
 
 /** The tuning and capo pills, with their sheets. */
-export function InstrumentControls(): ReactElement {
+export const InstrumentControls = memo(function InstrumentControls(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const getTuningName = useTuningName();
@@ -70,4 +70,4 @@ export function InstrumentControls(): ReactElement {
       </BottomSheet>
     </>
   );
-}
+});

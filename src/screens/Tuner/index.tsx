@@ -5,19 +5,18 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { TuningList } from "@/components/TuningList";
 import { TuningSheet } from "@/components/TuningSheet";
 import { IconButton } from "@/components/ui/IconButton";
-import { Notice } from "@/components/ui/Notice";
 import { PickerPill } from "@/components/ui/PickerPill";
 import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useLayout } from "@/hooks/useLayout";
-import { usePlaybackInfo } from "@/hooks/usePlayback";
 import type { Tuning } from "@/lib/instrument/tuning";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectTunerTuning } from "@/store/tunings/selectors";
 import { setTunerTuning } from "@/store/tunings/tuningsSlice";
 import { SPACING } from "@/themes";
+import { PlaybackNotice } from "./PlaybackNotice";
 import { TunerPanel } from "./TunerPanel";
 
 const SIDE_COLUMN_WIDTH = 280;
@@ -30,7 +29,6 @@ export default function TunerScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { width, hasTwoColumns, isShort } = useLayout();
   const tuning = useAppSelector(selectTunerTuning);
-  const isAppPlaying = usePlaybackInfo() !== null;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const contentStyle = [styles.content, { paddingBottom: useBottomInset() }];
   const MetronomeButton = width < TWO_PILLS_MIN_WIDTH ? IconButton : PillButton;
@@ -55,7 +53,7 @@ export default function TunerScreen(): ReactElement {
               onPress={() => navigation.navigate("Metronome")}
             />
           </View>
-          {isAppPlaying && <Notice message={t("tuner.playbackNotice")} />}
+          <PlaybackNotice />
           <TunerPanel tuning={tuning} />
         </ScrollView>
         {hasTwoColumns && !isShort && (

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from "react";
+import { memo, type ReactElement, useEffect, useRef } from "react";
 import type { Group } from "three";
 import { computeSkeleton } from "@/lib/hand/skeleton";
 import { listBoneTransforms, listJointSpheres } from "@/lib/hand/skinning";
@@ -67,10 +67,10 @@ function SceneContent(props: SceneProps): ReactElement {
   );
 }
 
-export function Scene(props: SceneProps): ReactElement {
+export const Scene = memo(function Scene(props: SceneProps): ReactElement {
   return (
     <Canvas frameloop="demand" camera={CAMERA} style={{ pointerEvents: "none" }}>
       <SceneContent {...props} />
     </Canvas>
   );
-}
+});

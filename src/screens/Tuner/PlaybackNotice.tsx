@@ -1,0 +1,13 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice } from "@/components/ui/Notice";
+import { usePlaybackInfo } from "@/hooks/usePlayback";
+
+/** Subscribes by itself, so that playback on other screens does not render the hidden tuner. */
+export function PlaybackNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const isAppPlaying = usePlaybackInfo() !== null;
+  return isFocused && isAppPlaying ? <Notice message={t("tuner.playbackNotice")} /> : null;
+}
