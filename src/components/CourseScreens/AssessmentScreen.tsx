@@ -61,6 +61,9 @@ export function AssessmentScreen(props: AssessmentScreenProps): ReactElement {
     >
       <TuningNotice />
       <AppText>{assessment.instructions}</AppText>
+      {exercise.kind === "steps" && exercise.steps.length > 1 && (
+        <AppText color="textSecondary">{t("course.stepsHint")}</AppText>
+      )}
       {children}
       {selfAssessmentButton}
     </ExerciseRunner>

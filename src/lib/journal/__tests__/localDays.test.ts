@@ -120,10 +120,9 @@ describe.each(TIME_ZONES)("in %s", (timeZone) => {
   beforeEach(() => setTimeZone(timeZone));
 
   test("a stored timestamp has the local day of its instant", () => {
-    const property = fc.property(
-      dateArbitrary,
-      (date) => getTimestampDay(formatISO(date)) === getLocalDay(date),
-    );
+    const property = fc.property(dateArbitrary, (date) => {
+      expect(getTimestampDay(formatISO(date))).toBe(getLocalDay(date));
+    });
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
