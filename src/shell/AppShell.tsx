@@ -12,6 +12,7 @@ import { connectServices } from "@/store/connectServices";
 import type { AppStore } from "@/store/createAppStore";
 import { useTheme } from "@/themes";
 import { AppearanceProvider } from "./AppearanceProvider";
+import { flushWhileInactive } from "./flushWhileInactive";
 
 function ThemedNavigation(): ReactElement {
   const { t } = useTranslation();
@@ -38,15 +39,12 @@ export function AppShell({ store }: { store: AppStore }): ReactElement {
   const isInForeground = useIsAppInForeground();
 
   useEffect(() => connectServices(store, services), [store, services]);
+  useEffect(() => flushWhileInactive(store), [store]);
 
   useEffect(() => {
-    if (isInForeground) {
-      // A purchase or refund may have completed meanwhile. A failed query changes nothing.
-      services.purchase.isUnlocked().catch(() => {});
-    } else {
-      void store.flushState();
-    }
-  }, [isInForeground, store, services]);
+    // A purchase or refund may have completed meanwhile. A failed query changes nothing.
+    if (isInForeground) services.purchase.isUnlocked().catch(() => {});
+  }, [isInForeground, services]);
 
   return (
     <AppearanceProvider theme={theme}>

@@ -6,6 +6,16 @@ type StoreSession =
   | { status: "opening" | "locked" | "takeoverFailed" }
   | { status: "open"; store: AppStore };
 
+// Android remounts the app in the same JavaScript runtime when it recreates its activity. A second
+// store would lack the first one's unsaved edits, whose retries would then overwrite newer ones.
+const storeByServices = new WeakMap<Services, Promise<AppStore>>();
+
+function loadStore(services: Services): Promise<AppStore> {
+  const store = storeByServices.get(services) ?? createAppStore(services);
+  storeByServices.set(services, store);
+  return store;
+}
+
 /** Takes the storage lock and loads the store. `onLockLost` runs after handing the lock over. */
 async function openSession(
   services: Services,
@@ -18,6 +28,7 @@ async function openSession(
     // With unsaved work in memory, this instance keeps the lock.
     if (!store || !(await store.flushState())) return false;
     store.closeStorage();
+    storeByServices.delete(services);
     services.transport.stopSequence();
     onLockLost();
     return true;
@@ -28,7 +39,7 @@ async function openSession(
     onReleaseRequested: releaseStorage,
   });
   if (!hasLock) return { status: shouldTakeOver ? "takeoverFailed" : "locked" };
-  store = await createAppStore(services);
+  store = await loadStore(services);
   return { status: "open", store };
 }
 

@@ -42,5 +42,9 @@ export function connectServices(store: AppStore, services: Services): Unsubscrib
       await store.flushState();
     }),
   ];
-  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  return () => {
+    // Android can destroy the activity and keep the process, leaving no control to stop the sound.
+    transport.stopSequence();
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+  };
 }
