@@ -19,6 +19,9 @@ export function createMemoryFiles() {
     },
     shareBytes: async (bytes, file) => void files.sharedFiles.push({ ...file, bytes }),
     shareStoredFile: (path, file) => files.shareBytes(files.storedFiles.get(path), file),
+    deleteExportFiles() {
+      files.sharedFiles = [];
+    },
     async createStoredFile(path) {
       files.storedFiles.set(path, new Uint8Array());
       return {

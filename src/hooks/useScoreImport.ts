@@ -51,9 +51,16 @@ export function useScoreImport(): ScoreImport {
     }
   }
 
+  async function openIncomingFile(url: string): Promise<PickedFile> {
+    const file = await files.openIncomingFile(url);
+    // Many Android content URIs end in a document id, such as "msf:1042", which is no title.
+    const hasFileName = file.name.includes(".");
+    return hasFileName ? file : { ...file, name: t("library.untitled") };
+  }
+
   return {
     pickAndImportScore: () => importFile(files.pickFile),
-    importIncomingScore: (url) => importFile(() => files.openIncomingFile(url)),
+    importIncomingScore: (url) => importFile(() => openIncomingFile(url)),
     progress,
     cancelImport: cancelJob,
   };

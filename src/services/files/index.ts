@@ -10,12 +10,25 @@ import type { FileService, StoredPath } from "./types";
  */
 const TEMPORARY_COPY_PATTERN = /^file:.*\/(DocumentPicker|Documents\/Inbox|[\w.]+-Inbox)\/[^/]+$/;
 
+/** `Paths.join` leaves these unescaped. Android's URI parser throws on them. */
+const INVALID_URI_CHARACTER_PATTERN = /[[\]^|]/g;
+
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, "exports");
+}
+
+function deleteExportFiles(): void {
+  const directory = getExportDirectory();
+  if (directory.exists) directory.delete();
+}
+
 /** Replaces the previous export, which the receiving app may read after the share sheet closes. */
 function createExportFile(name: string): File {
-  const directory = new Directory(Paths.cache, "exports");
-  if (directory.exists) directory.delete();
+  deleteExportFiles();
+  const directory = getExportDirectory();
   directory.create();
-  return new File(directory, name);
+  const uri = Paths.join(directory, name);
+  return new File(uri.replace(INVALID_URI_CHARACTER_PATTERN, encodeURIComponent));
 }
 
 function getStoredFile(path: StoredPath): File {
@@ -24,6 +37,7 @@ function getStoredFile(path: StoredPath): File {
 
 export const fileService: FileService = {
   pickFile,
+  deleteExportFiles,
 
   async openIncomingFile(url) {
     const { name, uri, size } = new File(url);

@@ -50,6 +50,9 @@ export const fileService: FileService = {
     downloadBlob(new Blob([file], { type: mimeType }), name);
   },
 
+  // A download leaves no copy with the app.
+  deleteExportFiles() {},
+
   async createStoredFile(path) {
     const stream = await (await openFile(path, { create: true })).createWritable();
     return {

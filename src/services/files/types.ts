@@ -33,6 +33,8 @@ export interface FileService {
   /** Writes a temporary file and opens the share sheet; a browser downloads it. */
   shareBytes: (bytes: Uint8Array, file: ExportFile) => Promise<void>;
   shareStoredFile: (path: StoredPath, file: ExportFile) => Promise<void>;
+  /** Deletes the temporary copy that the last share left behind. */
+  deleteExportFiles: () => void;
   createStoredFile: (path: StoredPath) => Promise<FileWriter>;
   getStoredFileUri: (path: StoredPath) => Promise<string>;
   listStoredFiles: (directory: StoredDirectory) => Promise<StoredPath[]>;

@@ -24,6 +24,7 @@ export function deleteAllData(): AppThunk<Promise<void>> {
       if (!keptStorages.includes(sliceStorage)) sliceStorage.markRecordsDeleted();
     }
 
+    services.files.deleteExportFiles();
     for (const directory of STORED_DIRECTORIES) {
       const paths = await services.files.listStoredFiles(directory);
       await Promise.all(paths.map(services.files.deleteStoredFile));

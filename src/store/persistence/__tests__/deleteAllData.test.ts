@@ -80,3 +80,11 @@ test("a failed write that awaits its retry brings nothing back", async () => {
 
   expect(listScoreKeys()).toEqual([]);
 });
+
+test("deletes the temporary copy of the last export", async () => {
+  await services.files.shareBytes(Uint8Array.of(1), { name: "Backup.zip" });
+
+  await store.dispatch(deleteAllData());
+
+  expect(services.files.sharedFiles).toEqual([]);
+});
