@@ -42,7 +42,7 @@ export function useScoreImport(): ScoreImport {
       if (!file) return;
       const trackNames = t("files.trackNames", { returnObjects: true });
       const result = await runJob(async (job) => {
-        const { importScoreFile } = await import("@/store/files/importScoreFile");
+        const { importScoreFile } = await import("@/store/files/fileThunks");
         return dispatch(importScoreFile(file, trackNames, job));
       }).finally(() => files.releasePickedFile(file));
       if (result) showResult(result);
