@@ -1,10 +1,11 @@
-import { type ReactElement, type ReactNode, useState } from "react";
-import { Keyboard, type LayoutChangeEvent, ScrollView, StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { useLayout } from "@/hooks/useLayout";
 import { clampToRange } from "@/lib/common/math";
 import { HEADER_HEIGHT, SPACING } from "@/themes";
 import type { VoicingArrangement } from "./types";
+import { useSizeWithoutKeyboard } from "./useSizeWithoutKeyboard";
 
 const MIN_STAGE_HEIGHT = 200;
 const MAX_STAGE_HEIGHT = 560;
@@ -49,16 +50,12 @@ function ScrollColumn({
 export function FinderLayout(props: FinderLayoutProps): ReactElement {
   const { bottomInset, search, summary, details, renderStage, renderVoicings } = props;
   const { width: windowWidth, height: windowHeight, hasTwoColumns, isShort } = useLayout();
-  const [size, setSize] = useState({ width: windowWidth, height: windowHeight - HEADER_HEIGHT });
+  const { measuredSize, handleLayout } = useSizeWithoutKeyboard();
+  const size = measuredSize ?? { width: windowWidth, height: windowHeight - HEADER_HEIGHT };
   const bottomPadding = bottomInset + SPACING.controlGap;
   const visibleHeight = size.height - bottomPadding;
   const stageColumnWidth = Math.round(size.width * STAGE_COLUMN_FRACTION);
   const controls = <ControlRow>{props.controls}</ControlRow>;
-
-  function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A hidden tab measures zero, and the keyboard must not resize the 3D view.
-    if (layout.width > 0 && !Keyboard.isVisible()) setSize(layout);
-  }
 
   function renderFittedStage(otherContentHeight: number): ReactNode {
     return renderStage(
@@ -78,7 +75,7 @@ export function FinderLayout(props: FinderLayoutProps): ReactElement {
   const isTablet = hasTwoColumns && !isShort;
 
   return (
-    <View style={styles.columns} onLayout={updateSize}>
+    <View style={styles.columns} onLayout={handleLayout}>
       {hasTwoColumns && (
         <View style={[styles.stageColumn, { width: stageColumnWidth }]}>
           <ScrollColumn bottomPadding={bottomPadding}>
