@@ -17,8 +17,16 @@ interface DrawingProps {
 /** Shows the engraver's drawing commands. */
 export function Drawing({ commands, width, height, scale, inks }: DrawingProps): ReactElement {
   const { paths, texts } = useMemo(() => createSvgLayers(commands), [commands]);
+  // Phones truncate an Svg's size, which would shrink the drawing away from the cursor.
+  const wholeWidth = Math.ceil(width);
+  const wholeHeight = Math.ceil(height);
   return (
-    <Svg width={width} height={height} viewBox={`0 0 ${width / scale} ${height / scale}`}>
+    <Svg
+      width={wholeWidth}
+      height={wholeHeight}
+      viewBox={`0 0 ${wholeWidth / scale} ${wholeHeight / scale}`}
+      preserveAspectRatio="none"
+    >
       {paths.map(({ ink, strokeWidth, pathData }) => (
         <Path
           key={`${ink} ${strokeWidth}`}

@@ -15,13 +15,15 @@ interface PlayheadProps {
 }
 
 const PLAYHEAD_WIDTH = 3;
+/** Phones round a view to whole pixels, and scaling up a smaller view would multiply that error. */
+const UNSCALED_HEIGHT = 100;
 
 export function Playhead({ staffWindow, getPosition, onEnterSystem }: PlayheadProps): ReactElement {
   const { layout, scale } = staffWindow;
   const backgroundColor = STAFF_COLORS_BY_SCHEME[useTheme().scheme].playhead;
   const translateX = useAnimatedNumber(0);
   const translateY = useAnimatedNumber(0);
-  // The view is 1 point high, so its scale is its height and no frame needs a layout pass.
+  // Scaling sets the height, so that no frame needs a layout pass.
   const scaleY = useAnimatedNumber(0);
   const shownCenterY = useRef<number | null>(null);
 
@@ -40,7 +42,7 @@ export function Playhead({ staffWindow, getPosition, onEnterSystem }: PlayheadPr
     if (centerY === shownCenterY.current) return;
     shownCenterY.current = centerY;
     translateY.setValue(centerY);
-    scaleY.setValue((bottom - top) * scale);
+    scaleY.setValue(((bottom - top) * scale) / UNSCALED_HEIGHT);
     onEnterSystem(systemIndex);
   });
 
@@ -57,9 +59,9 @@ const styles = StyleSheet.create({
   playhead: {
     position: "absolute",
     left: -PLAYHEAD_WIDTH / 2,
-    top: 0,
+    top: -UNSCALED_HEIGHT / 2,
     width: PLAYHEAD_WIDTH,
-    height: 1,
+    height: UNSCALED_HEIGHT,
     opacity: 0.8,
   },
 });
