@@ -1,6 +1,8 @@
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Platform, StyleSheet, Text } from "react-native";
+import { StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { useIosAnnouncement } from "@/hooks/useIosAnnouncement";
 import type { Track } from "@/lib/score/types";
 import { describeCursor } from "./descriptions";
 import type { StaffCursor } from "./types";
@@ -14,16 +16,12 @@ interface CursorAnnouncerProps {
 export function CursorAnnouncer({ track, cursor }: CursorAnnouncerProps): ReactElement {
   const { t } = useTranslation();
   const description = describeCursor(track, cursor, t);
-
-  useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(description);
-  }, [description]);
+  useIosAnnouncement(description);
 
   return (
-    <Text testID="staff-description" aria-live="polite" style={styles.visuallyHidden}>
+    <AppText testID="staff-description" aria-live="polite" style={styles.visuallyHidden}>
       {description}
-    </Text>
+    </AppText>
   );
 }
 

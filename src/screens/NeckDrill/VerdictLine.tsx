@@ -1,10 +1,11 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleX from "lucide-react-native/icons/circle-x";
-import { type ReactElement, useEffect } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
+import { useIosAnnouncement } from "@/hooks/useIosAnnouncement";
 import { getPitchClass } from "@/lib/instrument/pitch";
 import type { DrillSession, Verdict } from "@/lib/trainer/session";
 
@@ -29,10 +30,7 @@ export function VerdictLine({ session, isListening }: VerdictLineProps): ReactEl
   const message = verdict && describeVerdict(verdict);
   const color = verdict?.isCorrect ? "successText" : "dangerText";
 
-  // iOS has no live regions.
-  useEffect(() => {
-    if (message && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useIosAnnouncement(message);
 
   return (
     <View role="status" aria-live="polite" style={styles.line}>

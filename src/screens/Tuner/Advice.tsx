@@ -1,11 +1,12 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Check from "lucide-react-native/icons/check";
-import { memo, type ReactElement, useEffect } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconComponent } from "@/components/ui/Icon";
+import { useIosAnnouncement } from "@/hooks/useIosAnnouncement";
 import { useLayout } from "@/hooks/useLayout";
 import { STATUS_COLORS, type TunerStatus } from "./tunerStatus";
 
@@ -32,12 +33,7 @@ export const Advice = memo(function Advice({ status, detail }: AdviceProps): Rea
   const icon = STATUS_ICONS[status];
   const statusText = t(`tuner.status.${status}`);
 
-  // iOS has no live regions.
-  useEffect(() => {
-    if (Platform.OS === "ios" && status !== "waiting") {
-      AccessibilityInfo.announceForAccessibility(`${statusText}. ${detail}`);
-    }
-  }, [status, statusText, detail]);
+  useIosAnnouncement(status === "waiting" ? null : `${statusText}. ${detail}`);
 
   return (
     <View accessible role="status" aria-live="polite" testID="tuner-advice">

@@ -18,6 +18,7 @@ async function renderStaff(props = {}) {
   const layoutEvent = { nativeEvent: { layout: { width: 374, height: 500 } } };
   fireEvent(screen.getByTestId("staff"), "layout", layoutEvent);
   fireEvent(screen.UNSAFE_getByType(ScrollView), "layout", layoutEvent);
+  await screen.findAllByRole("img");
 }
 
 const listSystemLabels = () =>
@@ -43,4 +44,11 @@ test("the beat under the cursor is described to screen readers", async () => {
   expect(
     screen.getByText(/^Measure 2, beat 3\. Eighth note\. Snare\. .*hi-hat$/i),
   ).toBeOnTheScreen();
+});
+
+test("the cursor's description is a native live region, which TalkBack announces", async () => {
+  const cursor = { trackIndex: 0, measureIndex: 0, voiceIndex: 0, beatIndex: 0, string: 1 };
+  await renderStaff({ cursor });
+
+  expect(screen.getByTestId("staff-description")).toHaveProp("accessibilityLiveRegion", "polite");
 });

@@ -16,12 +16,15 @@ export function AppText({
   color = "text",
   centered,
   style,
+  "aria-live": liveRegion,
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
   const variantStyle = TEXT_VARIANTS[variant];
   return (
     <Text
+      // On phones only View and Pressable translate `aria-live`.
+      accessibilityLiveRegion={liveRegion === "off" ? "none" : liveRegion}
       maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_FONT_SIZE ? 1.2 : 2}
       style={[variantStyle, { color: colors[color] }, centered && { textAlign: "center" }, style]}
       {...textProps}

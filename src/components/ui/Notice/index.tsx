@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
+import { useIosAnnouncement } from "@/hooks/useIosAnnouncement";
 import { createStyles, RADII } from "@/themes";
 
 interface NoticeProps {
@@ -17,6 +18,7 @@ interface NoticeProps {
 export function Notice({ message, isError, children }: NoticeProps): ReactElement {
   const styles = useStyles();
   const color = isError ? "dangerText" : "text";
+  useIosAnnouncement(isError ? message : null);
   return (
     <View
       role={isError ? "alert" : "status"}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { useIosAnnouncement } from "@/hooks/useIosAnnouncement";
 import { createStyles, FONTS, RADII, useTheme } from "@/themes";
 
 interface TextFieldProps extends TextInputProps {
@@ -11,6 +12,7 @@ interface TextFieldProps extends TextInputProps {
 export function TextField({ label, error, style, ...inputProps }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { scheme, colors } = useTheme();
+  useIosAnnouncement(error);
   return (
     <View style={styles.field}>
       <AppText variant="description" color="textSecondary">
@@ -29,7 +31,7 @@ export function TextField({ label, error, style, ...inputProps }: TextFieldProps
         {...inputProps}
       />
       {error ? (
-        <AppText role="alert" variant="description" color="dangerText">
+        <AppText role="alert" aria-live="assertive" variant="description" color="dangerText">
           {error}
         </AppText>
       ) : null}
