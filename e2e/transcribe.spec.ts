@@ -1,7 +1,9 @@
 import { encodeWav } from "@/lib/audio/wav";
-import { createNoise, createPcmAudio, renderPlucks } from "../test/syntheticAudio";
+import { createNoise, createPcmAudio, createSilence, renderPlucks } from "../test/syntheticAudio";
 import { getButton, tapButtons } from "./support/editor";
 import { expect, test } from "./support/fixtures";
+import { getScheduledNotes } from "./support/soundLog";
+import { installSpeakerLoopback } from "./support/speakerLoopback";
 
 const BEAT_DURATION_SEC = 0.5;
 const RIFF = [
@@ -80,6 +82,19 @@ test("a take survives the page closing while it is recorded", async ({
   await tapButtons(page, "Transcribe take");
 
   await expect(getButton(page, "Save and edit")).toBeVisible();
+});
+
+test("the click heard from the speaker is not transcribed", async ({ openPageWithMicrophone }) => {
+  const page = await openPageWithMicrophone(createPcmAudio(createSilence({ durationSec: 1 })));
+  await page.addInitScript(installSpeakerLoopback, 0.05);
+  await page.goto("/transcribe");
+  await page.getByRole("switch", { name: "Click" }).click();
+  await recordUntil(page, /0:0[2-9]/);
+
+  await tapButtons(page, "Stop");
+
+  await expect(page.getByText("No notes were heard")).toBeVisible();
+  expect((await getScheduledNotes(page)).length).toBeGreaterThanOrEqual(3);
 });
 
 test("a denied microphone shows an explanation and a settings link", async ({ page }) => {

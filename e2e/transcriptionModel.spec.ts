@@ -37,7 +37,7 @@ async function transcribePitches(samples) {
   const activations = await computeActivations(audio, {
     model,
     job: createJob(),
-    hasClick: !process.env.NOFILTER,
+    hasClick: true,
   });
   await model.releaseModel();
   return decodeChords(activations, createInstrument(STANDARD_TUNING)).map(listChordPitches);

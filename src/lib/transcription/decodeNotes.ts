@@ -18,7 +18,7 @@ const PLAYING_STRENGTH = 1.35;
 const CLEAR_STRENGTH = 1.05;
 /** The notes of a chord mask each other, so the threshold falls as a passage holds more chords. */
 const MELODY_THRESHOLD = 1.25;
-const CHORD_THRESHOLD = 1.05;
+const CHORD_THRESHOLD = 1;
 const COMPANION_BONUS = 0.05;
 const MAX_COMPANION_COUNT = 2;
 const OVERTONE_PENALTY = 0.4;
@@ -88,6 +88,14 @@ function isPossibleOvertone(peak: OnsetPeak, neighbors: readonly OnsetPeak[]): b
   );
 }
 
+/** Chords double their notes at the octave and the twelfth, so in a chord the penalty is lower. */
+function getOvertonePenalty(neighbors: readonly OnsetPeak[], chordFraction: number): number {
+  const isChord = neighbors.some(
+    (peak) => peak.strength >= CLEAR_STRENGTH && countCompanions(peak, neighbors) > 0,
+  );
+  return OVERTONE_PENALTY * (isChord ? 1 - chordFraction : 1);
+}
+
 /** Returns the strength that `peak` needs to count as a note. */
 function getThreshold(
   peak: OnsetPeak,
@@ -101,8 +109,8 @@ function getThreshold(
   threshold -= COMPANION_BONUS * Math.min(MAX_COMPANION_COUNT, countCompanions(peak, neighbors));
   threshold -= clampToRange(bassBonus, 0, BASS_BONUS.maximum);
   threshold += getRepeatPenalty(peak, strongerPeaks);
-  // Chords double their notes at the octave and the twelfth, so there an overtone is plausible.
-  if (isPossibleOvertone(peak, neighbors)) threshold += OVERTONE_PENALTY * (1 - chordFraction);
+  if (isPossibleOvertone(peak, neighbors))
+    threshold += getOvertonePenalty(neighbors, chordFraction);
   if (strongerPeaks.some(({ pitch }) => Math.abs(pitch - peak.pitch) === 1)) {
     threshold += SEMITONE_PENALTY;
   }
