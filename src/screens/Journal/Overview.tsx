@@ -5,9 +5,9 @@ import { PracticeCalendar } from "@/components/PracticeCalendar";
 import { Card } from "@/components/ui/Card";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { WeekChart } from "@/components/WeekChart";
 import { useLayout } from "@/hooks/useLayout";
 import { GoalPicker } from "./GoalPicker";
-import { WeekChart } from "./WeekChart";
 
 const PERIODS = ["month", "week"] as const;
 

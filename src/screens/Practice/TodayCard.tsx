@@ -3,7 +3,7 @@ import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import Trophy from "lucide-react-native/icons/trophy";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { DailyProgress } from "@/components/DailyProgress";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -13,6 +13,7 @@ import { getLessonNumber, LESSONS } from "@/lib/course/catalogue";
 import { selectWeakestPracticeDrill } from "@/store/drills/selectors";
 import { useAppSelector } from "@/store/hooks";
 import { selectNextLesson } from "@/store/practice/selectors";
+import { SPACING } from "@/themes";
 import { SessionControls } from "./SessionControls";
 
 function NextLessonRow(): ReactElement {
@@ -66,11 +67,17 @@ export function TodayCard(): ReactElement {
         {t("practice.today")}
       </AppText>
       <DailyProgress />
+      <View style={styles.sessionControls}>
+        <SessionControls />
+      </View>
       <View>
         <NextLessonRow />
         <WeakestDrillRow />
       </View>
-      <SessionControls />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  sessionControls: { gap: SPACING.controlGap, marginTop: SPACING.controlGap },
+});

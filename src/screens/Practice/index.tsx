@@ -1,15 +1,29 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { Card } from "@/components/ui/Card";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
+import { WeekChart } from "@/components/WeekChart";
+import { useLayout } from "@/hooks/useLayout";
 import { TodayCard } from "./TodayCard";
 import { ToolTiles } from "./ToolTiles";
 
 export default function PracticeScreen(): ReactElement {
   const { t } = useTranslation();
+  const { hasTwoColumns } = useLayout();
+  const summary = (
+    <>
+      <TodayCard />
+      {hasTwoColumns && (
+        <Card>
+          <WeekChart />
+        </Card>
+      )}
+    </>
+  );
   return (
     <Screen title={t("navigation.Practice")} wide>
-      <TwoColumns first={<TodayCard />} second={<ToolTiles />} />
+      <TwoColumns first={summary} second={<ToolTiles />} />
     </Screen>
   );
 }
