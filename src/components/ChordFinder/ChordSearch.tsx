@@ -1,5 +1,5 @@
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
@@ -13,7 +13,11 @@ import { BrowseSheet } from "./BrowseSheet";
 import type { ChordFinderState } from "./useChordFinder";
 
 /** The search field with its suggestions, and the button that chooses a chord without typing. */
-export function ChordSearch({ finder }: { finder: ChordFinderState }): ReactElement {
+export const ChordSearch = memo(function ChordSearch({
+  finder,
+}: {
+  finder: ChordFinderState;
+}): ReactElement {
   const { query, matches, chord, changeQuery, selectChord } = finder;
   const { t } = useTranslation();
   const [isBrowsing, setIsBrowsing] = useState(false);
@@ -74,7 +78,7 @@ export function ChordSearch({ finder }: { finder: ChordFinderState }): ReactElem
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.controlGap },

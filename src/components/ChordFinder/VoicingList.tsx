@@ -72,7 +72,10 @@ const VoicingItem = memo(function VoicingItem(props: VoicingItemProps): ReactEle
 });
 
 /** The diagrams of the chord's voicings, as a carousel or a grid that follows the selection. */
-export function VoicingList({ finder, arrangement }: VoicingListProps): ReactElement {
+export const VoicingList = memo(function VoicingList({
+  finder,
+  arrangement,
+}: VoicingListProps): ReactElement {
   const { voicings, selectedVoicing, instrument } = finder;
   const selectVoicing = useStableCallback(finder.selectVoicing);
   const { t } = useTranslation();
@@ -130,7 +133,7 @@ export function VoicingList({ finder, arrangement }: VoicingListProps): ReactEle
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   carousel: { marginHorizontal: -SPACING.page, marginVertical: -CARD_MARGIN },

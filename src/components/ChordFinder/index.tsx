@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue, useRef } from "react";
 import type { Neck3DHandle } from "@/components/Neck3D/types";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 import { usePluck } from "@/hooks/usePluck";
@@ -29,6 +29,8 @@ export function ChordFinder({
   bottomInset,
 }: ChordFinderProps): ReactElement {
   const { chord, instrument, selectedVoicing } = finder;
+  // A typed letter is painted first; the diagrams and the hand follow in a second render.
+  const deferredFinder = useDeferredValue(finder);
   const dispatch = useAppDispatch();
   const pluckPositions = usePluck(instrument);
   const neckRef = useRef<Neck3DHandle>(null);
@@ -47,10 +49,20 @@ export function ChordFinder({
     <FinderLayout
       bottomInset={bottomInset}
       search={<ChordSearch finder={finder} />}
-      renderStage={(height) => <VoicingStage {...voicingProps} height={height} neckRef={neckRef} />}
+      renderStage={(height) => (
+        <VoicingStage
+          chord={deferredFinder.chord}
+          instrument={deferredFinder.instrument}
+          voicing={deferredFinder.selectedVoicing}
+          height={height}
+          neckRef={neckRef}
+        />
+      )}
       summary={<ChordSummary {...voicingProps} onPlay={playVoicing} />}
       details={<ChordDetails {...voicingProps} />}
-      renderVoicings={(arrangement) => <VoicingList finder={finder} arrangement={arrangement} />}
+      renderVoicings={(arrangement) => (
+        <VoicingList finder={deferredFinder} arrangement={arrangement} />
+      )}
       controls={
         <>
           {instrumentControls}

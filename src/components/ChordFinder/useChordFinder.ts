@@ -82,35 +82,39 @@ export function useChordFinder(
     return filterVoicings(allVoicings, filters, instrument);
   }, [generatedVoicings, unlistedVoicing, filters, instrument]);
 
-  return {
-    instrument,
-    query,
-    matches,
-    chord,
-    filters,
-    voicings,
-    unfilteredVoicingCount: generatedVoicings.length,
-    selectedVoicing: voicings.find(({ id }) => id === chosenVoicing?.id) ?? voicings.at(0),
-    changeQuery: (nextQuery) => {
-      const [bestMatch] = searchChords(nextQuery);
-      setSelection(
-        bestMatch ? { query: nextQuery, chord: bestMatch } : { query: nextQuery, chord, shape },
-      );
-    },
-    openLink: (linkedQuery) => {
-      setFilters(DEFAULT_FILTERS);
-      setSelection(createLinkedSelection(linkedQuery));
-    },
-    selectChord: (nextChord) => setSelection({ query: "", chord: nextChord }),
-    selectVoicing: (fingering) => setSelection({ query, chord, shape: { fingering, instrument } }),
-    openSavedShape: (savedChord, fingering, savedInstrument) => {
-      setFilters(DEFAULT_FILTERS);
-      setSelection({
-        query: "",
-        chord: savedChord,
-        shape: { fingering, instrument: savedInstrument },
-      });
-    },
-    setFilters,
-  };
+  return useMemo(
+    (): ChordFinderState => ({
+      instrument,
+      query,
+      matches,
+      chord,
+      filters,
+      voicings,
+      unfilteredVoicingCount: generatedVoicings.length,
+      selectedVoicing: voicings.find(({ id }) => id === chosenVoicing?.id) ?? voicings.at(0),
+      changeQuery: (nextQuery) => {
+        const [bestMatch] = searchChords(nextQuery);
+        setSelection(
+          bestMatch ? { query: nextQuery, chord: bestMatch } : { query: nextQuery, chord, shape },
+        );
+      },
+      openLink: (linkedQuery) => {
+        setFilters(DEFAULT_FILTERS);
+        setSelection(createLinkedSelection(linkedQuery));
+      },
+      selectChord: (nextChord) => setSelection({ query: "", chord: nextChord }),
+      selectVoicing: (fingering) =>
+        setSelection({ query, chord, shape: { fingering, instrument } }),
+      openSavedShape: (savedChord, fingering, savedInstrument) => {
+        setFilters(DEFAULT_FILTERS);
+        setSelection({
+          query: "",
+          chord: savedChord,
+          shape: { fingering, instrument: savedInstrument },
+        });
+      },
+      setFilters,
+    }),
+    [instrument, query, matches, chord, shape, filters, voicings, generatedVoicings, chosenVoicing],
+  );
 }

@@ -1,10 +1,10 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useNeckView } from "@/hooks/useNeckView";
 import { LABEL_STYLES } from "@/lib/trainer/neckView";
 
-export function LabelStyleControl(): ReactElement {
+export const LabelStyleControl = memo(function LabelStyleControl(): ReactElement {
   const { t } = useTranslation();
   const { view, updateView } = useNeckView();
   return (
@@ -16,4 +16,4 @@ export function LabelStyleControl(): ReactElement {
       segmentWidth={62}
     />
   );
-}
+});

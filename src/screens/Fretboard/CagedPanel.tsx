@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyModeControl } from "@/components/KeyPicker/KeyModeControl";
 import { CagedTuningNotice } from "@/components/NeckControls/CagedTuningNotice";
@@ -11,7 +11,7 @@ import { useNeckView } from "@/hooks/useNeckView";
 import { formatTriadName, listCagedShapes, listSharedPositions } from "@/lib/theory/caged";
 import type { ModeScene } from "@/lib/trainer/modeScenes";
 
-export function CagedPanel({ scene }: { scene: ModeScene }): ReactElement {
+export const CagedPanel = memo(function CagedPanel({ scene }: { scene: ModeScene }): ReactElement {
   const { t } = useTranslation();
   const { view, instrument, updateView } = useNeckView();
   const { key, series } = scene;
@@ -50,4 +50,4 @@ export function CagedPanel({ scene }: { scene: ModeScene }): ReactElement {
       </Card>
     </>
   );
-}
+});

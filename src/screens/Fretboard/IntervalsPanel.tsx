@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { PatternSummary } from "@/components/NeckControls/PatternSummary";
 import { Card } from "@/components/ui/Card";
@@ -9,7 +9,11 @@ import { findPattern, INTERVALS } from "@/lib/theory/patterns";
 import type { ModeScene } from "@/lib/trainer/modeScenes";
 import { MIN_TARGET_SIZE } from "@/themes";
 
-export function IntervalsPanel({ scene }: { scene: ModeScene }): ReactElement {
+export const IntervalsPanel = memo(function IntervalsPanel({
+  scene,
+}: {
+  scene: ModeScene;
+}): ReactElement {
   const { view, updateView } = useNeckView();
   const interval = findPattern(view.intervalId);
   return (
@@ -35,7 +39,7 @@ export function IntervalsPanel({ scene }: { scene: ModeScene }): ReactElement {
       </Card>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: { minWidth: MIN_TARGET_SIZE, paddingHorizontal: 0 },

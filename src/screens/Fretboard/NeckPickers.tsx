@@ -1,5 +1,5 @@
 import Guitar from "lucide-react-native/icons/guitar";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyPicker } from "@/components/KeyPicker";
@@ -22,7 +22,11 @@ import { SPACING } from "@/themes";
 const TUNING_NAME_MIN_WIDTH = 370;
 
 /** The mode, key, position and tuning above the neck. */
-export function NeckPickers({ scene }: { scene: ModeScene }): ReactElement {
+export const NeckPickers = memo(function NeckPickers({
+  scene,
+}: {
+  scene: ModeScene;
+}): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { width, hasTwoColumns } = useLayout();
@@ -73,7 +77,7 @@ export function NeckPickers({ scene }: { scene: ModeScene }): ReactElement {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pickers: { gap: SPACING.controlGap },

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { PatternPicker } from "@/components/NeckControls/PatternPicker";
 import { PatternSummary } from "@/components/NeckControls/PatternSummary";
@@ -10,7 +10,11 @@ import { useNeckView } from "@/hooks/useNeckView";
 import { findPattern, formatPatternName } from "@/lib/theory/patterns";
 import { getScaleLayout, listScaleLayouts, type ModeScene } from "@/lib/trainer/modeScenes";
 
-export function ScalesPanel({ scene }: { scene: ModeScene }): ReactElement {
+export const ScalesPanel = memo(function ScalesPanel({
+  scene,
+}: {
+  scene: ModeScene;
+}): ReactElement {
   const { t } = useTranslation();
   const { view, updateView } = useNeckView();
   const pattern = findPattern(view.patternId);
@@ -41,4 +45,4 @@ export function ScalesPanel({ scene }: { scene: ModeScene }): ReactElement {
       </Card>
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from "react";
+import { type ComponentType, memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { type Colors, useTheme } from "@/themes";
 
@@ -12,11 +12,15 @@ interface IconProps {
 }
 
 /** A decorative icon; the control around it carries the label. */
-export function Icon({ icon: Glyph, size = 22, color = "text" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 22,
+  color = "text",
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} />
     </View>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import Settings from "lucide-react-native/icons/settings";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -14,7 +14,11 @@ interface HeaderProps {
   actions: ReactNode;
 }
 
-export function Header({ title, isHomeTab, actions }: HeaderProps): ReactElement {
+export const Header = memo(function Header({
+  title,
+  isHomeTab,
+  actions,
+}: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -45,7 +49,7 @@ export function Header({ title, isHomeTab, actions }: HeaderProps): ReactElement
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
@@ -10,7 +10,7 @@ import { setLoadStatus } from "@/store/persistence/storageStatusSlice";
 import { SPACING } from "@/themes";
 
 /** Tells of a failed save or load, on whichever screen is in front. */
-export function StorageNotice(): ReactElement | null {
+export const StorageNotice = memo(function StorageNotice(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
@@ -32,7 +32,7 @@ export function StorageNotice(): ReactElement | null {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   notices: {
