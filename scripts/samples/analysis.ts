@@ -2,7 +2,7 @@ import { computePercentile } from "@/lib/common/math";
 import { convertPitchToHz } from "@/lib/instrument/pitch";
 import { createHighPassFilter } from "@/lib/pitch/filters";
 
-const ONSET_RATIO = 0.1;
+const ONSET_RATIO = 0.2;
 const SUSTAIN_START_SEC = 0.1;
 const SUSTAIN_END_SEC = 1.1;
 /** Long enough to average out the unsteady fundamental of an overdriven note. */
@@ -18,7 +18,7 @@ export function getPeakLevel(samples: Float32Array): number {
   return samples.reduce((peak, value) => Math.max(peak, Math.abs(value)), 0);
 }
 
-/** Returns the index of the first sample within 20 dB of the peak. */
+/** Returns the index of the first sample within 14 dB of the peak, above any pick scrape. */
 export function findOnsetIndex(samples: Float32Array): number {
   const onsetLevel = getPeakLevel(samples) * ONSET_RATIO;
   return samples.findIndex((value) => Math.abs(value) >= onsetLevel);
