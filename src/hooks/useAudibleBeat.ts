@@ -29,7 +29,8 @@ export function useAudibleBeat(): AudibleBeat | null {
     const positionSec = transport.getPositionSec();
     if (!timeline || positionSec === null || positionSec < 0) return;
     const beat = findBeatAt(timeline, positionSec);
-    if (beat.timeSec === audibleBeat?.timeSec) return;
+    if (beat.timeSec === audibleBeat?.timeSec && beat.arrangement === audibleBeat.arrangement)
+      return;
     const formBarIndex = skipCountIn(timeline, beat).barIndex - beat.formStartBarIndex;
     setAudibleBeat({ ...beat, barKind: getBarKind(timeline, beat), formBarIndex });
   });

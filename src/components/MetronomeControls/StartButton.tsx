@@ -6,10 +6,7 @@ import { StyleSheet } from "react-native";
 import { PillButton } from "@/components/ui/PillButton";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 import { useMetronome } from "@/hooks/useMetronome";
-import { usePreloadSounds } from "@/hooks/usePreloadSounds";
-import { listArrangementSounds } from "@/lib/metronome/metronomeSequence";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectArrangement } from "@/store/metronome/selectors";
 import { stopMetronome } from "@/store/metronome/stopThunks";
 
 /** Starts, resumes or stops the metronome. It takes the free width of its row. */
@@ -19,7 +16,6 @@ export function StartButton(): ReactElement {
   const { startPlayback } = useMetronome();
   const isPlaying = useAppSelector((state) => state.metronomePlayback.timeline !== null);
   const isPaused = useAppSelector((state) => state.metronomePlayback.pausedBeat !== null);
-  usePreloadSounds(listArrangementSounds(useAppSelector(selectArrangement)));
   useKeepScreenAwake(isPlaying);
 
   const startLabel = t(isPaused ? "metronome.resume" : "metronome.start");

@@ -5,11 +5,21 @@ import { DRUM_PITCHES, type DrumName, type Groove, type GrooveStep } from "./typ
 /** The symbols of a drum pattern: an accent, a normal stroke and a ghost note. */
 export const DRUM_STROKE_GAINS: Record<string, number> = { X: 1.2, x: 0.75, o: 0.3 };
 
+/** The kit's cymbals are too quiet to keep time by, and its percussion covers them. */
+const DRUM_BALANCE_GAINS: Partial<Record<DrumName, number>> = {
+  hiHat: 2,
+  openHiHat: 1.6,
+  ride: 1.3,
+  rideBell: 1.3,
+  tambourine: 0.6,
+  shaker: 0.5,
+};
+
 const HI_HAT_DRUMS: readonly DrumName[] = ["hiHat", "openHiHat", "pedalHiHat"];
 
 function createStroke(drum: DrumName, symbol: string, timeSec: number): SoundEvent[] {
-  const gain = DRUM_STROKE_GAINS[symbol];
-  if (!gain) return [];
+  if (!(symbol in DRUM_STROKE_GAINS)) return [];
+  const gain = DRUM_STROKE_GAINS[symbol] * (DRUM_BALANCE_GAINS[drum] ?? 1);
   const chokeGroup = HI_HAT_DRUMS.includes(drum) ? "hi-hat" : undefined;
   return [{ timeSec, sound: "drums", pitch: DRUM_PITCHES[drum], gain, chokeGroup, bus: "drums" }];
 }

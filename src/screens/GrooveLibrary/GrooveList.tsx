@@ -28,8 +28,10 @@ export function GrooveList(): ReactElement {
 
   const toggleGroove = useStableCallback((groove: Groove) => {
     const isSelected = groove === arrangement.groove;
-    dispatch(stopMetronome());
-    if (isSelected && isPlaying) return;
+    if (isSelected && isPlaying) {
+      dispatch(stopMetronome());
+      return;
+    }
     if (!isSelected) changeSetup({ ...getGrooveChanges(arrangement, groove), bpm: groove.bpm });
     startPlayback();
   });

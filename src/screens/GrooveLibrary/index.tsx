@@ -10,6 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 import { Stepper } from "@/components/ui/Stepper";
 import { useDisplayedBpm } from "@/hooks/useDisplayedBpm";
 import { useMetronome } from "@/hooks/useMetronome";
+import { useMetronomeSync } from "@/hooks/useMetronomeSync";
 import { usePreloadSounds } from "@/hooks/usePreloadSounds";
 import { MAX_BPM, MIN_BPM } from "@/lib/metronome/setup";
 import { useAppDispatch } from "@/store/hooks";
@@ -38,6 +39,7 @@ function TempoStepper(): ReactElement {
 export default function GrooveLibraryScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  useMetronomeSync();
   usePreloadSounds(["drums"]);
 
   useFocusEffect(

@@ -8,6 +8,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useLayout } from "@/hooks/useLayout";
+import { useMetronomeSync } from "@/hooks/useMetronomeSync";
 import { BandPickers } from "./BandPickers";
 import { BeatRow } from "./BeatRow";
 import { GrooveLibraryCard } from "./GrooveLibraryCard";
@@ -25,6 +26,7 @@ export default function MetronomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { isShort } = useLayout();
   useLinkedProgression();
+  useMetronomeSync();
 
   return (
     <Screen
