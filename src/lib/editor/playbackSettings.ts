@@ -1,4 +1,5 @@
 import type { TimelineOptions } from "@/lib/playback/score/timeline";
+import { type MeasureSplice, shiftMeasureRange } from "@/lib/score/measureSplice";
 import type { MeasureRange } from "@/lib/score/ranges";
 
 export const MIN_SPEED_PERCENT = 25;
@@ -24,12 +25,11 @@ export function enableTrainer(settings: PlaybackSettings, measureCount: number):
   };
 }
 
-/** Keeps the loop inside a score that has lost measures. */
-export function clampLoop(settings: PlaybackSettings, measureCount: number): PlaybackSettings {
-  if (!settings.loop || settings.loop.lastMeasureIndex < measureCount) return settings;
-  const lastMeasureIndex = measureCount - 1;
-  const firstMeasureIndex = Math.min(settings.loop.firstMeasureIndex, lastMeasureIndex);
-  return { ...settings, loop: { firstMeasureIndex, lastMeasureIndex } };
+/** Keeps the loop on the same measures. Deleting them all switches the loop and the trainer off. */
+export function shiftLoop(settings: PlaybackSettings, splice: MeasureSplice): PlaybackSettings {
+  const loop = settings.loop && shiftMeasureRange(settings.loop, splice);
+  if (loop === settings.loop) return settings;
+  return { ...settings, loop, trainer: loop ? settings.trainer : null };
 }
 
 export function getTimelineOptions(settings: PlaybackSettings): TimelineOptions {

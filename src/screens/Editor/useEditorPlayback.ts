@@ -1,19 +1,20 @@
-import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { shallowEqual, useStore } from "react-redux";
 import { usePreloadSounds } from "@/hooks/usePreloadSounds";
 import { type ScorePlayer, useScorePlayer } from "@/hooks/useScorePlayer";
 import { hasNotesAfterCursor, moveCursor } from "@/lib/editor/cursor";
 import {
-  clampLoop,
   getTimelineOptions,
   type PlaybackSettings,
+  shiftLoop,
 } from "@/lib/editor/playbackSettings";
 import { getTargetRange } from "@/lib/editor/session";
 import { listScoreSounds } from "@/lib/playback/score/scoreSequence";
 import { findBeatAt } from "@/lib/playback/score/timedBeats";
 import { createTimeline, type TimelineOptions } from "@/lib/playback/score/timeline";
+import { findMeasureSplice } from "@/lib/score/measureSplice";
 import { getMeasureRange } from "@/lib/score/ranges";
-import type { BeatAddress } from "@/lib/score/types";
+import type { BeatAddress, Score } from "@/lib/score/types";
 import { applyCommand } from "@/store/editor/commands";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -39,35 +40,41 @@ export function useEditorPlayback(): EditorPlayback {
   const player = useScorePlayer("editor");
   const { isPlaying, getPlayheadPosition } = player;
   const click = useAppSelector((state) => state.editorPreferences.metronome);
-  const [chosenSettings, setChosenSettings] = useState(INITIAL_SETTINGS);
-  const measureCount = useAppSelector((state) =>
-    chosenSettings.loop ? selectOpenScore(state).bars.length : Infinity,
-  );
-  const settings = useMemo(
-    () => clampLoop(chosenSettings, measureCount),
-    [chosenSettings, measureCount],
-  );
+  const [settings, setSettings] = useState(INITIAL_SETTINGS);
   const sounds = useAppSelector(
     (state) => listScoreSounds(selectOpenScore(state), state.settings.guitarSound),
     shallowEqual,
   );
   usePreloadSounds(sounds);
 
-  const refreshPlayback = useEffectEvent(() => {
+  function refreshPlayback(currentSettings: PlaybackSettings): void {
     const state = store.getState();
     if (!isPlaying || !state.editor.score) return;
     const source = { score: state.editor.score, tunings: selectTunings(state) };
-    void player.updatePlayback({ ...source, options: getTimelineOptions(settings) }, { click });
+    void player.updatePlayback(
+      { ...source, options: getTimelineOptions(currentSettings) },
+      { click },
+    );
+  }
+
+  const handleSettingsChange = useEffectEvent(() => refreshPlayback(settings));
+  useEffect(() => handleSettingsChange(), [settings, click]);
+
+  const handleScoreChange = useEffectEvent((previousScore: Score, score: Score) => {
+    const splice = findMeasureSplice(previousScore.bars, score.bars);
+    const shiftedSettings = splice ? shiftLoop(settings, splice) : settings;
+    if (shiftedSettings !== settings) setSettings(shiftedSettings);
+    refreshPlayback(shiftedSettings);
   });
 
-  useEffect(() => refreshPlayback(), [settings, click]);
-
   useEffect(() => {
-    let playedScore = store.getState().editor.score;
+    let latestScore = store.getState().editor.score;
     return store.subscribe(() => {
-      if (store.getState().editor.score === playedScore) return;
-      playedScore = store.getState().editor.score;
-      refreshPlayback();
+      const previousScore = latestScore;
+      latestScore = store.getState().editor.score;
+      if (previousScore && latestScore && latestScore !== previousScore) {
+        handleScoreChange(previousScore, latestScore);
+      }
     });
   }, [store]);
 
@@ -100,7 +107,7 @@ export function useEditorPlayback(): EditorPlayback {
   }
 
   function updateSettings(changes: Partial<PlaybackSettings>): void {
-    setChosenSettings({ ...settings, ...changes });
+    setSettings({ ...settings, ...changes });
     if (changes.loop) placeCursor(changes.loop.firstMeasureIndex, 0);
   }
 

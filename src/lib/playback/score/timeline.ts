@@ -1,4 +1,5 @@
 import type { Tuning } from "@/lib/instrument/tuning";
+import { findMeasureSplice, shiftMeasureIndex } from "@/lib/score/measureSplice";
 import type { MeasureRange } from "@/lib/score/ranges";
 import {
   convertTicksToSec,
@@ -198,7 +199,7 @@ export function getTickAt(bar: TimedBar, timeSec: number): number {
   return bar.startTick + (timeSec - bar.startSec) / bar.secPerTick;
 }
 
-/** Creates the timeline that carries `previous` on from `switchSec` with a new score or options. */
+/** Creates the timeline that continues `previous` from `switchSec` with a new score or options. */
 export function continueTimeline(
   previous: ScoreTimeline,
   switchSec: number,
@@ -208,8 +209,10 @@ export function continueTimeline(
   if (!bar) return previous;
   const { tempoScale = 1, tempoRamp, range, loop } = next.options;
   const order = listPlayOrder(next.score.bars, range);
-  const isSameOrder = order[bar.orderIndex] === bar.measureIndex;
-  const orderIndex = isSameOrder ? bar.orderIndex : order.indexOf(bar.measureIndex);
+  const splice = findMeasureSplice(previous.score.bars, next.score.bars);
+  const measureIndex = splice ? shiftMeasureIndex(bar.measureIndex, splice) : bar.measureIndex;
+  const isSameOrder = order[bar.orderIndex] === measureIndex;
+  const orderIndex = isSameOrder ? bar.orderIndex : order.indexOf(measureIndex);
   // When the sounding measure is no longer played, a loop starts again and anything else ends.
   const fallbackIndex = loop ? 0 : order.length;
   const startSec = Math.max(switchSec, bar.startSec);

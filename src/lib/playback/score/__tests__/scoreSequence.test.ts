@@ -5,6 +5,7 @@ import fc from "fast-check";
 import { CLICK_PITCHES } from "@/lib/instrument/sounds";
 import { BUILT_IN_TUNINGS } from "@/lib/instrument/tuning";
 import { Transport } from "@/lib/playback/transport";
+import { insertMeasures } from "@/lib/score/edits/measures";
 import { createScoreSequence } from "../scoreSequence";
 import { findBeatAt } from "../timedBeats";
 import { continueTimeline, createTimeline } from "../timeline";
@@ -141,10 +142,12 @@ describe("mixing", () => {
 });
 
 describe("changes during playback", () => {
+  const playedScore = buildWholeNotes([0, 1, 2]);
+
   async function playWithChange(editedScore, options = {}) {
     const output = createRecordingAudioOutput();
     const transport = new Transport(output);
-    const timeline = createTimeline(buildWholeNotes([0, 1, 2]), BUILT_IN_TUNINGS);
+    const timeline = createTimeline(playedScore, BUILT_IN_TUNINGS);
     await transport.startSequence(createScoreSequence(timeline, MIX), { owner: "test" });
     const originTimeSec = transport.getOriginTimeSec();
     output.advanceClock(3);
@@ -165,6 +168,10 @@ describe("changes during playback", () => {
   test("a new speed applies from the present position", async () => {
     const notes = await playWithChange(buildWholeNotes([0, 1, 2]), { tempoScale: 0.5 });
     expect(notes.slice(2)).toEqual([[42, 5]]);
+  });
+
+  test("inserting earlier measures does not move the playback position", async () => {
+    expect((await playWithChange(insertMeasures(playedScore, 0, 2))).slice(2)).toEqual([[42, 4]]);
   });
 
   test("deleting the sounding measures ends playback", async () => {
