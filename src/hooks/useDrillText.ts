@@ -32,7 +32,7 @@ export function useDrillText(): DrillText {
         case "strumming":
           return (
             STRUMMING_PATTERNS.find(({ pattern }) => pattern === setup.pattern)?.name ??
-            setup.pattern
+            t("drills.setup.ownPattern")
           );
         case "timing":
           return t(`drills.subdivisions.${setup.notesPerBeat}`);

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { type ListeningRun, useListeningRun } from "@/hooks/useListeningRun";
 import { usePlayback } from "@/hooks/usePlayback";
 import { useServices } from "@/hooks/useServices";
@@ -40,6 +40,9 @@ export function useExerciseRun(props: ExerciseRunnerProps): ExerciseRun {
   const example = usePlayback("exercise-example");
   const [run, setRun] = useState({ exercise, result: EMPTY_RESULT, isFinished: false });
   const scoring = useRef<{ scorer: Scorer; latencySec: number } | null>(null);
+
+  // The example of an exercise that has since changed would not match the screen.
+  useEffect(() => example.stopPlayback, [exercise, example.stopPlayback]);
 
   const listening = useListeningRun({
     onStart() {

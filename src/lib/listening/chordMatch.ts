@@ -10,6 +10,7 @@ import {
 /** Far above the top note, the harmonics of a chord lie so close that they explain any partial. */
 const SEMITONES_ABOVE_CHORD = 20;
 const SEMITONES_BELOW_CHORD = 3.5;
+const REGISTER_SEMITONES = 14;
 const MAX_HARMONIC_NUMBER = 10;
 const EVIDENCE_INTERVALS = [1, 2, 3].map(getHarmonicInterval);
 /** Fractions of the summed amplitude. */
@@ -23,6 +24,13 @@ export interface ChordMatch {
   foreignShare: number;
   /** A note that does not sound in an otherwise right chord. */
   missingPitch?: number;
+}
+
+/** The pitches of the low harmonics of every octave of one chord tone. */
+interface ToneHarmonics {
+  all: number[];
+  /** Those that no other tone of the chord has. */
+  own: number[];
 }
 
 function isHarmonicOfAny(
@@ -51,11 +59,7 @@ function sumNewAmplitudes(partials: readonly SoundPartial[]): number {
   return computeSum(partials.map(getNewAmplitude));
 }
 
-/** Lists the low harmonics of every octave of `tone` in the chord, and those that only it has. */
-function listToneHarmonics(
-  tone: number,
-  pitches: readonly number[],
-): Record<"all" | "own", number[]> {
+function listToneHarmonics(tone: number, pitches: readonly number[]): ToneHarmonics {
   const isSameTone = (pitch: number): boolean => getPitchClass(pitch) === getPitchClass(tone);
   const otherPitches = pitches.filter((pitch) => !isSameTone(pitch));
   const all = pitches
@@ -63,6 +67,25 @@ function listToneHarmonics(
     .flatMap((pitch) => EVIDENCE_INTERVALS.map((interval) => pitch + interval));
   const own = all.filter((pitch) => !isHarmonicOfAny(pitch, otherPitches, MAX_HARMONIC_NUMBER));
   return { all, own };
+}
+
+function isToneMissing(
+  { all, own }: ToneHarmonics,
+  partials: readonly SoundPartial[],
+  foreignPartials: readonly SoundPartial[],
+): boolean {
+  if (own.length === 0) return false;
+  // An unplugged electric guitar has little bass, so a tone is weighed within its own register.
+  const maxPitch = Math.max(...own) + REGISTER_SEMITONES;
+  const isInRegister = ({ pitch }: SoundPartial): boolean => pitch <= maxPitch;
+  const registerForeignPartials = foreignPartials.filter(isInRegister);
+  const rivalPitches = all.flatMap((pitch) => [pitch - 1, pitch + 1]);
+  const minAmplitude = Math.max(
+    MIN_TONE_SHARE * sumAmplitudes(partials.filter(isInRegister)),
+    sumNewAmplitudes(registerForeignPartials) / MAX_FOREIGN_TO_TONE_RATIO,
+    sumNewAmplitudes(filterByPitch(registerForeignPartials, rivalPitches)),
+  );
+  return sumAmplitudes(filterByPitch(partials, own)) <= minAmplitude;
 }
 
 /**
@@ -83,14 +106,8 @@ export function matchChord(
   const foreignShare = amplitudeSum > 0 ? sumNewAmplitudes(foreignPartials) / amplitudeSum : 1;
   if (foreignShare > MAX_FOREIGN_SHARE) return { isMatch: false, foreignShare };
 
-  const minToneShare = Math.max(MIN_TONE_SHARE, foreignShare / MAX_FOREIGN_TO_TONE_RATIO);
-  const missingPitch = pitches.find((tone) => {
-    const harmonics = listToneHarmonics(tone, pitches);
-    if (harmonics.own.length === 0) return false;
-    const rivalPitches = harmonics.all.flatMap((pitch) => [pitch - 1, pitch + 1]);
-    const rivalAmplitude = sumNewAmplitudes(filterByPitch(foreignPartials, rivalPitches));
-    const toneAmplitude = sumAmplitudes(filterByPitch(partials, harmonics.own));
-    return toneAmplitude < Math.max(minToneShare * amplitudeSum, rivalAmplitude);
-  });
+  const missingPitch = pitches.find((tone) =>
+    isToneMissing(listToneHarmonics(tone, pitches), partials, foreignPartials),
+  );
   return { isMatch: missingPitch === undefined, foreignShare, missingPitch };
 }

@@ -13,21 +13,40 @@ const AMPLITUDE_EXPONENT = 0.7;
 /** Candidate pitches have one of the strongest partials as one of their first harmonics. */
 const CANDIDATE_PARTIAL_COUNT = 3;
 const CANDIDATE_HARMONIC_NUMBERS = [1, 2, 3, 4];
+/** Keeps the faint noise under a high note from passing for a low one. */
+const MIN_BAND_WEIGHT_RATIO = 0.3;
+/** C3. */
+const MAX_BASS_PITCH = 48;
 const MIN_RELATIVE_SALIENCE = 0.8;
 const MIN_SALIENCE = 0.25;
-const MIN_CLEAR_SALIENCE = 0.4;
+const MIN_CLEAR_SALIENCE = 0.35;
 const MIN_GROWTH_RATIO = 1.5;
 
 interface WeightedPartial {
   pitch: number;
-  /** The weights of a sound add up to 1. */
+  /** The weights of a sound add up to 1 at most. */
   weight: number;
 }
 
-function weighPartials(partials: readonly SoundPartial[]): WeightedPartial[] {
-  const weights = partials.map((partial) => getNewAmplitude(partial) ** AMPLITUDE_EXPONENT);
-  const weightSum = computeSum(weights);
-  return partials.map(({ pitch }, index) => ({ pitch, weight: weights[index] / weightSum }));
+function getWeight(partial: SoundPartial): number {
+  return getNewAmplitude(partial) ** AMPLITUDE_EXPONENT;
+}
+
+/**
+ * Weighs the partials that a note up to `maxPitch` could have. A bright bass string has most of
+ * its sound in higher harmonics, which are too close and too sharp to tell notes apart.
+ */
+function weighPartials(partials: readonly SoundPartial[], maxPitch: number): WeightedPartial[] {
+  const maxPartialPitch = maxPitch + getHarmonicInterval(MAX_HARMONIC_NUMBER + 0.5);
+  const bandPartials = partials.filter(({ pitch }) => pitch <= maxPartialPitch);
+  const weightSum = Math.max(
+    computeSum(bandPartials.map(getWeight)),
+    MIN_BAND_WEIGHT_RATIO * computeSum(partials.map(getWeight)),
+  );
+  return bandPartials.map((partial) => ({
+    pitch: partial.pitch,
+    weight: getWeight(partial) / weightSum,
+  }));
 }
 
 /** Returns 1 for a sine at `pitch`, and 0 if none of its harmonics sounds. */
@@ -64,7 +83,7 @@ export function matchesNote(
   partials: readonly SoundPartial[],
   acceptedPitches: readonly number[],
 ): boolean {
-  const weightedPartials = weighPartials(partials);
+  const weightedPartials = weighPartials(partials, Math.max(...acceptedPitches));
   const bestSalience = findMostSalient(weightedPartials).salience;
   const minSalience = Math.max(MIN_SALIENCE, MIN_RELATIVE_SALIENCE * bestSalience);
   return acceptedPitches.some((pitch) => computeSalience(weightedPartials, pitch) >= minSalience);
@@ -72,8 +91,11 @@ export function matchesNote(
 
 /** Returns the whole pitch of the newly played note, or null if no single note stands out. */
 export function identifyNote(partials: readonly SoundPartial[]): number | null {
-  const { pitch, salience } = findMostSalient(weighPartials(partials));
-  return salience >= MIN_CLEAR_SALIENCE ? pitch : null;
+  for (const maxPitch of [Infinity, MAX_BASS_PITCH]) {
+    const { pitch, salience } = findMostSalient(weighPartials(partials, maxPitch));
+    if (salience >= MIN_CLEAR_SALIENCE) return pitch;
+  }
+  return null;
 }
 
 /** Tests whether `pitch` is clearly louder than it was before, and so is not just ringing on. */

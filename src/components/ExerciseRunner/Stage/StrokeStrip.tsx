@@ -7,7 +7,6 @@ import { MARK_APPEARANCES } from "@/components/Staff/markAppearances";
 import { AppText } from "@/components/ui/AppText";
 import { Grid } from "@/components/ui/Grid";
 import { Icon } from "@/components/ui/Icon";
-import { useLayout } from "@/hooks/useLayout";
 import type { Mark, MarkKind } from "@/lib/drills/exercise";
 import { listStrokeSlots, type StrokeSlot } from "@/lib/drills/scoreGuides";
 import { createStyles } from "@/themes";
@@ -46,19 +45,24 @@ const Slot = memo(function Slot({ stroke, count, isCurrent, markKind }: SlotProp
 interface StrokeStripProps extends TrackPlayback {
   strokes: string;
   marks: readonly Mark[];
+  isSingleRow: boolean;
 }
 
 /** The current measure's stroke directions, each over the mark that it last earned. */
-export function StrokeStrip({ strokes, marks, ...playback }: StrokeStripProps): ReactElement {
+export function StrokeStrip({
+  strokes,
+  marks,
+  isSingleRow,
+  ...playback
+}: StrokeStripProps): ReactElement {
   const { t } = useTranslation();
-  const { isShort } = useLayout();
   const { measureIndex, beatIndex } = useCurrentBeat(playback);
   const track = playback.timeline.score.tracks[playback.trackIndex];
   const slots = listStrokeSlots(track.measures[measureIndex], strokes);
   const kindsByBeatIndex = new Map(
     marks.slice(-slots.length).map(({ kind, addresses }) => [addresses?.[0].beatIndex, kind]),
   );
-  const rowCount = isShort ? 1 : Math.ceil(slots.length / MAX_COLUMN_COUNT);
+  const rowCount = isSingleRow ? 1 : Math.ceil(slots.length / MAX_COLUMN_COUNT);
   const label = slots.map(({ stroke }) => t(`drills.strokes.${stroke ?? "none"}`)).join(", ");
 
   return (

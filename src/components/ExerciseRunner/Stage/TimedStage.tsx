@@ -4,6 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { LoadingView } from "@/components/ui/LoadingView";
 import { ProgressBar } from "@/components/ui/ProgressBar";
+import { TwoColumns } from "@/components/ui/TwoColumns";
+import { useLayout } from "@/hooks/useLayout";
 import { usePlaybackValue } from "@/hooks/usePlaybackValue";
 import { DEFAULT_TOLERANCE_MS, type Mark, type TimedExercise } from "@/lib/drills/exercise";
 import { createTimedPlan, type TimedPlan } from "@/lib/drills/timedPlan";
@@ -47,6 +49,7 @@ function RunStatus({ plan, marks }: { plan: TimedPlan; marks: readonly Mark[] })
 
 export function TimedStage(props: StageProps<TimedExercise>): ReactElement {
   const { exercise, result, phase } = props;
+  const { isShort } = useLayout();
   const tunings = useAppSelector(selectTunings);
   const plan = useMemo(() => createTimedPlan(exercise, tunings), [exercise, tunings]);
   const { trackIndex, strokes, toleranceMs = DEFAULT_TOLERANCE_MS } = exercise;
@@ -57,15 +60,30 @@ export function TimedStage(props: StageProps<TimedExercise>): ReactElement {
     isPlaying: isRunning || phase === "example",
   };
   const view = phase === "finished" && exercise.view === "chords" ? "plot" : exercise.view;
+  const strokeStrip =
+    strokes && phase !== "finished" ? (
+      <StrokeStrip
+        {...playback}
+        strokes={strokes}
+        marks={result.marks}
+        isSingleRow={isShort && isRunning && view !== "chords"}
+      />
+    ) : null;
 
   return (
     <View style={[styles.stage, isRunning && (view === "staff" ? styles.staffRun : styles.run)]}>
       {isRunning && <RunStatus plan={plan} marks={result.marks} />}
-      {strokes && phase !== "finished" ? (
-        <StrokeStrip {...playback} strokes={strokes} marks={result.marks} />
-      ) : null}
-      {view === "chords" && <ScoreChords {...playback} />}
-      {view === "plot" && <TimingPlot marks={result.marks} toleranceMs={toleranceMs} />}
+      {view === "chords" && isRunning && isShort ? (
+        <TwoColumns first={strokeStrip} second={<ScoreChords {...playback} />} />
+      ) : (
+        <>
+          {strokeStrip}
+          {view === "chords" && <ScoreChords {...playback} />}
+        </>
+      )}
+      {view === "plot" && (
+        <TimingPlot marks={result.marks} toleranceMs={toleranceMs} isGrowing={isRunning} />
+      )}
       {view === "staff" && (
         <Suspense fallback={<LoadingView />}>
           <ExerciseStaff {...props} plan={plan} />

@@ -47,14 +47,18 @@ const Point = memo(function Point({
 interface TimingPlotProps {
   marks: readonly Mark[];
   toleranceMs: number;
+  /** Leaves room for the strokes to come. */
+  isGrowing: boolean;
 }
 
 /** Plots each stroke in turn: early ones above the click's line and late ones below it. */
-export function TimingPlot({ marks, toleranceMs }: TimingPlotProps): ReactElement {
+export function TimingPlot({ marks, toleranceMs, isGrowing }: TimingPlotProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const visibleMarks = marks.slice(-MAX_POINT_COUNT);
-  const slotCount = SLOT_COUNT_STEP * Math.ceil(visibleMarks.length / SLOT_COUNT_STEP);
+  const slotCount = isGrowing
+    ? SLOT_COUNT_STEP * Math.ceil(visibleMarks.length / SLOT_COUNT_STEP)
+    : visibleMarks.length;
   const bandHeight = 2 * POINTS_PER_MS * toleranceMs;
   const label = t("drills.plot.label", {
     hit: countMarks(marks, "hit"),
@@ -74,7 +78,7 @@ export function TimingPlot({ marks, toleranceMs }: TimingPlotProps): ReactElemen
       </AppText>
       <View style={styles.points}>
         {visibleMarks.map((mark, index) => (
-          <Point key={index} mark={mark} fraction={index / (slotCount - 1)} />
+          <Point key={index} mark={mark} fraction={(index + 0.5) / slotCount} />
         ))}
       </View>
     </View>

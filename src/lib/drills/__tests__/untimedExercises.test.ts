@@ -4,9 +4,12 @@ import {
   concatenateSignals,
   createNoise,
   createSilence,
+  createSine,
+  mixSignals,
   renderPlucks,
   splitIntoFrames,
 } from "@test/syntheticAudio";
+import { createRange } from "@/lib/common/math";
 import { createInstrument, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { findExerciseChord, getStepPitches } from "../builders";
 import { createJudge, createScorer, scoreExercise } from "../scoreExercise";
@@ -56,6 +59,31 @@ describe("a note", () => {
     const scorer = createScorer(createJudge(buildSteps(OPEN_G), []), 430);
     renderFrames([{ timeSec: 0.6, pitches: [54.4] }]).forEach(scorer.pushFrame);
     expect(scorer.getResult().percent).toBe(100);
+  });
+
+  it("passes on a bright low string with no fundamental", () => {
+    const harmonics = createRange(2, 24).map((number) =>
+      createSine(82.41 * number, {
+        durationSec: 1,
+        levelDbfs: number > 10 ? -32 : -38,
+        sampleRate,
+      }),
+    );
+    const samples = concatenateSignals(
+      createSilence({ durationSec: 0.6, sampleRate }),
+      mixSignals(...harmonics),
+    );
+    const exercise = buildSteps({ string: 6, fret: 0 });
+    expect(scoreExercise(exercise, splitIntoFrames(samples, sampleRate)).percent).toBe(100);
+  });
+
+  it("is not attempted by damping one string while another rings", () => {
+    const frames = renderFrames([
+      { timeSec: 0.6, pitches: [55], durationSec: 1.2 },
+      { timeSec: 1.2, pitches: [59], durationSec: 1.5 },
+    ]);
+    const exercise = buildSteps(OPEN_G, { string: 2, fret: 0 }, OPEN_G);
+    expect(scoreExercise(exercise, frames).marks).toHaveLength(2);
   });
 
   it("is not attempted by a knock", () => {

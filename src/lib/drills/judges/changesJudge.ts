@@ -19,15 +19,15 @@ export function createChangesJudge(exercise: ChangesExercise): Judge {
   const marks: Mark[] = [];
   let isFinished = false;
 
-  function processAttempt({ timeSec, partials }: Attempt): void {
+  function processAttempt({ timeSec, partials, isDistinct }: Attempt): void {
     if (timeSec < CHANGES_COUNT_IN_SEC - LEAD_IN_SEC || timeSec > endSec) return;
     const chordIndex = getNextChordIndex(marks, chords.length);
     const next = matchChord(partials, pitchesByChord[chordIndex]);
     const held = matchChord(partials, pitchesByChord[(chordIndex || chords.length) - 1]);
     // Strumming the held chord again is neither a change nor a mistake.
     if (held.isMatch && (!next.isMatch || held.foreignShare <= next.foreignShare)) return;
-    const kind = next.isMatch ? "hit" : "missed";
-    marks.push({ kind, missingPitch: next.missingPitch });
+    if (next.isMatch) marks.push({ kind: "hit" });
+    else if (isDistinct) marks.push({ kind: "missed", missingPitch: next.missingPitch });
   }
 
   return {

@@ -8,8 +8,6 @@ import { type Judge, LEAD_IN_SEC } from "./types";
 
 /** A wrong sound this far below the last attempt is a finger landing on or leaving a string. */
 const MIN_POWER_RATIO = 0.06;
-/** A knock has died away before it is analysed, while strings keep this much of their power. */
-const MIN_SUSTAIN_RATIO = 0.02;
 
 function judgeAttempt({ partials }: Attempt, pitches: readonly number[]): Mark {
   if (pitches.length > 1) {
@@ -20,13 +18,6 @@ function judgeAttempt({ partials }: Attempt, pitches: readonly number[]): Mark {
   return { kind: "missed", heardPitch: identifyNote(partials) ?? undefined };
 }
 
-function computeNewPower({ partials }: Attempt): number {
-  return partials.reduce(
-    (sum, { amplitude, priorAmplitude }) => sum + Math.max(0, amplitude - priorAmplitude / 2) ** 2,
-    0,
-  );
-}
-
 export function createStepsJudge({ instrument, steps }: StepsExercise): Judge {
   const detectAttempts = createAttemptDetector();
   const marks: Mark[] = [];
@@ -34,13 +25,12 @@ export function createStepsJudge({ instrument, steps }: StepsExercise): Judge {
   const isFinished = (): boolean => marks.length === steps.length;
 
   function processAttempt(attempt: Attempt): void {
-    const power = computeNewPower(attempt);
-    if (attempt.timeSec < LEAD_IN_SEC || power < MIN_SUSTAIN_RATIO * attempt.power) return;
+    if (attempt.timeSec < LEAD_IN_SEC) return;
     const mark = judgeAttempt(attempt, getStepPitches(steps[marks.length], instrument));
-    const isFaint = !attempt.isDistinct || power < MIN_POWER_RATIO * lastPower;
+    const isFaint = !attempt.isDistinct || attempt.newPower < MIN_POWER_RATIO * lastPower;
     if (mark.kind === "missed" && isFaint) return;
     marks.push(mark);
-    lastPower = power;
+    lastPower = attempt.newPower;
   }
 
   return {
