@@ -5,8 +5,9 @@ import { getNote, moveBeatsByStrings, moveNoteToString } from "@/lib/score/edits
 import { EditRejectedError } from "@/lib/score/edits/rejection";
 import { transposeBeats } from "@/lib/score/edits/transpose";
 import { getBeat, mapSharing, mergeFields } from "@/lib/score/edits/voices";
-import { getBendSemitones, getTrackInstrument } from "@/lib/score/pitches";
-import { type Beat, DURATIONS, type Note, type Tuplet } from "@/lib/score/types";
+import { isLegatoTechnique } from "@/lib/score/noteLinks";
+import { getBendSemitones, getTrackInstrument, WHOLE_STEP_SEMITONES } from "@/lib/score/pitches";
+import { type Beat, DURATIONS, type Note, TRIPLET } from "@/lib/score/types";
 import { fillSlot } from "./entry";
 import { type CommandResult, type EditSession, getTargetRange, type Rhythm } from "./session";
 
@@ -22,9 +23,6 @@ const NOTE_MARKS = [
 ] as const;
 type NoteMark = (typeof NOTE_MARKS)[number];
 
-const WHOLE_STEP_SEMITONES = 2;
-const TRIPLET: Tuplet = { actual: 3, normal: 2 };
-
 type Target = Pick<EditSession, "score" | "cursor" | "anchor">;
 
 /** Lists the selected notes, else the cursor's note, else all the notes of its beat. */
@@ -34,13 +32,9 @@ export function listTargetNotes(target: Target): Note[] {
   return listBeats(target.score, getTargetRange(target)).flatMap((beat) => beat.notes);
 }
 
-function isLegatoMark(mark: string | undefined): mark is "hammer" | "pull" | "slide" {
-  return mark === "hammer" || mark === "pull" || mark === "slide";
-}
-
 function hasMark(note: Note, mark: NoteMark): boolean {
   if (mark === "bend") return getBendSemitones(note) > 0;
-  return isLegatoMark(mark) ? note.technique === mark : note[mark] === true;
+  return isLegatoTechnique(mark) ? note.technique === mark : note[mark] === true;
 }
 
 export function isNoteMark(name: string): name is NoteMark {
@@ -75,14 +69,14 @@ export function setBend(session: EditSession, semitones: number): CommandResult 
   const bendTechnique = semitones > 0 ? "bend" : undefined;
   return updateTargetNotes(session, ({ technique }) => ({
     bendSemitones: semitones > 0 ? semitones : undefined,
-    technique: isLegatoMark(technique) ? technique : bendTechnique,
+    technique: isLegatoTechnique(technique) ? technique : bendTechnique,
   }));
 }
 
 export function toggleMark(session: EditSession, mark: NoteMark): CommandResult {
   const isActive = isMarkActive(session, mark);
   if (mark === "bend") return setBend(session, isActive ? 0 : WHOLE_STEP_SEMITONES);
-  if (!isLegatoMark(mark)) {
+  if (!isLegatoTechnique(mark)) {
     return updateTargetNotes(session, () => ({ [mark]: isActive ? undefined : true }));
   }
   return updateTargetNotes(session, (note) => ({

@@ -1,4 +1,5 @@
 import { TICKS_PER_QUARTER } from "@/lib/score/time";
+import { MAX_MEASURE_COUNT, MAX_TRACK_COUNT } from "@/lib/score/types";
 import { UnreadableFileError, type UnreadableReason } from "./errors";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
@@ -8,8 +9,6 @@ export const MAX_SCORE_FILE_MEGABYTES = 64;
 export const MAX_MIDI_FILE_MEGABYTES = 2;
 export const MAX_BACKUP_FILE_MEGABYTES = 1024;
 
-const MAX_MEASURE_COUNT = 5000;
-const MAX_TRACK_COUNT = 64;
 const MAX_QUARTER_NOTE_COUNT = 40_000;
 
 function assertAtMost(value: number, limit: number, reason: UnreadableReason): void {

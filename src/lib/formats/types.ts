@@ -25,6 +25,10 @@ export interface ImportReport {
   notationOnlyNoteCount: number;
   /** D.C., D.S. and coda jumps, which a score cannot hold. */
   omittedJumpCount: number;
+  /** Notes whose lyrics were left out. */
+  omittedLyricCount: number;
+  /** Dynamics, rehearsal marks and text directions. */
+  omittedMarkingCount: number;
   /** Titles and track names with bytes that are invalid in the file's text encoding. */
   garbledNameCount: number;
 }

@@ -1,8 +1,8 @@
 import { clampToRange, computePercentile } from "@/lib/common/math";
 import { getBeatTicks, TICKS_PER_QUARTER } from "@/lib/score/time";
-import type { Duration, Tuplet } from "@/lib/score/types";
+import { type Duration, TRIPLET, type Tuplet } from "@/lib/score/types";
 import { getPulseTicks } from "./bars";
-import { QUINTUPLET, SEPTUPLET, TRIPLET } from "./noteValues";
+import { QUINTUPLET, SEPTUPLET } from "./noteValues";
 import type { BarSpan, Grid, GridCell, TickSpan, TimedChord, TimedNote } from "./types";
 
 /** Covers the rounding of a file that has 480 ticks to a quarter note. */

@@ -1,8 +1,8 @@
+import { createTiedNote } from "@/lib/score/noteLinks";
 import { getBeatTicks, TICKS_PER_WHOLE } from "@/lib/score/time";
-import { DURATIONS, type Note, type Tuplet } from "@/lib/score/types";
+import { DURATIONS, type Note, TRIPLET, type Tuplet } from "@/lib/score/types";
 import type { NoteValue } from "./types";
 
-export const TRIPLET: Tuplet = { actual: 3, normal: 2 };
 export const QUINTUPLET: Tuplet = { actual: 5, normal: 4 };
 export const SEPTUPLET: Tuplet = { actual: 7, normal: 4 };
 
@@ -42,12 +42,5 @@ export function inferTuplet(ticks: number): Tuplet | undefined {
 
 /** Returns the notes that continue `notes` in the next beat. Drums and dead notes do not ring on. */
 export function createTiedNotes(notes: readonly Note[]): Note[] {
-  return notes
-    .filter((note) => note.drumPitch === undefined && !note.dead)
-    .map(({ string, fret, harmonic }) => ({
-      string,
-      fret,
-      tieFromPrev: true,
-      ...(harmonic && { harmonic }),
-    }));
+  return notes.filter((note) => note.drumPitch === undefined && !note.dead).map(createTiedNote);
 }

@@ -2,9 +2,13 @@ import { getPitchAt, type Instrument } from "@/lib/instrument/geometry";
 import { findTuning, getOpenPitches, type Tuning } from "@/lib/instrument/tuning";
 import type { Note, Score, Track } from "./types";
 
-const WHOLE_STEP_SEMITONES = 2;
+export const WHOLE_STEP_SEMITONES = 2;
 
-/** The one answer to "what are this track's strings". `tunings` includes the custom ones. */
+export function followsScoreTuning(track: Track): boolean {
+  return track.instrument !== "drums" && !track.openPitches;
+}
+
+/** Returns the open pitches and capo of `track`. `tunings` includes the custom ones. */
 export function getTrackInstrument(
   score: Pick<Score, "tuningId">,
   track: Pick<Track, "openPitches" | "capo">,

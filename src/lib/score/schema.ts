@@ -6,7 +6,11 @@ import {
   type Bar,
   type Beat,
   DURATIONS,
+  MAX_BEND_SEMITONES,
+  MAX_REPEAT_COUNT,
   MAX_TEMPO,
+  MAX_TUPLET_TERM,
+  MIN_REPEAT_COUNT,
   MIN_TEMPO,
   type Note,
   type Score,
@@ -27,7 +31,7 @@ const noteSchema: z.ZodType<Note> = z.object({
   technique: z.enum(TECHNIQUES).optional(),
   tieFromPrev: z.boolean().default(false),
   drumPitch: pitchSchema.optional(),
-  bendSemitones: z.number().positive().max(12).optional(),
+  bendSemitones: z.number().positive().max(MAX_BEND_SEMITONES).optional(),
   dead: flagSchema,
   palmMute: flagSchema,
   vibrato: flagSchema,
@@ -39,7 +43,12 @@ export const beatSchema: z.ZodType<Beat> = z.object({
   dotted: z.boolean().default(false),
   notes: z.array(noteSchema),
   chordName: z.string().optional(),
-  tuplet: z.object({ actual: z.int().min(2).max(64), normal: z.int().min(1).max(64) }).optional(),
+  tuplet: z
+    .object({
+      actual: z.int().min(2).max(MAX_TUPLET_TERM),
+      normal: z.int().min(1).max(MAX_TUPLET_TERM),
+    })
+    .optional(),
   grace: flagSchema,
 });
 
@@ -47,8 +56,8 @@ const barSchema: z.ZodType<Bar> = z.object({
   tempo: tempoSchema.optional(),
   key: z.object({ fifths: z.int().min(-7).max(7), mode: z.enum(["major", "minor"]) }).optional(),
   repeatStart: flagSchema,
-  repeatCount: z.int().min(2).max(99).optional(),
-  endings: z.array(z.int().min(1).max(99)).optional(),
+  repeatCount: z.int().min(MIN_REPEAT_COUNT).max(MAX_REPEAT_COUNT).optional(),
+  endings: z.array(z.int().min(1).max(MAX_REPEAT_COUNT)).optional(),
   pickup: flagSchema,
 });
 

@@ -12,6 +12,12 @@ export type TrackInstrument = (typeof TRACK_INSTRUMENTS)[number];
 
 export const MIN_TEMPO = 20;
 export const MAX_TEMPO = 400;
+export const MAX_MEASURE_COUNT = 5000;
+export const MAX_TRACK_COUNT = 64;
+export const MAX_BEND_SEMITONES = 12;
+export const MAX_TUPLET_TERM = 64;
+export const MIN_REPEAT_COUNT = 2;
+export const MAX_REPEAT_COUNT = 99;
 
 export interface Note {
   /** String 1 is the highest. A drum note has string 0. */
@@ -37,6 +43,8 @@ export interface Tuplet {
   actual: number;
   normal: number;
 }
+
+export const TRIPLET: Tuplet = { actual: 3, normal: 2 };
 
 export interface Beat {
   duration: Duration;

@@ -3,7 +3,7 @@ import { createSafeFileName } from "@/lib/formats/fileName";
 import type { ScoreFormatId } from "@/lib/formats/types";
 import type { Job } from "@/lib/jobs/job";
 import type { ExportFile } from "@/services/files/types";
-import { readScore } from "@/store/library/thunks";
+import { readExistingScore } from "@/store/library/thunks";
 import { selectTunings } from "@/store/tunings/selectors";
 import type { AppThunk } from "@/store/types";
 
@@ -14,8 +14,7 @@ export function createScoreFile(
   job: Job,
 ): AppThunk<Promise<ExportFile & { bytes: Uint8Array }>> {
   return async (dispatch, getState) => {
-    const score = await dispatch(readScore(scoreId));
-    if (!score) throw new Error(`No score has scoreId "${scoreId}"`);
+    const score = await dispatch(readExistingScore(scoreId));
     const { writeScore, extension, mimeType } = SCORE_FORMATS[formatId];
     const { guitarSound } = getState().settings;
     const bytes = await writeScore(score, { tunings: selectTunings(getState()), guitarSound, job });

@@ -2,23 +2,14 @@ import { createId } from "@/lib/common/createId";
 import { createUniqueName } from "@/lib/common/createUniqueName";
 import { isBassTuning } from "@/lib/instrument/tuning";
 import { createScore } from "@/lib/score/create";
-import type { Score } from "@/lib/score/types";
 import { track } from "@/store/analytics/track";
 import { selectDefaultTuning } from "@/store/tunings/selectors";
 import type { AppThunk, RootState } from "@/store/types";
-import { readScore, replaceScore, saveScore } from "./thunks";
+import { readExistingScore, replaceScore, saveScore } from "./thunks";
 
 export function createUniqueTitle(state: RootState, title: string): string {
   const usedTitles = Object.values(state.library.entriesById).map((entry) => entry.title);
   return createUniqueName(title, usedTitles);
-}
-
-function readExistingScore(scoreId: string): AppThunk<Promise<Score>> {
-  return async (dispatch) => {
-    const score = await dispatch(readScore(scoreId));
-    if (!score) throw new Error(`No score has scoreId "${scoreId}"`);
-    return score;
-  };
 }
 
 /** Adds an empty score in the default tuning, and returns its id. */

@@ -33,6 +33,15 @@ export function readScore(scoreId: string): AppThunk<Promise<Score | null>> {
   };
 }
 
+/** Like `readScore`, but also rejects if there is no such score. */
+export function readExistingScore(scoreId: string): AppThunk<Promise<Score>> {
+  return async (dispatch) => {
+    const score = await dispatch(readScore(scoreId));
+    if (!score) throw new Error(`No score has scoreId "${scoreId}"`);
+    return score;
+  };
+}
+
 /**
  * Adds `score` to the library or replaces it there. Resolves to whether it reached storage; if
  * not, the error is shown, and the score stays in memory and is retried.

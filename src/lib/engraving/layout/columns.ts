@@ -1,5 +1,6 @@
 // Horizontal spacing within a measure, shared by the notation and the tab.
 import { computeSum } from "@/lib/common/math";
+import { isLegatoTechnique } from "@/lib/score/noteLinks";
 import { getBendSemitones } from "@/lib/score/pitches";
 import { TICKS_PER_QUARTER } from "@/lib/score/time";
 import type { Note } from "@/lib/score/types";
@@ -14,7 +15,7 @@ import {
 import { getBeamCount } from "./rhythmGroups";
 import type { Column, StaffStyle, WrittenBeat, WrittenVoice } from "./types";
 
-/** The room that a column needs on each side of its centre. */
+/** The width that a column needs on each side of its centre. */
 interface Margins {
   left: number;
   right: number;
@@ -34,7 +35,7 @@ const GRACE_TICK_FRACTION = 0.001;
 
 /** Returns whether a tie, slur or slide leads into `note`. */
 export function hasConnector({ tieFromPrev, technique }: Note): boolean {
-  return tieFromPrev || technique === "hammer" || technique === "pull" || technique === "slide";
+  return tieFromPrev || isLegatoTechnique(technique);
 }
 
 export function getColumnChordName(column: Column): string | undefined {

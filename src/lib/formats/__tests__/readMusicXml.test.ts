@@ -72,7 +72,7 @@ describe("containers and encodings", () => {
 });
 
 describe("strings and pitches", () => {
-  test("string and fret outrank the written pitch", async () => {
+  test("string and fret override the written pitch", async () => {
     const { notes } = await importMeasures(
       buildTabAttributes() + buildNote("C5", 4, buildPosition(4, 7)),
     );
@@ -247,5 +247,26 @@ describe("rhythm and form", () => {
   test("a da capo is reported as left out", async () => {
     const { report } = await importMeasures(`${TAB_MEASURE}<sound dacapo="yes"/>`);
     expect(report.omittedJumpCount).toBe(1);
+  });
+});
+
+describe("content that a score cannot hold", () => {
+  const buildDirection = (content) =>
+    `<direction><direction-type>${content}</direction-type></direction>`;
+
+  test("notes with lyrics are counted", async () => {
+    const sungNote = buildNote("E4", 2, "<lyric><text>la</text></lyric>");
+    const { report } = await importMeasures(sungNote + buildNote("E4", 2), sungNote);
+    expect(report.omittedLyricCount).toBe(2);
+  });
+
+  test.each([
+    ["<dynamics><mf/></dynamics>", 1],
+    ["<rehearsal>Chorus</rehearsal>", 1],
+    ["<words>let ring</words>", 1],
+    ["<words>D.C. al Fine</words>", 0],
+  ])("the direction %s adds %d to the marking count", async (content, expected) => {
+    const { report } = await importMeasures(buildDirection(content) + TAB_MEASURE);
+    expect(report.omittedMarkingCount).toBe(expected);
   });
 });

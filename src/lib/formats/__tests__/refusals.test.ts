@@ -1,6 +1,7 @@
 import { exportBytes, importContent, zipFiles } from "@test/formats/importHelpers";
 import { buildMusicXml, buildNote, buildPosition } from "@test/formats/musicXmlBuilders";
 import { scoreArbitrary } from "@test/scoreArbitrary";
+import { buildScore } from "@test/scoreBuilders";
 import fc from "fast-check";
 import { createJob, JobCancelledError } from "@/lib/jobs/job";
 import { UnreadableFileError } from "../errors";
@@ -51,6 +52,16 @@ test.each([
     "a note of a million beats",
     "tooLong",
     () => buildMusicXml([{ measures: [buildNote("E4", 1e6)] }]),
+  ],
+  [
+    "a package of 5,001 measures",
+    "tooManyMeasures",
+    () => exportBytes(buildScore(Array.from({ length: 5001 }, () => [])), "package"),
+  ],
+  [
+    "a package whose tuning has fewer strings than its track",
+    "malformedContent",
+    () => exportBytes(buildScore(undefined, { tuningId: "bass" }), "package"),
   ],
   ["a 65 MB file", "fileTooLarge", () => Buffer.alloc(65 * 2 ** 20)],
   ["a zip that holds 100 MB", "unzippedTooLarge", createOversizedZip],

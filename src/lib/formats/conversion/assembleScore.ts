@@ -49,6 +49,8 @@ export function createImportReport(): ImportReport {
     omittedNoteCount: 0,
     notationOnlyNoteCount: 0,
     omittedJumpCount: 0,
+    omittedLyricCount: 0,
+    omittedMarkingCount: 0,
     garbledNameCount: 0,
   };
 }

@@ -1,6 +1,7 @@
 import type { MidiControllerEvent } from "midi-file";
 import type { TimedNote } from "@/lib/quantiser/types";
 import { TICKS_PER_QUARTER } from "@/lib/score/time";
+import { MAX_BEND_SEMITONES } from "@/lib/score/types";
 import { NO_STRING, type SourceNote } from "../conversion/assignStrings";
 import { DRUM_CHANNEL } from "../conversion/generalMidi";
 import { UnreadableFileError } from "../errors";
@@ -11,7 +12,6 @@ const MAX_DATA_VALUE = 127;
 const DEFAULT_BEND_RANGE_SEMITONES = 2;
 /** Less than a quarter tone is vibrato. */
 const MIN_BEND_SEMITONES = 0.45;
-const MAX_BEND_SEMITONES = 12;
 
 type PlayedNote = TimedNote & SourceNote;
 

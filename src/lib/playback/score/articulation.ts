@@ -1,4 +1,5 @@
 import type { PitchCurvePoint, PlayOptions } from "@/lib/playback/audioOutput";
+import { isLegatoTechnique } from "@/lib/score/noteLinks";
 import { getBendSemitones } from "@/lib/score/pitches";
 import type { TimedNote } from "./timedNotes";
 
@@ -61,7 +62,7 @@ function createPitchCurve(timedNote: ArticulatedNote): PitchCurvePoint[] | undef
 export function getArticulation(timedNote: ArticulatedNote): PlayOptions & { gain: number } {
   const { note, durationSec } = timedNote;
   if (note.dead) return DEAD_NOTE;
-  const legato = ["hammer", "pull", "slide"].includes(note.technique ?? "none");
+  const legato = isLegatoTechnique(note.technique);
   return {
     legato,
     pitchCurve: createPitchCurve(timedNote),

@@ -4,16 +4,12 @@ import {
   isBassTuning,
   type Tuning,
 } from "@/lib/instrument/tuning";
-import { getTrackInstrument } from "@/lib/score/pitches";
-import type { Note, Score, Track } from "@/lib/score/types";
+import { followsScoreTuning, getTrackInstrument } from "@/lib/score/pitches";
+import type { Note, Score } from "@/lib/score/types";
 import { type LossyEdit, mapMeasureNotes, repitchMeasures } from "./repitch";
 import { mergeFields, updateTrack } from "./voices";
 
 export type RetuneMode = "keepFrets" | "keepPitches";
-
-function followsScoreTuning(track: Track): boolean {
-  return track.instrument !== "drums" && !track.openPitches;
-}
 
 /**
  * Moves a score to `tuning` at the same pitches. A track whose notes do not all fit keeps its
@@ -38,7 +34,7 @@ function keepNotesOnStrings(notes: Note[], stringCount: number): Note[] {
   return keptNotes.length === notes.length ? notes : keptNotes;
 }
 
-/** The score's tuning follows a track unless another track depends on it or has a better claim. */
+/** False if another track uses the score's tuning, or if a bass tuning would replace a guitar's. */
 function ownsScoreTuning(score: Score, trackIndex: number, tuning: Tuning): boolean {
   const otherTracks = score.tracks.filter((_, index) => index !== trackIndex);
   const hasOtherGuitar = otherTracks.some((track) => track.instrument === "guitar");

@@ -11,15 +11,13 @@ import { createRange } from "@/lib/common/math";
 import { moveByMeasures } from "@/lib/editor/cursor";
 import { insertMeasure } from "@/lib/editor/structure";
 import { updateBar } from "@/lib/score/edits/measures";
-import type { Bar } from "@/lib/score/types";
+import { type Bar, MAX_REPEAT_COUNT, MIN_REPEAT_COUNT } from "@/lib/score/types";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppSelector } from "@/store/hooks";
 import { StepperRow } from "@/components/ui/StepperRow";
 import { useRunCommand } from "../useRunCommand";
 import { SignatureSettings } from "./SignatureSettings";
 
-const MIN_REPEAT_COUNT = 2;
-const MAX_REPEAT_COUNT = 99;
 const MIN_OFFERED_ENDING_COUNT = 4;
 
 interface BarSettingsProps {

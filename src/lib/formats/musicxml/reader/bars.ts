@@ -9,7 +9,14 @@ import type { WrittenBar } from "./types";
 export const ROUNDING_TOLERANCE_TICKS = SHORTEST_VALUE_TICKS / 2;
 
 export function createWrittenBar(): WrittenBar {
-  return { bar: {}, contentTicks: 0, measureRestTicks: 0, hasJump: false };
+  return {
+    bar: {},
+    contentTicks: 0,
+    measureRestTicks: 0,
+    hasJump: false,
+    lyricCount: 0,
+    markingCount: 0,
+  };
 }
 
 /** A bar lasts as long as its longest voice, whatever its time signature says. */

@@ -1,10 +1,11 @@
 import { clampToRange, createRange } from "@/lib/common/math";
 import { getBeatTicks, TICKS_PER_QUARTER } from "@/lib/score/time";
+import { MAX_REPEAT_COUNT, MIN_REPEAT_COUNT } from "@/lib/score/types";
 import { findChild, getChildText, listChildren, parseNumber, type XmlElement } from "../xml";
 import { DURATION_BY_NOTE_TYPE } from "./note";
 import type { Part, WrittenBar } from "./types";
 
-const MAX_PASS_COUNT = 99;
+const MARKING_NAMES = new Set(["words", "rehearsal", "dynamics", "wedge"]);
 const JUMP_WORDS_PATTERN = /^(D\. ?[CS]\.|da capo|dal segno)/i;
 
 /** Returns quarter notes per minute, or undefined for a mark that gives no number. */
@@ -36,7 +37,11 @@ export function readDirection(direction: XmlElement, writtenBar: WrittenBar, tic
     if (!sound?.attributes.tempo) {
       addTempo(writtenBar, readMetronome(findChild(directionType, "metronome")), tick);
     }
-    writtenBar.hasJump ||= JUMP_WORDS_PATTERN.test(getChildText(directionType, "words"));
+    if (JUMP_WORDS_PATTERN.test(getChildText(directionType, "words"))) {
+      writtenBar.hasJump = true;
+    } else if (directionType.children.some(({ name }) => MARKING_NAMES.has(name))) {
+      writtenBar.markingCount++;
+    }
   }
 }
 
@@ -53,7 +58,7 @@ export function readBarline(barline: XmlElement, part: Part, writtenBar: Written
   for (const { attributes } of listChildren(barline, "repeat")) {
     if (attributes.direction === "backward") {
       const passCount = parseNumber(attributes.times ?? "", "times") ?? 2;
-      bar.repeatCount ??= clampToRange(Math.round(passCount), 2, MAX_PASS_COUNT);
+      bar.repeatCount ??= clampToRange(Math.round(passCount), MIN_REPEAT_COUNT, MAX_REPEAT_COUNT);
     } else if (barline.attributes.location === "right") {
       writtenBar.isBeforeRepeatStart = true;
     } else {

@@ -45,6 +45,7 @@ function addNote(element: XmlElement, cursor: MeasureCursor): void {
   const { written, ticks, value } = noteElement;
   const staff = getOrCreateStaff(part, noteElement.staffNumber);
   if (written) registerNote(written, staff);
+  if (noteElement.hasLyric) writtenBar.lyricCount++;
 
   const isChordMember = noteElement.isChordMember && lastEvent !== null;
   if (isChordMember && staff === cursor.lastStaff) {

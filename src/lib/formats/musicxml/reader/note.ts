@@ -1,6 +1,6 @@
 import type { NoteValue } from "@/lib/quantiser/types";
 import { getBeatTicks, TICKS_PER_QUARTER } from "@/lib/score/time";
-import { type Duration, DURATIONS, type Tuplet } from "@/lib/score/types";
+import { type Duration, DURATIONS, MAX_TUPLET_TERM, type Tuplet } from "@/lib/score/types";
 import { NO_STRING } from "../../conversion/assignStrings";
 import { NOTE_TYPE_BY_DURATION } from "../vocabulary";
 import { getChildNumber, getNumber, getText, INSTRUCTION_NAME, type XmlElement } from "../xml";
@@ -11,7 +11,6 @@ import type { Part, WrittenNote } from "./types";
 
 /** The `fret` of a note for which the file gives none. */
 const NO_FRET = -1;
-const MAX_TUPLET_TERM = 64;
 /** A duration this close to the written value is that value, rounded to the file's divisions. */
 const DURATION_TOLERANCE = 0.05;
 const DEFAULT_GRACE_VALUE: NoteValue = { duration: 8, dotted: false };
@@ -30,6 +29,7 @@ export interface NoteElement {
   staffNumber: number;
   isChordMember: boolean;
   isMeasureRest: boolean;
+  hasLyric: boolean;
 }
 
 /** The children of a `<note>` that occur at most once, by name. */
@@ -103,6 +103,7 @@ export function readNote(element: XmlElement, part: Part): NoteElement {
     staffNumber,
     isChordMember: fields.chord !== undefined,
     isMeasureRest: fields.rest?.attributes.measure === "yes",
+    hasLyric: fields.lyric !== undefined,
   };
   readLength(fields, part, noteElement);
   return noteElement;

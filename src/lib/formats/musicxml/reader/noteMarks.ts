@@ -1,5 +1,5 @@
 import { clampToRange } from "@/lib/common/math";
-import type { Note } from "@/lib/score/types";
+import { MAX_BEND_SEMITONES, type Note } from "@/lib/score/types";
 import {
   findChild,
   getChildNumber,
@@ -9,8 +9,6 @@ import {
   type XmlElement,
 } from "../xml";
 import type { WrittenNote } from "./types";
-
-const MAX_BEND_SEMITONES = 12;
 
 /** A bend and its release are separate elements; the note keeps the widest. */
 function readBend(bend: XmlElement, note: Note): void {

@@ -42,7 +42,11 @@ export async function readMusicXml(
 
   const report = createImportReport();
   report.notationOnlyNoteCount = notationOnlyCount;
-  report.omittedJumpCount = writtenBars.filter((writtenBar) => writtenBar.hasJump).length;
+  for (const { hasJump, lyricCount, markingCount } of writtenBars) {
+    if (hasJump) report.omittedJumpCount++;
+    report.omittedLyricCount += lyricCount;
+    report.omittedMarkingCount += markingCount;
+  }
 
   const trackJob = createSubJob(context.job, PARSE_PROGRESS_FRACTION, 1);
   const tracks: TrackDraft[] = [];

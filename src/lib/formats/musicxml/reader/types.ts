@@ -75,6 +75,9 @@ export interface WrittenBar {
   contentTicks: number;
   measureRestTicks: number;
   hasJump: boolean;
+  /** The number of notes with a lyric, and of dynamics and text directions. */
+  lyricCount: number;
+  markingCount: number;
   /** Whether the file marks the bar as one that is not counted, as a pickup is. */
   isImplicit?: boolean;
   /** Whether `bar.key` comes from a pitched part. Drum parts often state C in any key. */
