@@ -1,7 +1,12 @@
 import type { Instrument } from "@/lib/instrument/geometry";
 import type { Tuning } from "@/lib/instrument/tuning";
 import { insertBeat, listBeats } from "@/lib/score/edits/beats";
-import { extendScore, hasNotes, insertMeasures } from "@/lib/score/edits/measures";
+import {
+  extendScore,
+  hasNotesOrChordNames,
+  insertMeasures,
+  setTimeSignatures,
+} from "@/lib/score/edits/measures";
 import { EditRejectedError } from "@/lib/score/edits/rejection";
 import { repitchMeasures } from "@/lib/score/edits/repitch";
 import { getVoice, mergeFields, replaceMeasures } from "@/lib/score/edits/voices";
@@ -14,12 +19,12 @@ import { type CommandResult, type EditSession, getTargetRange } from "./session"
 export interface Clip {
   /** The strings that the notes were written for; null for drums. */
   instrument: Instrument | null;
-  /** Whole measures keep their bar lines and both voices. Loose beats are held in one measure. */
+  /** Whole measures keep their bar lines and both voices. Any other selection is held as one measure. */
   isWholeMeasures: boolean;
   measures: Measure[];
 }
 
-/** What pasting whole measures does where the track already has notes. */
+/** What pasting whole measures does where the track already has notes or chord names. */
 export type PasteMode = "replace" | "insert";
 
 function getCursorInstrument(session: EditSession, tunings: readonly Tuning[]): Instrument | null {
@@ -48,7 +53,7 @@ export function createClip(session: EditSession, tunings: readonly Tuning[]): Cl
   const measures = isWholeMeasures
     ? listTargetMeasures(session)
     : [{ index: 0, timeSig: session.score.timeSig, beats }];
-  if (beats.length === 0 && !hasNotes(measures)) return null;
+  if (beats.length === 0 && !hasNotesOrChordNames(measures)) return null;
   return { instrument, isWholeMeasures, measures };
 }
 
@@ -66,6 +71,22 @@ function fillMeasures(
   return replaceMeasures(extendedScore, trackIndex, firstMeasureIndex, replacements);
 }
 
+/** Copies each time signature too, unless another track has music in that bar. */
+function copyMeasures(
+  score: Score,
+  trackIndex: number,
+  firstMeasureIndex: number,
+  measures: readonly Measure[],
+): Score {
+  const filledScore = fillMeasures(score, trackIndex, firstMeasureIndex, measures);
+  const otherTracks = filledScore.tracks.filter((track) => track.order !== trackIndex);
+  const timeSigs = measures.map(({ timeSig }, offset) => {
+    const otherMeasures = otherTracks.map((track) => track.measures[firstMeasureIndex + offset]);
+    return hasNotesOrChordNames(otherMeasures) ? otherMeasures[0].timeSig : timeSig;
+  });
+  return setTimeSignatures(filledScore, firstMeasureIndex, timeSigs);
+}
+
 /** Removes exactly what `createClip` takes. */
 export function removeClipSource(session: EditSession): CommandResult {
   if (!targetsWholeMeasures(session)) return deleteTargetBeats(session);
@@ -79,15 +100,15 @@ export function removeClipSource(session: EditSession): CommandResult {
   };
 }
 
-function hasNotesFrom(session: EditSession, firstMeasureIndex: number, count: number): boolean {
+function hasMusicFrom(session: EditSession, firstMeasureIndex: number, count: number): boolean {
   const { measures } = session.score.tracks[session.cursor.trackIndex];
-  return hasNotes(measures.slice(firstMeasureIndex, firstMeasureIndex + count));
+  return hasNotesOrChordNames(measures.slice(firstMeasureIndex, firstMeasureIndex + count));
 }
 
 /** Returns whether the user has to choose a PasteMode. */
-export function wouldPasteOverNotes(session: EditSession, clip: Clip): boolean {
+export function wouldPasteOverMusic(session: EditSession, clip: Clip): boolean {
   const { measureIndex } = getTargetRange(session).start;
-  return clip.isWholeMeasures && hasNotesFrom(session, measureIndex, clip.measures.length);
+  return clip.isWholeMeasures && hasMusicFrom(session, measureIndex, clip.measures.length);
 }
 
 /** Inserts `beats` at the cursor. They flow into the next measure once a measure is full. */
@@ -106,7 +127,7 @@ function pasteMeasures(session: EditSession, measures: Measure[], mode: PasteMod
       ? insertMeasures(session.score, measureIndex, measures.length)
       : session.score;
   const cursor = { ...session.cursor, measureIndex: measureIndex + measures.length, beatIndex: 0 };
-  const filledScore = fillMeasures(score, trackIndex, measureIndex, measures);
+  const filledScore = copyMeasures(score, trackIndex, measureIndex, measures);
   const isPastEnd = cursor.measureIndex === filledScore.bars.length;
   return { score: filledScore, cursor: { ...cursor, beatIndex: isPastEnd ? Infinity : 0 } };
 }
@@ -135,10 +156,10 @@ export function duplicateMeasures(session: EditSession): CommandResult {
   const { cursor } = session;
   const measures = listTargetMeasures(session);
   const firstCopyIndex = getTargetRange(session).end.measureIndex + 1;
-  const spacedScore = hasNotesFrom(session, firstCopyIndex, measures.length)
+  const spacedScore = hasMusicFrom(session, firstCopyIndex, measures.length)
     ? insertMeasures(session.score, firstCopyIndex, measures.length)
     : session.score;
-  const score = fillMeasures(spacedScore, cursor.trackIndex, firstCopyIndex, measures);
+  const score = copyMeasures(spacedScore, cursor.trackIndex, firstCopyIndex, measures);
   const lastCopyIndex = firstCopyIndex + measures.length - 1;
   const selection = selectMeasures({ score, cursor }, firstCopyIndex, lastCopyIndex);
   return { ...selection, score, isSelecting: false };

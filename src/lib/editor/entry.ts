@@ -14,6 +14,7 @@ import {
 } from "@/lib/score/edits/notes";
 import { EditRejectedError } from "@/lib/score/edits/rejection";
 import { getBeat, getPreviousAddress, getVoice } from "@/lib/score/edits/voices";
+import { createTiedNote } from "@/lib/score/noteLinks";
 import type { Note, Score } from "@/lib/score/types";
 import { advanceCursor, moveLeft } from "./cursor";
 import { type CommandResult, type EditSession, getTargetRange } from "./session";
@@ -23,12 +24,6 @@ const TWO_DIGIT_TIMEOUT_MS = 1500;
 /** Returns the score with a beat at the cursor: an empty slot gets a rest of the current rhythm. */
 export function fillSlot({ score, cursor, rhythm }: EditSession): Score {
   return getBeat(score, cursor) ? score : insertBeat(score, cursor, { ...rhythm, notes: [] });
-}
-
-/** Leaves a beat that has just been written; otherwise the cursor stays where the user put it. */
-function leaveWrittenBeat(session: EditSession): EditSession {
-  const { score, cursor, hasWritten } = session;
-  return hasWritten ? { ...session, ...advanceCursor(score, cursor) } : session;
 }
 
 function finishWriting({ cursor }: EditSession, score: Score): CommandResult {
@@ -62,7 +57,9 @@ export function togglePosition(session: EditSession, position: FretPosition): Co
 
 /** Chooses the string for the next note, so that any note of a riff takes two taps. */
 export function chooseString(session: EditSession, string: number): CommandResult {
-  const { score, cursor } = leaveWrittenBeat(session);
+  const { score, cursor } = session.hasWritten
+    ? advanceCursor(session.score, session.cursor)
+    : session;
   return { score, cursor: { ...cursor, string }, anchor: null, hasWritten: false };
 }
 
@@ -71,19 +68,25 @@ function writeNotes(session: EditSession, notes: Note[]): CommandResult {
   return finishWriting(session, score);
 }
 
+/** Steps to the next beat or slot. If that beat has notes, inserts a rest before it. */
+function advanceToFreeBeat(session: EditSession): EditSession {
+  const { score, cursor } = advanceCursor(session.score, session.cursor);
+  const isOccupied = Boolean(getBeat(score, cursor)?.notes.length);
+  const rest = { ...session.rhythm, notes: [] };
+  return { ...session, cursor, score: isOccupied ? insertBeat(score, cursor, rest) : score };
+}
+
 export function enterRest(session: EditSession): CommandResult {
-  if (!session.anchor) return writeNotes(leaveWrittenBeat(session), []);
+  if (!session.anchor)
+    return writeNotes(session.hasWritten ? advanceToFreeBeat(session) : session, []);
   const range = getTargetRange(session);
   return { score: updateBeats(session.score, range, (beat) => ({ ...beat, notes: [] })) };
 }
 
 /** Returns a session whose cursor is on a rest or slot: its own, or one after its notes. */
 function findFreeBeat(session: EditSession): EditSession {
-  if (!getBeat(session.score, session.cursor)?.notes.length) return session;
-  const { score, cursor } = advanceCursor(session.score, session.cursor);
-  const isOccupied = Boolean(getBeat(score, cursor)?.notes.length);
-  const rest = { ...session.rhythm, notes: [] };
-  return { ...session, cursor, score: isOccupied ? insertBeat(score, cursor, rest) : score };
+  const hasNotes = Boolean(getBeat(session.score, session.cursor)?.notes.length);
+  return hasNotes ? advanceToFreeBeat(session) : session;
 }
 
 /** Writes a chord at the cursor, or after it if the cursor's beat already has notes. */
@@ -113,12 +116,7 @@ export function enterDrum(session: EditSession, drumPitch: number): CommandResul
   return { score, hasWritten: true, previewNotes };
 }
 
-function createTiedNote({ string, fret, drumPitch, harmonic }: Note): Note {
-  const note = { string, fret, tieFromPrev: true, ...(harmonic && { harmonic }) };
-  return drumPitch === undefined ? note : { ...note, drumPitch };
-}
-
-/** Toggles the tie of the cursor's note. Without a note, carries the previous beat's notes on. */
+/** Toggles the tie of the cursor's note. Without a note, ties the previous beat's notes. */
 export function toggleTie(session: EditSession): CommandResult {
   const { score, cursor } = session;
   const note = getNote(score, cursor);
@@ -146,7 +144,7 @@ export function deleteTargetBeats(session: EditSession): CommandResult {
   return { score: deleteBeats(session.score, range), cursor, anchor: null, hasWritten: false };
 }
 
-/** Also takes back the blank measure that stepping past the end of the score adds. */
+/** Also removes the blank measure that stepping past the end of the score adds. */
 function eraseBeforeSlot(session: EditSession): CommandResult {
   const { score, cursor } = session;
   const lastMeasureIndex = score.bars.length - 1;

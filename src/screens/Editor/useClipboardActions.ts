@@ -6,7 +6,7 @@ import {
   type PasteMode,
   pasteClip,
   removeClipSource,
-  wouldPasteOverNotes,
+  wouldPasteOverMusic,
 } from "@/lib/editor/clipboard";
 import type { EditorCommand } from "@/lib/editor/session";
 import { getEditSession } from "@/store/editor/commands";
@@ -49,7 +49,7 @@ export function useClipboardActions(): Record<"copy" | "cut" | "paste", () => vo
     const session = getEditSession(store.getState());
     const clip = store.getState().editor.clipboard;
     if (!session || !clip) return showToast({ message: t("editor.emptyClipboard"), isError: true });
-    const mode = wouldPasteOverNotes(session, clip) ? await askPasteMode() : "replace";
+    const mode = wouldPasteOverMusic(session, clip) ? await askPasteMode() : "replace";
     if (mode) await runCommand((current, tunings) => pasteClip(current, { clip, mode }, tunings));
   }
 

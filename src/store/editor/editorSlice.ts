@@ -4,6 +4,7 @@ import { type EditSession, INITIAL_RHYTHM } from "@/lib/editor/session";
 import type { Score } from "@/lib/score/types";
 import { librarySlice } from "@/store/library/librarySlice";
 import { resetUserData } from "@/store/persistence/actions";
+import { tuningsSlice } from "@/store/tunings/tuningsSlice";
 
 /** Scores share whatever an edit leaves unchanged, so a step costs little memory. */
 const MAX_UNDO_STEP_COUNT = 1000;
@@ -52,6 +53,14 @@ const initialState: EditorState = {
 /** Reducers work on the plain state: drafting a score and its history would slow every key press. */
 function getPlainState(draft: Draft<EditorState>): EditorState {
   return original(draft) ?? draft;
+}
+
+/** Clears the history if Undo or Redo could return the score to a tuning that it no longer uses. */
+function clearHistoryInTuning(state: EditorState, tuningId: string): EditorState {
+  if (state.score?.tuningId === tuningId) return state;
+  const steps = [...state.undoSteps, ...state.redoSteps];
+  if (!steps.some((step) => step.score.tuningId === tuningId)) return state;
+  return { ...state, undoSteps: [], redoSteps: [], undoGroup: undefined };
 }
 
 export const editorSlice = createSlice({
@@ -124,6 +133,12 @@ export const editorSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(resetUserData, () => initialState)
+      .addCase(tuningsSlice.actions.updateCustomTuning, (draft, { payload: tuning }) =>
+        clearHistoryInTuning(getPlainState(draft), tuning.id),
+      )
+      .addCase(tuningsSlice.actions.removeCustomTuning, (draft, { payload: tuningId }) =>
+        clearHistoryInTuning(getPlainState(draft), tuningId),
+      )
       .addCase(librarySlice.actions.removeLibraryEntry, (state, { payload: scoreId }) =>
         state.score?.id === scoreId ? initialState : state,
       ),

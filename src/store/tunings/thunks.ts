@@ -1,7 +1,6 @@
 import { switchScoreTuning } from "@/lib/score/edits/retune";
 import type { LibraryEntry } from "@/services/storage/scoreRepository";
 import { saveOpenScore } from "@/store/editor/autosave";
-import { setOpenScore } from "@/store/editor/editorSlice";
 import { loadLibrary, readScore, replaceScore } from "@/store/library/thunks";
 import { updateSettings } from "@/store/settings/settingsSlice";
 import type { AppThunk } from "@/store/types";
@@ -18,16 +17,6 @@ export function listScoresInTuning(tuningId: string): AppThunk<Promise<LibraryEn
     return Object.values(getState().library.entriesById)
       .filter((entry) => entry.tuningId === tuningId)
       .sort((left, right) => left.title.localeCompare(right.title));
-  };
-}
-
-/** Reopens the open score if Undo or Redo could bring it back in the tuning. */
-function dropHistoryInTuning(tuningId: string): AppThunk {
-  return (dispatch, getState) => {
-    const { score, undoSteps, redoSteps } = getState().editor;
-    if ([...undoSteps, ...redoSteps].some((step) => step.score.tuningId === tuningId)) {
-      dispatch(setOpenScore(score));
-    }
   };
 }
 
@@ -52,7 +41,6 @@ export function deleteCustomTuning(tuningId: string): AppThunk<Promise<void>> {
       }
     }
 
-    dispatch(dropHistoryInTuning(tuningId));
     if (getState().settings.defaultTuningId === tuningId) {
       dispatch(updateSettings({ defaultTuningId: replacementTuning.id }));
     }

@@ -1,7 +1,8 @@
 import { openEditor } from "@test/editorDriver";
 import { buildBeat, buildScore } from "@test/scoreBuilders";
 import { BUILT_IN_TUNINGS } from "@/lib/instrument/tuning";
-import { createClip, pasteClip, removeClipSource, wouldPasteOverNotes } from "../clipboard";
+import { setTimeSignatures } from "@/lib/score/edits/measures";
+import { createClip, pasteClip, removeClipSource, wouldPasteOverMusic } from "../clipboard";
 import { appendTrack } from "../structure";
 
 jest.useFakeTimers();
@@ -44,7 +45,6 @@ test.each([
   const editor = await openEditor(buildWholeNotes([3, 5]));
   const clip = copyTarget(editor);
   editor.pressKeys("nextMeasure");
-  expect(wouldPasteOverNotes(editor.getSession(), clip)).toBe(true);
   pasteInto(editor, clip, mode);
   expect(editor.getTab()).toEqual(expected);
 });
@@ -65,7 +65,7 @@ test("cutting without a selection empties the cursor's measure", async () => {
   expect(editor.getTab()).toEqual(["", "6:5"]);
 });
 
-test("duplicating fills empty measures first, and then makes room", async () => {
+test("duplicating fills empty measures first, and then inserts measures", async () => {
   const editor = await openEditor(buildWholeNotes([3, null, 5]));
   editor.pressKeys("duplicate", "duplicate");
   expect(editor.getTab()).toEqual(["6:3", "6:3", "6:3", "6:5"]);
@@ -75,4 +75,49 @@ test("the duplicate is selected, ready to transpose", async () => {
   const editor = await openEditor();
   editor.pressKeys(3, "moveRight", 5, "duplicate", "transposeUp");
   expect(editor.getTab()).toEqual(["6:3 6:5", "6:4 6:6"]);
+});
+
+test.each([
+  ["a note", buildBeat(1, [[6, 5]]), true],
+  ["a chord name", buildBeat(1, [], { chordName: "Am" }), true],
+  ["a rest", buildBeat(1), false],
+])("pasting over %s is detected only if it is music", async (_name, beat, expected) => {
+  const clip = copyTarget(await openEditor(buildWholeNotes([3])));
+  const editor = await openEditor(buildScore([[beat]]));
+  expect(wouldPasteOverMusic(editor.getSession(), clip)).toBe(expected);
+});
+
+test("duplicating does not overwrite a measure that has only a chord name", async () => {
+  const measures = ["G", "Am"].map((chordName) => [buildBeat(1, [], { chordName })]);
+  const editor = await openEditor(buildScore(measures));
+  editor.pressKeys("duplicate");
+  const [track] = editor.getSession().score.tracks;
+  expect(track.measures.map(({ beats }) => beats[0].chordName)).toEqual(["G", "G", "Am"]);
+});
+
+describe("time signatures", () => {
+  const listTimeSigs = (editor) =>
+    editor.getSession().score.tracks[0].measures.map(({ timeSig }) => timeSig);
+
+  test("duplicated measures keep theirs", async () => {
+    const editor = await openEditor(setTimeSignatures(buildWholeNotes([3, null]), 1, ["2/4"]));
+    editor.pressKeys("selectAll", "duplicate");
+    expect(listTimeSigs(editor)).toEqual(["4/4", "2/4", "4/4", "2/4"]);
+  });
+
+  test("a measure pasted into an empty score keeps its own", async () => {
+    const clip = copyTarget(await openEditor(buildScore(undefined, { timeSig: "12/8" })));
+    const editor = await openEditor();
+    pasteInto(editor, clip);
+    expect(listTimeSigs(editor)).toEqual(["12/8"]);
+  });
+
+  test("pasting does not change that of another track's music", async () => {
+    const clip = copyTarget(await openEditor(buildScore(undefined, { timeSig: "12/8" })));
+    const editor = await openEditor(buildWholeNotes([3]));
+    const fields = { name: "Guitar 2", instrument: "guitar" };
+    editor.runCommand((session, tunings) => appendTrack(session, fields, tunings));
+    pasteInto(editor, clip);
+    expect(listTimeSigs(editor)).toEqual(["4/4"]);
+  });
 });

@@ -82,6 +82,12 @@ describe("advancing", () => {
     expect(editor.getTab()).toEqual(["6:3 r r"]);
   });
 
+  test("a rest after the note just written does not overwrite the next note", async () => {
+    const editor = await openEditor(buildScore([[buildBeat(4, [[6, 3]]), buildBeat(4, [[6, 7]])]]));
+    editor.pressKeys(5, "rest");
+    expect(editor.getTab()).toEqual(["6:5 r 6:7"]);
+  });
+
   test("a selection turns into rests", async () => {
     const editor = await openEditor();
     editor.pressKeys(3, "repeatBeat", "repeatBeat", "selectLeft", "rest");
@@ -102,7 +108,7 @@ describe("advancing", () => {
 });
 
 describe("erasing", () => {
-  test("repeated erasing walks back through a riff", async () => {
+  test("repeated erasing deletes a riff from its end", async () => {
     const editor = await openEditor();
     editor.pressKeys(3, "moveRight", 5, "moveRight", "moveUp", 7, "erase", "erase");
     expect(editor.getTab()).toEqual(["6:3"]);
@@ -114,7 +120,7 @@ describe("erasing", () => {
     expect(editor.getTab()).toEqual(["r 6:5"]);
   });
 
-  test("a measure added by stepping too far is taken back", async () => {
+  test("a blank measure added by stepping past the end is removed", async () => {
     const editor = await openEditor(buildScore([[buildBeat(1, [[6, 0]])]]));
     editor.pressKeys("moveRight", "erase");
     expect(editor.getTab()).toEqual(["6:0"]);
@@ -128,7 +134,7 @@ describe("erasing", () => {
 });
 
 describe("ties and marks", () => {
-  test("changing a fret carries the tied note along", async () => {
+  test("changing a fret also changes the tied note", async () => {
     const editor = await openEditor();
     editor.pressKeys(3, "moveRight", "tie", "moveLeft", 5);
     expect(editor.getTab()).toEqual(["6:5 ~6:5"]);
@@ -138,6 +144,26 @@ describe("ties and marks", () => {
     const editor = await openEditor();
     editor.pressKeys(3, "moveRight", "tie", "moveLeft", "erase");
     expect(editor.getTab()).toEqual(["r 6:3"]);
+  });
+
+  test("erasing the origin of a tie into a first ending unties it", async () => {
+    const measures = [[buildBeat(1, [[6, 3]])], [buildBeat(1, [[6, 3, { tieFromPrev: true }]])]];
+    const editor = await openEditor(buildScore(measures, { bars: [{}, { endings: [1] }] }));
+    editor.pressKeys("erase");
+    expect(editor.getTab()).toEqual(["", "6:3"]);
+  });
+
+  test("changing a first ending's last fret does not change the tie into the second", async () => {
+    const positions = [
+      [6, 3],
+      [6, 5],
+      [6, 3, { tieFromPrev: true }],
+    ];
+    const measures = positions.map((position) => [buildBeat(1, [position])]);
+    const bars = [{}, { endings: [1], repeatCount: 2 }, { endings: [2] }];
+    const editor = await openEditor(buildScore(measures, { bars }));
+    editor.pressKeys("nextMeasure", 7);
+    expect(editor.getTab()).toEqual(["6:3", "6:7", "~6:3"]);
   });
 
   test("moving a note to another string keeps its pitch and its tie", async () => {

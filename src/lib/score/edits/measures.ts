@@ -1,15 +1,17 @@
-import { clampToRange } from "@/lib/common/math";
+import { clampToRange, createRange } from "@/lib/common/math";
 import type { MeasureRange } from "@/lib/score/ranges";
 import { getVoices } from "@/lib/score/time";
 import {
   type Bar,
   C_MAJOR,
   type KeySignature,
+  MAX_MEASURE_COUNT,
   MAX_TEMPO,
   type Measure,
   MIN_TEMPO,
   type Score,
 } from "@/lib/score/types";
+import { EditRejectedError } from "./rejection";
 import { clearBrokenTies } from "./ties";
 import { mapSharing, mergeFields } from "./voices";
 
@@ -29,6 +31,11 @@ export function countNotes(measures: readonly Measure[]): number {
 
 export function hasNotes(measures: readonly Measure[]): boolean {
   return measures.some((measure) => countNotes([measure]) > 0);
+}
+
+export function hasNotesOrChordNames(measures: readonly Measure[]): boolean {
+  const beats = measures.flatMap((measure) => getVoices(measure).flat());
+  return beats.some((beat) => beat.notes.length > 0 || beat.chordName !== undefined);
 }
 
 /** Returns whether a bar has no signs of its own and no beat in any track. */
@@ -68,17 +75,26 @@ export function findTimeSignatureRange(score: Score, firstMeasureIndex: number):
   return { firstMeasureIndex, lastMeasureIndex };
 }
 
-export function setTimeSignature(score: Score, range: MeasureRange, timeSig: string): Score {
-  const isInRange = (index: number): boolean =>
-    index >= range.firstMeasureIndex && index <= range.lastMeasureIndex;
+/** Gives consecutive measures of every track, from `firstMeasureIndex` on, one of `timeSigs` each. */
+export function setTimeSignatures(
+  score: Score,
+  firstMeasureIndex: number,
+  timeSigs: readonly string[],
+): Score {
   const tracks = mapSharing(score.tracks, (track) =>
     mergeFields(track, {
-      measures: mapSharing(track.measures, (measure, index) =>
-        isInRange(index) ? mergeFields(measure, { timeSig }) : measure,
-      ),
+      measures: mapSharing(track.measures, (measure, index) => {
+        const timeSig = timeSigs[index - firstMeasureIndex];
+        return timeSig ? mergeFields(measure, { timeSig }) : measure;
+      }),
     }),
   );
   return mergeFields(score, { tracks, timeSig: tracks[0].measures[0].timeSig });
+}
+
+export function setTimeSignature(score: Score, range: MeasureRange, timeSig: string): Score {
+  const timeSigs = createRange(range.firstMeasureIndex, range.lastMeasureIndex).map(() => timeSig);
+  return setTimeSignatures(score, range.firstMeasureIndex, timeSigs);
 }
 
 function spliceMeasures(
@@ -107,6 +123,9 @@ function spliceMeasures(
 
 /** Inserts empty measures into every track, before `measureIndex`. */
 export function insertMeasures(score: Score, measureIndex: number, insertCount: number): Score {
+  if (score.bars.length + insertCount > MAX_MEASURE_COUNT) {
+    throw new EditRejectedError("tooManyMeasures", { limit: MAX_MEASURE_COUNT });
+  }
   const editedScore = spliceMeasures(score, measureIndex, { deleteCount: 0, insertCount });
   if (measureIndex > 0) return editedScore;
   const key = getKeyAt(score, 0);

@@ -39,6 +39,12 @@ export function updateNote(score: Score, address: NoteAddress, fields: Partial<N
   });
 }
 
+/** False for the tie that opens a later ending, whose origin is not the preceding beat. */
+function isTiedToPrecedingBeat(score: Score, address: NoteAddress): boolean {
+  const note = getNote(score, address);
+  return note !== undefined && note.tieFromPrev && canTieNote(score, address, note);
+}
+
 /** Moves the note at `address`, and the notes that are tied to it, to `position`. */
 function moveTiedNotes(score: Score, address: NoteAddress, { string, fret }: FretPosition): Score {
   let editedScore = score;
@@ -49,7 +55,7 @@ function moveTiedNotes(score: Score, address: NoteAddress, { string, fret }: Fre
     }
     editedScore = updateNote(editedScore, tiedAddress, { string, fret });
     tiedAddress = { ...getNextAddress(score, tiedAddress), string: address.string };
-  } while (getNote(score, tiedAddress)?.tieFromPrev);
+  } while (isTiedToPrecedingBeat(score, tiedAddress));
   return editedScore;
 }
 
@@ -124,7 +130,7 @@ export function moveNoteToString(
   const note = getNote(score, address);
   if (!note) throw new EditRejectedError("noNote");
   let origin = address;
-  while (getNote(score, origin)?.tieFromPrev && canTieNote(score, origin, note)) {
+  while (isTiedToPrecedingBeat(score, origin)) {
     origin = { ...getPreviousAddress(score, origin), string: address.string };
   }
   return moveTiedNotes(score, origin, findSamePitchPosition(note, string, instrument));

@@ -7,7 +7,9 @@ type RejectionReason =
   | "nothingToTie"
   | "drumMismatch"
   | "drumTrack"
-  | "lastTrack";
+  | "lastTrack"
+  | "tooManyMeasures"
+  | "tooManyTracks";
 
 /** An edit that the score's rules refuse. The score is unchanged, and the user is told `reason`. */
 export class EditRejectedError extends Error {

@@ -2,11 +2,17 @@ import type { Score } from "@/lib/score/types";
 import { canTieNote } from "./notes";
 import { getVoice, mapSharing, mergeFields, replaceVoice, type VoiceAddress } from "./voices";
 
+/** The first beat of a later ending is tied to a measure other than the one written before it. */
+function startsLaterEnding({ bars }: Score, measureIndex: number): boolean {
+  const previousEndings = bars[measureIndex - 1]?.endings?.join();
+  const endings = bars[measureIndex].endings?.join();
+  return previousEndings !== undefined && endings !== undefined && endings !== previousEndings;
+}
+
 function clearVoiceTies(score: Score, voiceAddress: VoiceAddress): Score {
-  // The first beat of a later ending is tied to a measure other than the one written before it.
-  const startsEnding = score.bars[voiceAddress.measureIndex].endings !== undefined;
+  const keepsFirstBeat = startsLaterEnding(score, voiceAddress.measureIndex);
   const beats = mapSharing(getVoice(score, voiceAddress), (beat, beatIndex) => {
-    if (startsEnding && beatIndex === 0) return beat;
+    if (keepsFirstBeat && beatIndex === 0) return beat;
     const notes = mapSharing(beat.notes, (note) =>
       note.tieFromPrev && !canTieNote(score, { ...voiceAddress, beatIndex }, note)
         ? { ...note, tieFromPrev: false }

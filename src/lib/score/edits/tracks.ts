@@ -6,7 +6,7 @@ import {
   type Tuning,
 } from "@/lib/instrument/tuning";
 import { createTrack } from "@/lib/score/create";
-import type { Score, Track } from "@/lib/score/types";
+import { MAX_TRACK_COUNT, type Score, type Track } from "@/lib/score/types";
 import { EditRejectedError } from "./rejection";
 import { mergeFields } from "./voices";
 
@@ -20,6 +20,9 @@ export function addTrack(
   { name, instrument }: Pick<Track, "name" | "instrument">,
   tunings: readonly Tuning[],
 ): Score {
+  if (score.tracks.length >= MAX_TRACK_COUNT) {
+    throw new EditRejectedError("tooManyTracks", { limit: MAX_TRACK_COUNT });
+  }
   const scoreTuning = findTuning(tunings, score.tuningId);
   const needsOwnStrings = instrument === "guitar" && isBassTuning(scoreTuning);
   const tuning = needsOwnStrings ? STANDARD_TUNING : scoreTuning;

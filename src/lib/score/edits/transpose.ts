@@ -11,8 +11,12 @@ import { EditRejectedError } from "./rejection";
 import { type LossyEdit, repitchNotes } from "./repitch";
 import { mergeFields } from "./voices";
 
-/** Matches the root of a chord name, and the bass note after its slash. */
-const CHORD_NOTE_PATTERN = /(^|\/)([A-G][#b♯♭]?)/g;
+/**
+ * Matches the root of a chord name, and the bass note after its slash, in either letter case. The
+ * lookahead excludes words such as "Chorus" and "End".
+ */
+const CHORD_NOTE_PATTERN =
+  /(^|\/)([A-Ga-g][#b♯♭]?)(?=$|[^a-z]|m|dim|dom|aug|add|alt|sus|no\d|o\d|o$)/g;
 const FIFTHS_PER_SEMITONE = 7;
 /** Keys are spelled from five flats (D♭) to six sharps (F♯). */
 const MAX_FLAT_COUNT = 5;

@@ -8,7 +8,7 @@ import { createTestServices } from "@test/createTestServices";
 import { buildBeat, buildScore } from "@test/scoreBuilders";
 import { selectTunerTuning, selectTunings } from "../selectors";
 import { deleteCustomTuning, listScoresInTuning } from "../thunks";
-import { addCustomTuning, setTunerTuning, tuningsKind } from "../tuningsSlice";
+import { addCustomTuning, setTunerTuning, tuningsKind, updateCustomTuning } from "../tuningsSlice";
 
 const LOW_C_TUNING = {
   id: "low-c",
@@ -85,6 +85,20 @@ describe("deleting a tuning", () => {
     await store.dispatch(deleteCustomTuning("low-c"));
     expect(store.getState().editor.undoSteps).toEqual([]);
   });
+});
+
+test("Undo cannot return the open score to a tuning whose strings were edited", () => {
+  store.dispatch(setOpenScore(buildScore(undefined, { tuningId: "low-c" })));
+  setOpenScoreTuning("standard");
+  store.dispatch(updateCustomTuning({ ...LOW_C_TUNING, strings: ["C2", "A2", "D3", "G3"] }));
+  expect(store.getState().editor.undoSteps).toEqual([]);
+});
+
+test("renaming the open score's tuning keeps its undo history", () => {
+  store.dispatch(setOpenScore(buildScore(undefined, { tuningId: "low-c" })));
+  store.dispatch(applyCommand(({ score }) => ({ score: { ...score, tempo: 90 } })));
+  store.dispatch(updateCustomTuning({ ...LOW_C_TUNING, name: "Dropped C" }));
+  expect(store.getState().editor.undoSteps).toHaveLength(1);
 });
 
 test("an unsaved switch to a tuning counts as using it", async () => {

@@ -25,7 +25,7 @@ test("deleting every measure leaves one empty measure", () => {
   expect(score.tracks[0].measures).toEqual([{ index: 0, timeSig: "4/4", beats: [] }]);
 });
 
-test("a measure inserted at the start takes over the key signature", () => {
+test("a measure inserted at the start receives the key signature", () => {
   expect(insertMeasures(buildBars([{ key: A_MAJOR }]), 0, 1).bars).toEqual([{ key: A_MAJOR }, {}]);
 });
 
@@ -44,4 +44,8 @@ test("a time signature applies up to the next change", () => {
 
 test("setting the tempo already in force removes the tempo change", () => {
   expect(setTempo(buildBars([{}, { tempo: 90 }]), 1, 120).bars).toEqual([{}, {}]);
+});
+
+test("inserting past the limit of 5,000 measures is rejected", () => {
+  expect(() => insertMeasures(buildBars([{}]), 1, 5000)).toThrow("tooManyMeasures");
 });

@@ -72,9 +72,22 @@ test("transposing an open string down moves it to a lower string", () => {
   expect(formatTrack(score.tracks[0])).toEqual(["6:4"]);
 });
 
-test("transposing a song moves its key and chord names", () => {
-  const song = buildScore([[buildBeat(4, [[5, 3]], { chordName: "C7b9/G" })]]);
-  const { score } = transposeScore(song, 3, BUILT_IN_TUNINGS);
+test("transposing a song transposes its key", () => {
+  const { score } = transposeScore(buildScore(), 3, BUILT_IN_TUNINGS);
   expect(score.bars[0].key).toEqual({ fifths: -3, mode: "major" });
-  expect(score.tracks[0].measures[0].beats[0].chordName).toBe("Eb7b9/Bb");
+});
+
+test.each([
+  ["C7b9/G", "Eb7b9/Bb"],
+  ["Gsus4", "Bbsus4"],
+  ["am", "Cm"],
+  ["bbmaj7", "Dbmaj7"],
+  ["D/f#", "F/A"],
+  ["C6/add9", "Eb6/add9"],
+  ["Chorus", "Chorus"],
+  ["N.C.", "N.C."],
+])("transposing the chord name %s up a minor third gives %s", (chordName, expected) => {
+  const song = buildScore([[buildBeat(4, [[5, 3]], { chordName })]]);
+  const { score } = transposeScore(song, 3, BUILT_IN_TUNINGS);
+  expect(score.tracks[0].measures[0].beats[0].chordName).toBe(expected);
 });
