@@ -96,6 +96,11 @@ function getOvertonePenalty(neighbors: readonly OnsetPeak[], chordFraction: numb
   return OVERTONE_PENALTY * (isChord ? 1 - chordFraction : 1);
 }
 
+function getBassBonus(pitch: number): number {
+  const { highestPitch, perSemitone, maximum } = BASS_BONUS;
+  return clampToRange((highestPitch - pitch) * perSemitone, 0, maximum);
+}
+
 /** Returns the strength that `peak` needs to count as a note. */
 function getThreshold(
   peak: OnsetPeak,
@@ -103,11 +108,9 @@ function getThreshold(
   chordFraction: number,
 ): number {
   const strongerPeaks = neighbors.filter(({ strength }) => strength > peak.strength);
-  const bassBonus = (BASS_BONUS.highestPitch - peak.pitch) * BASS_BONUS.perSemitone;
-
   let threshold = MELODY_THRESHOLD + (CHORD_THRESHOLD - MELODY_THRESHOLD) * chordFraction;
   threshold -= COMPANION_BONUS * Math.min(MAX_COMPANION_COUNT, countCompanions(peak, neighbors));
-  threshold -= clampToRange(bassBonus, 0, BASS_BONUS.maximum);
+  threshold -= getBassBonus(peak.pitch);
   threshold += getRepeatPenalty(peak, strongerPeaks);
   if (isPossibleOvertone(peak, neighbors))
     threshold += getOvertonePenalty(neighbors, chordFraction);
@@ -118,7 +121,8 @@ function getThreshold(
 }
 
 function selectPlayedPeaks(peaks: readonly OnsetPeak[]): OnsetPeak[] {
-  if (!peaks.some(({ strength }) => strength >= PLAYING_STRENGTH)) return [];
+  if (!peaks.some(({ pitch, strength }) => strength + getBassBonus(pitch) >= PLAYING_STRENGTH))
+    return [];
   const neighborLists = listNeighborRanges(peaks, SIMULTANEOUS_FRAME_COUNT).map(([start, end]) =>
     peaks.slice(start, end),
   );

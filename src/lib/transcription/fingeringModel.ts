@@ -43,7 +43,7 @@ export const COST_TABLE_SIZES = {
 export type CostTableName = keyof typeof COST_TABLE_SIZES;
 
 /** Returns one table entry. The fitting script passes a function that also counts its uses. */
-export type CostLookup = (tableName: CostTableName, row: number, column: number) => number;
+type CostLookup = (tableName: CostTableName, row: number, column: number) => number;
 
 interface FingeringModel extends Required<StringChoiceCost> {
   getHandCost: (positions: readonly FretPosition[], handFret: number) => number;

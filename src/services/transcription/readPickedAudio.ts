@@ -20,6 +20,7 @@ interface PickedAudio {
 }
 
 function mixToMono(channels: readonly Float32Array[]): Float32Array {
+  if (channels.length === 1) return channels[0];
   const { length } = channels[0];
   const gain = 1 / channels.length;
   const mix = new Float32Array(length);

@@ -34,6 +34,13 @@ test("a weak octave within a chord is kept", () => {
   ]);
 });
 
+test("a single note between chords loses its overtone", () => {
+  const chordPitches = [48, 52, 55, 59];
+  const laterStrum = chordPitches.map((pitch) => ({ frameIndex: 60, pitch }));
+  const notes = [...createStrum([45]), createWeakNote(57), ...laterStrum];
+  expect(decodePitches(notes)).toEqual([[45], chordPitches]);
+});
+
 test("a strum over 120 ms is one chord", () => {
   const pitches = [40, 47, 52, 56, 59, 64];
   const notes = pitches.map((pitch, index) => ({ frameIndex: 10 + 2 * index, pitch }));
