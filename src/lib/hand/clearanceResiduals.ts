@@ -8,6 +8,7 @@ import {
   getWoodTopZ,
 } from "@/lib/neck/dimensions";
 import { Vector3 } from "@/lib/neck/linearAlgebra";
+import { transformVector } from "./basis";
 import { type Grip, isBarring } from "./grip";
 import type { Residual } from "./leastSquares";
 import {
@@ -108,23 +109,34 @@ function listCapoResiduals(skeleton: HandSkeleton, grip: Grip, points: HandPoint
 }
 
 /** Separates each point of one finger from the point of another that it overlaps most. */
-function listOverlapResiduals(
-  skeleton: HandSkeleton,
-  firstPoints: HandPoint[],
-  secondPoints: HandPoint[],
-): Residual[] {
+function listOverlapResiduals(firstPoints: HandPoint[], secondPoints: HandPoint[]): Residual[] {
+  const secondMinX = Math.min(
+    ...secondPoints.map(({ position, radiusMm }) => position.x - radiusMm),
+  );
   const residuals: Residual[] = [];
   for (const first of firstPoints) {
-    let deepest = { point: first, overlapMm: 0 };
-    for (const point of secondPoints) {
-      const minDistanceMm = first.radiusMm + point.radiusMm - FLESH_COMPRESSION_MM;
-      if (point.position.x - first.position.x > minDistanceMm) continue;
-      const overlapMm = minDistanceMm - first.position.distanceTo(point.position);
-      if (overlapMm > deepest.overlapMm) deepest = { point, overlapMm };
+    const radiusMm = first.radiusMm - FLESH_COMPRESSION_MM;
+    if (first.position.x + radiusMm < secondMinX) continue;
+    const { x, y, z } = first.position;
+    let deepestPoint: HandPoint | undefined;
+    let maxOverlapMm = 0;
+    for (let index = 0; index < secondPoints.length; index++) {
+      const point = secondPoints[index];
+      const minDistanceMm = radiusMm + point.radiusMm;
+      const offsetX = point.position.x - x;
+      if (offsetX > minDistanceMm) continue;
+      const offsetY = point.position.y - y;
+      const offsetZ = point.position.z - z;
+      const squaredDistance = offsetX * offsetX + offsetY * offsetY + offsetZ * offsetZ;
+      if (squaredDistance >= minDistanceMm * minDistanceMm) continue;
+      const overlapMm = minDistanceMm - Math.sqrt(squaredDistance);
+      if (overlapMm > maxOverlapMm) {
+        deepestPoint = point;
+        maxOverlapMm = overlapMm;
+      }
     }
-    const { point, overlapMm } = deepest;
-    if (overlapMm > 0)
-      residuals.push(createOverlapResidual(skeleton, first, point, overlapMm, OVERLAP_WEIGHT));
+    if (deepestPoint)
+      residuals.push(createOverlapResidual(first, deepestPoint, maxOverlapMm, OVERLAP_WEIGHT));
   }
   return residuals;
 }
@@ -133,9 +145,10 @@ function listOverlapResiduals(
 export function listClearanceResiduals(skeleton: HandSkeleton, grip: Grip): Residual[] {
   const { palm } = skeleton;
   const palmPoints = PALM_SPHERES.map(({ center, radiusMm }) => ({
-    position: center.clone().applyQuaternion(palm.rotation).add(palm.position),
+    position: transformVector(palm.basis, center).add(palm.position),
     radiusMm,
     angleIndices: [],
+    hinges: [],
   }));
   const pointsByDigit = skeleton.digits.map((_, digitIndex) =>
     SAMPLE_LOCATIONS.map(({ boneIndex, fraction }) =>
@@ -156,7 +169,7 @@ export function listClearanceResiduals(skeleton: HandSkeleton, grip: Grip): Resi
     residuals.push(...listNeckResiduals(skeleton, grip, points.slice(0, -1), topZ));
     // Only the next two fingers can be reached, and fingers cannot collide near their bases.
     for (const otherPoints of pointsByDigit.slice(finger + 1, finger + 3))
-      residuals.push(...listOverlapResiduals(skeleton, points.slice(1), otherPoints.slice(2)));
+      residuals.push(...listOverlapResiduals(points.slice(1), otherPoints.slice(2)));
   }
   if (grip.capo > 0) residuals.push(...listCapoResiduals(skeleton, grip, pointsByDigit[1]));
   return residuals;

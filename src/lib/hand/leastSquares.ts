@@ -1,10 +1,10 @@
 import { clampToRange } from "@/lib/common/math";
 
-/** One weighted error term and its non-zero derivatives, by ascending parameter index. */
+/** One weighted error term. */
 export interface Residual {
   value: number;
-  indices: readonly number[];
-  derivatives: readonly number[];
+  /** Returns its non-zero derivatives by ascending parameter index. A rejected step needs none. */
+  computeGradient: () => { indices: readonly number[]; derivatives: readonly number[] };
 }
 
 export interface Parameter {
@@ -28,6 +28,15 @@ interface Estimate {
   values: number[];
   residuals: Residual[];
   cost: number;
+}
+
+/** The undamped Gauss–Newton system `matrix` · step = `descent`. */
+interface NormalEquations {
+  /** The lower triangle. */
+  matrix: number[][];
+  /** Each row of `matrix` is zero before this column. */
+  firstColumns: number[];
+  descent: number[];
 }
 
 const INITIAL_DAMPING = 1;
@@ -56,8 +65,8 @@ function solveSymmetricSystem(
     for (let column = firstColumn; column < rowIndex; column++) {
       const pivotRow = matrix[column];
       let entry = row[column];
-      for (let index = Math.max(firstColumn, firstColumns[column]); index < column; index++)
-        entry -= row[index] * pivotRow[index];
+      const firstIndex = firstColumns[column] > firstColumn ? firstColumns[column] : firstColumn;
+      for (let index = firstIndex; index < column; index++) entry -= row[index] * pivotRow[index];
       entry /= pivotRow[column];
       row[column] = entry;
       diagonal -= entry * entry;
@@ -76,17 +85,17 @@ function solveSymmetricSystem(
   return vector;
 }
 
-function computeNextValues(
+function buildNormalEquations(
   parameters: readonly Parameter[],
   { values, residuals }: Estimate,
-  damping: number,
-): number[] {
+): NormalEquations {
   const matrix = parameters.map((_, index) => Array<number>(index + 1).fill(0));
   const firstColumns = parameters.map((_, index) => index);
   const descent = parameters.map(
     ({ preferred, stiffness }, index) => stiffness * (preferred - values[index]),
   );
-  for (const { value, indices, derivatives } of residuals) {
+  for (const { value, computeGradient } of residuals) {
+    const { indices, derivatives } = computeGradient();
     for (let rowTerm = 0; rowTerm < indices.length; rowTerm++) {
       const derivative = derivatives[rowTerm];
       if (derivative === 0) continue;
@@ -98,12 +107,22 @@ function computeNextValues(
         row[indices[term]] += derivative * derivatives[term];
     }
   }
+  return { matrix, firstColumns, descent };
+}
 
-  parameters.forEach(({ minimum, maximum, stiffness, stepCost }, index) => {
+function computeNextValues(
+  parameters: readonly Parameter[],
+  values: readonly number[],
+  { matrix, firstColumns, descent }: NormalEquations,
+  damping: number,
+): number[] {
+  const dampedMatrix = parameters.map(({ minimum, maximum, stiffness, stepCost }, index) => {
     const isBlocked = descent[index] < 0 ? values[index] <= minimum : values[index] >= maximum;
-    matrix[index][index] += isBlocked ? BOUND_STIFFNESS : stiffness + damping * stepCost;
+    const row = matrix[index].slice();
+    row[index] += isBlocked ? BOUND_STIFFNESS : stiffness + damping * stepCost;
+    return row;
   });
-  const step = solveSymmetricSystem(matrix, firstColumns, descent);
+  const step = solveSymmetricSystem(dampedMatrix, firstColumns, descent.slice());
   return parameters.map(({ minimum, maximum }, index) =>
     clampToRange(values[index] + step[index], minimum, maximum),
   );
@@ -127,14 +146,21 @@ export function minimizeResiduals(
   }
 
   let best = evaluateValues(parameters.map((parameter) => parameter.preferred));
+  let equations: NormalEquations | undefined;
   let damping = INITIAL_DAMPING;
   for (let iteration = 0; iteration < maxIterationCount; iteration++) {
     if (iteration === maxIterationCount - FINAL_ITERATION_COUNT)
       damping = Math.max(damping, FINAL_DAMPING);
-    const candidate = evaluateValues(computeNextValues(parameters, best, damping));
+    equations ??= buildNormalEquations(parameters, best);
+    const candidate = evaluateValues(
+      computeNextValues(parameters, best.values, equations, damping),
+    );
     const improvement = 1 - candidate.cost / best.cost;
     damping *= improvement > 0 ? DAMPING_DECREASE : DAMPING_INCREASE;
-    if (improvement > 0) best = candidate;
+    if (improvement > 0) {
+      best = candidate;
+      equations = undefined;
+    }
     if (Math.abs(improvement) < MIN_RELATIVE_IMPROVEMENT && best.cost < acceptableCost) break;
   }
   return best.values;

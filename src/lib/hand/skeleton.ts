@@ -2,6 +2,7 @@
 // to the little finger, y along the straight fingers and z out of the palm.
 import rig from "@/data/generated/hand/rig.json";
 import { Quaternion, Vector3 } from "@/lib/neck/linearAlgebra";
+import { type Basis, IDENTITY_BASIS, rotateBasis, transformVector } from "./basis";
 
 /** A digit's index is its finger number. */
 export const THUMB = 0;
@@ -21,7 +22,7 @@ export const ANGLE_INDICES = {
 /** Each digit's angles in radians, then the palm's x, y, z, yaw, roll and pitch in neck space. */
 export type HandPose = readonly number[];
 
-interface Hinge {
+export interface Hinge {
   pivot: Vector3;
   axis: Vector3;
 }
@@ -30,18 +31,25 @@ export interface Digit {
   /** Three joint centres, then the centre of the fingertip. */
   joints: Vector3[];
   /** One for each of the three bones. */
-  rotations: Quaternion[];
+  bases: Basis[];
   radiiMm: readonly number[];
+  /** In the order of ANGLE_INDICES. */
+  hinges: Hinge[];
+}
+
+interface Palm {
+  position: Vector3;
+  basis: Basis;
+  /** Yaw, roll and pitch. */
+  hinges: Hinge[];
 }
 
 export interface HandSkeleton {
-  palm: { position: Vector3; rotation: Quaternion };
+  palm: Palm;
   digits: Digit[];
-  /** Indexed like the pose; null for the palm's three translations. */
-  hinges: (Hinge | null)[];
 }
 
-export const REST_DIGITS: readonly Digit[] = rig.map(({ joints, rotations, radiiMm }) => ({
+export const REST_DIGITS = rig.map(({ joints, rotations, radiiMm }) => ({
   joints: joints.map((joint) => new Vector3().fromArray(joint)),
   rotations: rotations.map((rotation) => new Quaternion().fromArray(rotation).normalize()),
   radiiMm,
@@ -51,50 +59,56 @@ export const BONE_LENGTHS_MM = REST_DIGITS.map(({ joints }) =>
   joints.slice(1).map((joint, index) => joint.distanceTo(joints[index])),
 );
 
-const X_AXIS = new Vector3(1, 0, 0);
-const Y_AXIS = new Vector3(0, 1, 0);
-const Z_AXIS = new Vector3(0, 0, 1);
-const SPREAD_AXIS = new Vector3(0, 0, -1);
-const AXES_BY_JOINT = [[X_AXIS, SPREAD_AXIS, Y_AXIS], [X_AXIS], [X_AXIS]];
-const PALM_AXES = [Z_AXIS, Y_AXIS, X_AXIS];
+const [X_AXIS, Y_AXIS, Z_AXIS] = [0, 1, 2];
+const THUMB_REST_BASIS = IDENTITY_BASIS.map((axis) =>
+  axis.clone().applyQuaternion(REST_DIGITS[THUMB].rotations[0]),
+);
 
-/** Turns `rotation` in place about its own `localAxis`, and returns that hinge in neck space. */
-function applyHinge(
-  rotation: Quaternion,
-  pivot: Vector3,
-  localAxis: Vector3,
-  angle: number,
-): Hinge {
-  rotation.multiply(new Quaternion().setFromAxisAngle(localAxis, angle));
-  return { pivot, axis: localAxis.clone().applyQuaternion(rotation) };
+function computePalm(pose: HandPose): Palm {
+  const [x, y, z, yaw, roll, pitch] = pose.slice(PALM_PARAMETER_OFFSET);
+  const position = new Vector3(x, y, z);
+  const yawBasis = rotateBasis(IDENTITY_BASIS, Z_AXIS, yaw);
+  const basis = rotateBasis(rotateBasis(yawBasis, Y_AXIS, roll), X_AXIS, pitch);
+  const hinges = [
+    { pivot: position, axis: yawBasis[Z_AXIS] },
+    { pivot: position, axis: yawBasis[Y_AXIS] },
+    { pivot: position, axis: basis[X_AXIS] },
+  ];
+  return { position, basis, hinges };
+}
+
+function computeDigit(pose: HandPose, palm: Palm, digitIndex: number): Digit {
+  const offset = digitIndex * ANGLES_PER_DIGIT;
+  const { baseFlexion, spread, twist, middleFlexion, endFlexion } = ANGLE_INDICES;
+  // The thumb's angles are measured from its relaxed position, the fingers' from the palm.
+  const restBasis =
+    digitIndex === THUMB
+      ? THUMB_REST_BASIS.map((axis) => transformVector(palm.basis, axis))
+      : palm.basis;
+  const flexedBasis = rotateBasis(restBasis, X_AXIS, pose[offset + baseFlexion]);
+  const spreadBasis = rotateBasis(flexedBasis, Z_AXIS, -pose[offset + spread]);
+  const firstBasis = rotateBasis(spreadBasis, Y_AXIS, pose[offset + twist]);
+  const middleBasis = rotateBasis(firstBasis, X_AXIS, pose[offset + middleFlexion]);
+  const endBasis = rotateBasis(middleBasis, X_AXIS, pose[offset + endFlexion]);
+  const bases = [firstBasis, middleBasis, endBasis];
+
+  const restDigit = REST_DIGITS[digitIndex];
+  const joints = [transformVector(palm.basis, restDigit.joints[0]).add(palm.position)];
+  BONE_LENGTHS_MM[digitIndex].forEach((lengthMm, index) => {
+    joints.push(joints[index].clone().addScaledVector(bases[index][Y_AXIS], lengthMm));
+  });
+  const hinges = [
+    { pivot: joints[0], axis: flexedBasis[X_AXIS] },
+    { pivot: joints[0], axis: spreadBasis[Z_AXIS].clone().negate() },
+    { pivot: joints[0], axis: firstBasis[Y_AXIS] },
+    { pivot: joints[1], axis: middleBasis[X_AXIS] },
+    { pivot: joints[2], axis: endBasis[X_AXIS] },
+  ];
+  return { joints, bases, radiiMm: restDigit.radiiMm, hinges };
 }
 
 /** Forward kinematics: returns every joint of `pose` in neck space. */
 export function computeSkeleton(pose: HandPose): HandSkeleton {
-  const palm = {
-    position: new Vector3().fromArray(pose, PALM_PARAMETER_OFFSET),
-    rotation: new Quaternion(),
-  };
-  const palmHinges = PALM_AXES.map((axis, index) =>
-    applyHinge(palm.rotation, palm.position, axis, pose[PALM_PARAMETER_OFFSET + 3 + index]),
-  );
-
-  const digitHinges: Hinge[] = [];
-  const digits = REST_DIGITS.map((restDigit, digitIndex) => {
-    const joints = [restDigit.joints[0].clone().applyQuaternion(palm.rotation).add(palm.position)];
-    const rotation = palm.rotation.clone();
-    // The thumb's angles are measured from its relaxed position, the fingers' from the palm.
-    if (digitIndex === THUMB) rotation.multiply(restDigit.rotations[0]);
-
-    const rotations = AXES_BY_JOINT.map((axes, jointIndex) => {
-      const pivot = joints[jointIndex];
-      for (const axis of axes)
-        digitHinges.push(applyHinge(rotation, pivot, axis, pose[digitHinges.length]));
-      const bone = new Vector3(0, BONE_LENGTHS_MM[digitIndex][jointIndex], 0);
-      joints.push(bone.applyQuaternion(rotation).add(pivot));
-      return rotation.clone();
-    });
-    return { joints, rotations, radiiMm: restDigit.radiiMm };
-  });
-  return { palm, digits, hinges: [...digitHinges, null, null, null, ...palmHinges] };
+  const palm = computePalm(pose);
+  return { palm, digits: REST_DIGITS.map((_, digitIndex) => computeDigit(pose, palm, digitIndex)) };
 }

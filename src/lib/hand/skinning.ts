@@ -1,4 +1,5 @@
 import { degToRad, lerp, Quaternion, type Vector3 } from "@/lib/neck/linearAlgebra";
+import { convertBasisToQuaternion } from "./basis";
 import {
   ANGLE_INDICES,
   ANGLES_PER_DIGIT,
@@ -25,15 +26,17 @@ function createDualQuaternion(rotation: Quaternion, { x, y, z }: Vector3): numbe
 
 /** Lists each bone's transform from the mesh to neck space as a dual quaternion; the palm is last. */
 export function listBoneTransforms({ digits, palm }: HandSkeleton): number[] {
-  const digitTransforms = digits.flatMap(({ joints, rotations }, digitIndex) =>
-    rotations.flatMap((boneRotation, boneIndex) => {
+  const digitTransforms = digits.flatMap(({ joints, bases }, digitIndex) =>
+    bases.flatMap((basis, boneIndex) => {
+      const boneRotation = convertBasisToQuaternion(basis);
       const rest = REST_DIGITS[digitIndex];
       const rotation = rest.rotations[boneIndex].clone().invert().premultiply(boneRotation);
       const rotatedOrigin = rest.joints[boneIndex].clone().applyQuaternion(rotation);
       return createDualQuaternion(rotation, joints[boneIndex].clone().sub(rotatedOrigin));
     }),
   );
-  return [...digitTransforms, ...createDualQuaternion(palm.rotation, palm.position)];
+  const palmTransform = createDualQuaternion(convertBasisToQuaternion(palm.basis), palm.position);
+  return [...digitTransforms, ...palmTransform];
 }
 
 /** Lists the centre and radius of every joint, from which the shaders cast the hand's shadow. */

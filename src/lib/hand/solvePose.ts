@@ -22,8 +22,10 @@ function listCouplingResiduals(pose: HandPose, grip: Grip): Residual[] {
     const endIndex = finger * ANGLES_PER_DIGIT + ANGLE_INDICES.endFlexion;
     return {
       value: COUPLING_WEIGHT * (pose[endIndex] - END_TO_MIDDLE_FLEXION_RATIO * pose[middleIndex]),
-      indices: [middleIndex, endIndex],
-      derivatives: [-COUPLING_WEIGHT * END_TO_MIDDLE_FLEXION_RATIO, COUPLING_WEIGHT],
+      computeGradient: () => ({
+        indices: [middleIndex, endIndex],
+        derivatives: [-COUPLING_WEIGHT * END_TO_MIDDLE_FLEXION_RATIO, COUPLING_WEIGHT],
+      }),
     };
   });
 }

@@ -1,9 +1,9 @@
+import { measureOutlineDistanceMm } from "@test/poseChecker";
 import mesh from "@/data/generated/hand/mesh.json";
 import { parseFrets } from "@/lib/chords/voicing";
 import { createRange } from "@/lib/common/math";
 import { FRET_HEIGHT_MM, getStringY } from "@/lib/neck/dimensions";
 import { Quaternion, Vector3 } from "@/lib/neck/linearAlgebra";
-import { measureOutlineDistanceMm } from "../checkPose";
 import { planGrip } from "../grip";
 import { computeSkeleton } from "../skeleton";
 import { interpolatePoses, listBoneTransforms } from "../skinning";
@@ -16,12 +16,15 @@ function createGrip(frets, fingers) {
 /** Skins the mesh as the vertex shader does. */
 function listSkinPoints(grip) {
   const transforms = listBoneTransforms(computeSkeleton(solvePose(grip)));
+  const getRotation = (index) =>
+    new Quaternion().fromArray(transforms, mesh.boneIndices[index] * 8);
   return createRange(0, mesh.positions.length / 3 - 1).map((vertexIndex) => {
     const blend = Array(8).fill(0);
     for (let index = vertexIndex * 3; index < vertexIndex * 3 + 3; index++) {
+      const hemisphere = getRotation(index).dot(getRotation(vertexIndex * 3)) < 0 ? -1 : 1;
+      const weight = hemisphere * mesh.boneWeights[index];
       for (let component = 0; component < 8; component++)
-        blend[component] +=
-          mesh.boneWeights[index] * transforms[mesh.boneIndices[index] * 8 + component];
+        blend[component] += weight * transforms[mesh.boneIndices[index] * 8 + component];
     }
     const real = new Quaternion().fromArray(blend);
     const translation = new Quaternion().fromArray(blend, 4).multiply(real.clone().conjugate());

@@ -1,9 +1,9 @@
 import fc from "fast-check";
+import { checkPose } from "@test/poseChecker";
 import { listBundledVoicings } from "@/lib/chords/bundledVoicings";
 import { findVoicings } from "@/lib/chords/findVoicings";
 import { parseFrets } from "@/lib/chords/voicing";
 import { CAPO_RADIUS_MM, getCapoCenter, getStringZ } from "@/lib/neck/dimensions";
-import { checkPose } from "../checkPose";
 import { planGrip } from "../grip";
 import { computeSkeleton } from "../skeleton";
 import { solvePose } from "../solvePose";

@@ -1,10 +1,10 @@
 // Judges a posed hand from its joint positions and the outline that the neck is drawn from. It
 // shares no limits, distance functions or residuals with the solver.
 import { clampToRange, createRange } from "@/lib/common/math";
+import type { FingerContact, Grip } from "@/lib/hand/grip";
+import type { Digit, HandSkeleton } from "@/lib/hand/skeleton";
 import { FRET_HEIGHT_MM, getBackOutline, getFretX, getStringY } from "@/lib/neck/dimensions";
 import { lerp, radToDeg, Vector3 } from "@/lib/neck/linearAlgebra";
-import type { FingerContact, Grip } from "./grip";
-import type { Digit, HandSkeleton } from "./skeleton";
 
 const SPHERES_PER_BONE = 6;
 const SPHERES_PER_BARRE_BONE = 30;
@@ -78,13 +78,13 @@ function findPressPoints(
 
 function measureJointAnglesDeg(
   skeleton: HandSkeleton,
-  { joints, rotations }: Digit,
+  { joints, bases }: Digit,
 ): Record<string, number> {
   const bones = [0, 1, 2].map((index) => joints[index + 1].clone().sub(joints[index]).normalize());
-  const hingeAxis = new Vector3(1, 0, 0).applyQuaternion(rotations[0]);
+  const [hingeAxis] = bases[0];
   const measureFlexion = (first: Vector3, second: Vector3): number =>
     Math.atan2(first.clone().cross(second).dot(hingeAxis), first.dot(second));
-  const firstBone = bones[0].clone().applyQuaternion(skeleton.palm.rotation.clone().invert());
+  const firstBone = new Vector3().fromArray(skeleton.palm.basis.map((axis) => axis.dot(bones[0])));
   return {
     base: radToDeg(Math.atan2(firstBone.z, firstBone.y)),
     spread: radToDeg(Math.asin(firstBone.x)),

@@ -1,4 +1,4 @@
-import { checkPose } from "../checkPose";
+import { checkPose } from "@test/poseChecker";
 import { planGrip } from "../grip";
 import {
   ANGLE_INDICES,
@@ -22,24 +22,24 @@ test("reports how far lifted fingertips are from their strings", () => {
   expect(checkAlteredPose(PALM_Z, 5).contactErrorsMm.map(Math.round)).toEqual([5, 5, 5]);
 });
 
-test("reports fingers that have slid past their frets", () => {
+test("reports fingers outside their frets", () => {
   expect(checkAlteredPose(PALM_X, 10).fingersOutsideFret).toEqual([1, 2, 3]);
 });
 
-test("reports fingers pushed into the fretboard", () => {
+test("reports fingers that penetrate the fretboard", () => {
   expect(checkAlteredPose(PALM_Z, -12).neckPenetrationMm).toBeGreaterThan(10);
 });
 
-test("reports a thumb that has left the neck", () => {
+test("reports the gap between the thumb and the neck", () => {
   expect(checkAlteredPose(PALM_Z, -12).thumbGapMm).toBeGreaterThan(10);
 });
 
-test("reports a joint that is bent backwards", () => {
+test("reports a hyperextended joint", () => {
   const report = checkAlteredPose(2 * ANGLES_PER_DIGIT + ANGLE_INDICES.middleFlexion, -2);
   expect(report.jointsOutOfRange).toEqual([expect.stringMatching(/^digit 2 middle: -/)]);
 });
 
-test("reports a finger swung into its neighbour", () => {
+test("reports overlapping fingers", () => {
   const report = checkAlteredPose(2 * ANGLES_PER_DIGIT + ANGLE_INDICES.spread, 0.5);
   expect(report.fingerOverlapMm).toBeGreaterThan(6);
 });
