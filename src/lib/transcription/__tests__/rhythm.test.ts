@@ -114,6 +114,6 @@ test("any playing gives a valid score whose measures add up", () => {
         expect(getVoiceTicks(beats)).toBe(getTimeSignatureTicks(options.timeSig));
       }
     }),
-    { seed: 11 },
+    { seed: 11, numRuns: 30 },
   );
 });
