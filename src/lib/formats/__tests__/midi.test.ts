@@ -50,7 +50,7 @@ describe("import", () => {
     expect(result).toMatchObject({ notes: [[0, 84, 1, 20]], report: { movedNoteCount: 1 } });
   });
 
-  test("tempo and metre changes land on their bar", async () => {
+  test("tempo and metre changes apply from their bar", async () => {
     const { score, measures } = await importContent(
       buildMidi(
         buildNoteEvents(60, { length: 4 * QUARTER }),
@@ -60,6 +60,16 @@ describe("import", () => {
       ),
     );
     expect([score.bars, measures[1].timeSig]).toEqual([[{}, { tempo: 60 }], "6/8"]);
+  });
+
+  test.each([
+    ["lyrics", "omittedLyricCount"],
+    ["marker", "omittedMarkingCount"],
+  ])("a %s event is counted in %s", async (type, countName) => {
+    const { report } = await importContent(
+      buildMidi({ type, deltaTime: 0, text: "Oh" }, buildNoteEvents(60)),
+    );
+    expect(report[countName]).toBe(1);
   });
 
   test("a RIFF wrapper is removed", async () => {
@@ -110,7 +120,7 @@ describe("export", () => {
     ]);
   });
 
-  test("a bend comes back at its size, and leaves the next note alone", async () => {
+  test("a bend round-trips on its own note only", async () => {
     const score = buildScore([
       [buildBeat(2, [[3, 7, { bendSemitones: 3 }]]), buildBeat(2, [[3, 5]])],
     ]);

@@ -231,6 +231,15 @@ describe("rhythm and form", () => {
     ]);
   });
 
+  test.each(["<voice>2</voice>", "<staff>2</staff>"])(
+    "a chord name is kept when it is over the rests of %s",
+    async (location) => {
+      const rests = buildHarmony("A", "minor") + buildNote(null, 4, location);
+      const { measures } = await importMeasures(TAB_MEASURE + BACKUP + rests);
+      expect(measures[0].beats[0].chordName).toBe("Am");
+    },
+  );
+
   test("a measure-repeat sign is written out", async () => {
     const sign =
       '<attributes><measure-style><measure-repeat type="start">1</measure-repeat></measure-style></attributes>';

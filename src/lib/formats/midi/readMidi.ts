@@ -12,7 +12,7 @@ import { parseMidiFile } from "./parseMidiFile";
 import { createBars, createBarSpans } from "./readBars";
 import { type PlayedChannel, readChannel } from "./readChannel";
 import { readSongChanges } from "./readSongChanges";
-import { readNames } from "./timedEvents";
+import { countEvents, readNames } from "./timedEvents";
 
 const PARSE_PROGRESS_FRACTION = 0.3;
 
@@ -53,6 +53,8 @@ export async function readMidi(bytes: Uint8Array, context: ImportContext): Promi
   const endTick = Math.max(...channels.map(({ notes }) => getRequiredEndTick(notes)));
   const barSpans = createBarSpans(song.timeSigs, endTick);
   const report = createImportReport();
+  report.omittedLyricCount = countEvents(file, "lyrics");
+  report.omittedMarkingCount = countEvents(file, "marker");
   const trackJob = createSubJob(context.job, PARSE_PROGRESS_FRACTION, 1);
   const tracks: TrackDraft[] = [];
   for (const channel of channels) {

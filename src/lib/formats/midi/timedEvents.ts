@@ -1,4 +1,5 @@
 import type { MidiData, MidiEvent, MidiHeader } from "midi-file";
+import { computeSum } from "@/lib/common/math";
 import { TICKS_PER_QUARTER } from "@/lib/score/time";
 import { DEFAULT_TEMPO } from "../conversion/assembleScore";
 import { UnreadableFileError } from "../errors";
@@ -34,6 +35,10 @@ export function visitEvents(
       visitEvent(event, fileTick * tickScale, trackIndex);
     });
   });
+}
+
+export function countEvents({ tracks }: MidiData, type: MidiEvent["type"]): number {
+  return computeSum(tracks.map((events) => events.filter((event) => event.type === type).length));
 }
 
 export function sortByTick(list: Timed<unknown>[]): void {

@@ -1,7 +1,7 @@
 // Guitar scores often hold the same music twice, as notation and as tab, in one part or in two.
 import { getPitchClass } from "@/lib/instrument/pitch";
 import { findGuitarSound, isBassProgram } from "../../conversion/generalMidi";
-import { getOrCreateMeasure } from "./parts";
+import { copyChordSymbols } from "./chordSymbols";
 import type { NoteEvent, Staff, StaffMeasure, WrittenNote } from "./types";
 
 const MIN_SHARED_FRACTION = 0.8;
@@ -74,13 +74,7 @@ function copyAnnotations(notation: Staff, tab: Staff, { pairs }: StaffComparison
     tabNote.startsLegato ||= written.startsLegato;
     tabNote.endsSlur ||= written.endsSlur;
   }
-  notation.measures.forEach((measure, index) => {
-    const { chordSymbols } = getOrCreateMeasure(tab, index);
-    chordSymbols.push(...(measure?.chordSymbols ?? []));
-    for (const { startTick, chordName } of listEvents(measure)) {
-      if (chordName) chordSymbols.push({ tick: startTick, name: chordName });
-    }
-  });
+  copyChordSymbols(notation, tab);
   tab.openPitches ??= notation.openPitches;
   tab.capo ||= notation.capo;
   tab.part.program ??= notation.part.program;

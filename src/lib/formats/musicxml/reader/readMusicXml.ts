@@ -4,6 +4,7 @@ import { assertTrackCount } from "../../limits";
 import type { ImportContext, ImportResult } from "../../types";
 import { SOFTWARE_NAME } from "../vocabulary";
 import { createBars, createBarSpans } from "./bars";
+import { copyChordSymbols } from "./chordSymbols";
 import { readDocument } from "./document";
 import { mergeDuplicateStaves } from "./duplicateStaves";
 import { createTrackDraft, padPickups } from "./tracks";
@@ -12,11 +13,15 @@ import type { Part, Staff } from "./types";
 
 const PARSE_PROGRESS_FRACTION = 0.85;
 
-/** Lists the staves that have notes. A part that is silent throughout keeps one. */
-function listUsedStaves(part: Part): Staff[] {
+/** Merges the staves without notes into the first with notes, or else into the first of all. */
+function mergeSilentStaves(part: Part): Staff[] {
   const staves = Object.values(part.staffByNumber);
-  const usedStaves = staves.filter((staff) => staff.hasNotes);
-  return usedStaves.length > 0 ? usedStaves : staves.slice(0, 1);
+  const mainStaff = staves.find((staff) => staff.hasNotes) ?? staves[0];
+  const isKept = (staff: Staff): boolean => staff.hasNotes || staff === mainStaff;
+  for (const staff of staves) {
+    if (!isKept(staff)) copyChordSymbols(staff, mainStaff);
+  }
+  return staves.filter(isKept);
 }
 
 /** Numbers the staves of a part that becomes several tracks, such as a piano's two. */
@@ -33,7 +38,9 @@ export async function readMusicXml(
   const parseJob = createSubJob(context.job, 0, PARSE_PROGRESS_FRACTION);
   const { title, software, parts, writtenBars } = await readDocument(bytes, parseJob);
   const barSpans = createBarSpans(writtenBars);
-  const { uniqueStaves, notationOnlyCount } = mergeDuplicateStaves(parts.flatMap(listUsedStaves));
+  const { uniqueStaves, notationOnlyCount } = mergeDuplicateStaves(
+    parts.flatMap(mergeSilentStaves),
+  );
   assertTrackCount(uniqueStaves.length);
   for (const staff of uniqueStaves) {
     staff.isExact = software === SOFTWARE_NAME;

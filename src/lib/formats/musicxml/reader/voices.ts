@@ -1,3 +1,4 @@
+import { listChordSymbols } from "./chordSymbols";
 import type { NoteEvent, Staff } from "./types";
 
 /** The events of a measure's first voice, and of its second if it has one. */
@@ -56,14 +57,20 @@ function isTiedFrom(events: readonly NoteEvent[], previousEvents: NoteEvent[] = 
   );
 }
 
-/** Reduces each measure of `staff` to the two voices that a score holds, keeping every onset. */
+/**
+ * Reduces each measure of `staff` to the two voices that a score holds, keeping every onset. The
+ * chord names of a dropped voice of rests are added to the measure's `chordSymbols`.
+ */
 export function arrangeVoices(staff: Staff, measureCount: number): MeasureVoices[] {
   let previousVoices: MeasureVoices = [];
   return Array.from({ length: measureCount }, (_, index) => {
-    let voices = Object.values(staff.measures[index]?.eventsByVoice ?? {})
-      .flatMap(splitAtBackups)
-      .filter((events, voiceIndex) => voiceIndex === 0 || hasNotes(events));
+    const measure = staff.measures[index];
+    const writtenVoices = Object.values(measure?.eventsByVoice ?? {}).flatMap(splitAtBackups);
+    let voices = writtenVoices.filter((events, voiceIndex) => voiceIndex === 0 || hasNotes(events));
     if (voices.length > 2) voices = voices.filter(hasNotes);
+    for (const events of writtenVoices) {
+      if (!voices.includes(events)) measure?.chordSymbols.push(...listChordSymbols(events));
+    }
     if (voices.length > 2) voices = [mergeVoices(voices.slice(0, -1)), voices[voices.length - 1]];
     if (voices.length === 0) voices = [[]];
 
