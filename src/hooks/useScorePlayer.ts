@@ -32,7 +32,7 @@ export interface ScorePlayer {
   isPlaying: boolean;
   /** Resolves once the sounds are loaded and the first notes are scheduled. */
   playTimeline: (timeline: ScoreTimeline, mix?: Mix) => Promise<void>;
-  /** Carries on from the present position with an edited score, other options or another mix. */
+  /** Continues from the current position with an edited score, other options or another mix. */
   updatePlayback: (source: TimelineSource, mix?: Mix) => Promise<void>;
   stopPlayback: () => void;
   /** Null unless playing; pass it to a Staff as it is. It returns null during the count-in. */

@@ -15,7 +15,7 @@ export function IncomingFileHandler(): ReactElement {
   const importScore = useStableCallback(importIncomingScore);
 
   useEffect(() => {
-    // A new import would cancel the running one, so files that arrive together take turns.
+    // A new import would cancel the running one, so files that arrive together are queued.
     let lastImport = Promise.resolve();
     function handleUrl(url: string | null): void {
       if (url && FILE_URL_PATTERN.test(url)) lastImport = lastImport.then(() => importScore(url));

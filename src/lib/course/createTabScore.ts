@@ -1,8 +1,8 @@
 import { STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { createScore } from "@/lib/score/create";
 import { getVoiceTicks, TICKS_PER_QUARTER } from "@/lib/score/time";
-import type { Beat, Score } from "@/lib/score/types";
-import { parseMeasure, TRIPLET } from "./notation";
+import { type Beat, type Score, TRIPLET } from "@/lib/score/types";
+import { parseMeasure } from "./notation";
 import type { TabDefinition } from "./types";
 
 function applyShuffle(beats: readonly Beat[]): Beat[] {

@@ -1,11 +1,9 @@
 import { getVoicingPositions } from "@/lib/chords/voicing";
 import type { FretPosition } from "@/lib/instrument/geometry";
-import { type Beat, DURATIONS, type Note, type Tuplet } from "@/lib/score/types";
+import { type Beat, DURATIONS, type Note, TRIPLET } from "@/lib/score/types";
 import { getShape } from "./shapes";
 
 type Rhythm = Pick<Beat, "duration" | "dotted" | "tuplet">;
-
-export const TRIPLET: Tuplet = { actual: 3, normal: 2 };
 
 const QUARTER_NOTE: Rhythm = { duration: 4, dotted: false };
 const REST_TOKEN = "r";

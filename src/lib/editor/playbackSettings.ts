@@ -15,7 +15,7 @@ export interface PlaybackSettings {
 const TRAINER_STEP_PERCENT = 5;
 const TRAINER_START_PERCENT = 60;
 
-/** Switches the speed trainer on, with room to speed up. Without a loop it repeats the whole score. */
+/** Enables the speed trainer, below its target speed. Without a loop it repeats the whole score. */
 export function enableTrainer(settings: PlaybackSettings, measureCount: number): PlaybackSettings {
   const targetPercent = Math.max(100, settings.speedPercent);
   return {

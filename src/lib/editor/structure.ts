@@ -1,4 +1,4 @@
-// Commands that add, remove or reorder measures and tracks, and keep the cursor in a useful spot.
+// Commands that add, remove or reorder measures and tracks, and reposition the cursor.
 import type { Tuning } from "@/lib/instrument/tuning";
 import { countNotes, deleteMeasures, insertMeasures } from "@/lib/score/edits/measures";
 import { addTrack, deleteTrack, moveTrack } from "@/lib/score/edits/tracks";

@@ -102,7 +102,7 @@ export async function openZip(bytes: Uint8Array): Promise<ZipArchive> {
   }
 
   return {
-    // macOS adds a metadata twin of each file when it compresses a directory.
+    // macOS adds a metadata entry for each file when it compresses a directory.
     paths: zip
       .filter((path, entry) => !entry.dir && !path.startsWith("__MACOSX/"))
       .map((entry) => entry.name),

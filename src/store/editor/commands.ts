@@ -9,7 +9,7 @@ export function getEditSession({ editor }: RootState): EditSession | null {
   return editor.score && { ...editor, score: editor.score };
 }
 
-/** Works out what `command` would do, without applying it. Throws EditRejectedError. */
+/** Computes the outcome of `command` without applying it. Throws EditRejectedError. */
 export function prepareCommand(command: EditorCommand): AppThunk<CommandOutcome | null> {
   return (_dispatch, getState) => {
     const session = getEditSession(getState());
@@ -43,7 +43,7 @@ export function stepHistory(direction: "undo" | "redo"): AppThunk {
   };
 }
 
-/** Takes back the first digit of a rejected two-digit fret, which was written when it was typed. */
+/** Undoes the first digit of a rejected two-digit fret, which was written when it was typed. */
 export function retractPendingDigit(): AppThunk {
   return (dispatch, getState) => {
     const { pendingDigit, undoGroup } = getState().editor;

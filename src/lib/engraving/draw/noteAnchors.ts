@@ -9,7 +9,7 @@ export interface PlacedNote {
   writtenBeat: WrittenBeat;
   writtenNote: WrittenNote;
   x: number;
-  /** True for the loose end of a connector whose other note is not in this system. */
+  /** True for the unattached end of a connector whose other note is not in this system. */
   isHidden?: boolean;
 }
 

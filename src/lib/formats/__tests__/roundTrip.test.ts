@@ -47,7 +47,7 @@ function describeMusic(score) {
 const reimportScore = async (score, formatId, tunings = undefined) =>
   importContent(await exportBytes(score, formatId, tunings));
 
-test("any score survives MusicXML, with its durations and techniques", async () => {
+test("any score round-trips through MusicXML, with its durations and techniques", async () => {
   const property = fc.asyncProperty(scoreArbitrary, async (score) => {
     expect(describeMusic((await reimportScore(score, "musicxml")).score)).toEqual(
       describeMusic(score),
@@ -56,7 +56,7 @@ test("any score survives MusicXML, with its durations and techniques", async () 
   await fc.assert(property, { seed: 1, numRuns: 100 });
 });
 
-test("any score survives a package, changing only its id", async () => {
+test("any score round-trips through a package, changing only its id", async () => {
   const property = fc.asyncProperty(scoreArbitrary, async (score) => {
     const { score: copy } = await reimportScore(score, "package");
     expect(copy).toEqual({ ...score, id: expect.not.stringContaining(score.id) });
@@ -105,23 +105,26 @@ test("alphaTab reads the exported strings and frets", async () => {
   );
 });
 
-test.each(["musicxml", "package"])("a custom tuning travels in a %s file", async (formatId) => {
-  const tuning = {
-    id: "octave",
-    name: "Octave",
-    builtIn: false,
-    strings: ["E3", "A3", "D4", "G4", "B4", "E5"],
-  };
-  const { newTuning } = await reimportScore(
-    buildScore(undefined, { tuningId: tuning.id }),
-    formatId,
-    [tuning],
-  );
-  expect(newTuning.strings).toEqual(tuning.strings);
-});
+test.each(["musicxml", "package"])(
+  "a custom tuning round-trips through a %s file",
+  async (formatId) => {
+    const tuning = {
+      id: "octave",
+      name: "Octave",
+      builtIn: false,
+      strings: ["E3", "A3", "D4", "G4", "B4", "E5"],
+    };
+    const { newTuning } = await reimportScore(
+      buildScore(undefined, { tuningId: tuning.id }),
+      formatId,
+      [tuning],
+    );
+    expect(newTuning.strings).toEqual(tuning.strings);
+  },
+);
 
 test.each(["musicxml", "midi", "package"])(
-  "an awkward title survives in a %s file",
+  "a title with markup and non-Latin characters round-trips through a %s file",
   async (formatId) => {
     const { score } = await reimportScore(
       buildScore(undefined, { title: AWKWARD_TITLE }),

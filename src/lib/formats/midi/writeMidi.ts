@@ -85,19 +85,19 @@ interface TrackOptions {
   address: MidiAddress;
   program: number;
   /** Returns an unused channel of the track's port, if one is left. */
-  takeSpareChannel: () => number | null;
+  allocateChannel: () => number | null;
 }
 
 /** A note that is bent while others ring plays on a second channel, so that they stay in tune. */
 function createTrackEvents(
   track: Track,
   timeline: ScoreTimeline,
-  { address: { port, channel }, program, takeSpareChannel }: TrackOptions,
+  { address: { port, channel }, program, allocateChannel }: TrackOptions,
 ): ScheduledEvent[] {
   const notes = listTimedNotes(timeline, track.order);
   const overlappingNotes = findOverlappingNotes(notes);
   const bentNotes = new Set(notes.filter((note) => overlappingNotes.has(note) && hasBend(note)));
-  const bendChannel = bentNotes.size > 0 ? takeSpareChannel() : null;
+  const bendChannel = bentNotes.size > 0 ? allocateChannel() : null;
   const mainNotes = bendChannel === null ? notes : notes.filter((note) => !bentNotes.has(note));
 
   const events = scheduleAtStart([
@@ -122,7 +122,7 @@ export async function writeMidi(score: Score, context: ExportContext): Promise<U
   const addresses = assignAddresses(score.tracks);
   let usedChannelCount = score.tracks.filter((track) => track.instrument !== "drums").length;
 
-  function takeSpareChannel(): number | null {
+  function allocateChannel(): number | null {
     const { port, channel } = getPitchedAddress(usedChannelCount++);
     return port === 0 ? channel : null;
   }
@@ -131,7 +131,7 @@ export async function writeMidi(score: Score, context: ExportContext): Promise<U
   for (const track of score.tracks) {
     await context.job.reportProgress(track.order / score.tracks.length);
     const program = getTrackProgram(track, context.guitarSound);
-    const options = { address: addresses[track.order], program, takeSpareChannel };
+    const options = { address: addresses[track.order], program, allocateChannel };
     trackChunks.push(encodeTrack(createTrackEvents(track, timeline, options), endTick));
   }
   return encodeFile(trackChunks);

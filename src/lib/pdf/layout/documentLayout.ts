@@ -49,8 +49,8 @@ function splitIntoPages(blocks: readonly Block[], contentHeight: number): Block[
 
 /** Spreads `blocks` down the page, unless that would leave them far apart. */
 function placeBlocks(blocks: readonly Block[], contentHeight: number): PlacedBlock[] {
-  const spareHeight = contentHeight - computeSum(blocks.map(({ height }) => height));
-  const gap = Math.min(MAX_BLOCK_GAP, spareHeight / blocks.length);
+  const unusedHeight = contentHeight - computeSum(blocks.map(({ height }) => height));
+  const gap = Math.min(MAX_BLOCK_GAP, unusedHeight / blocks.length);
   let nextTop = MARGIN;
   return blocks.map((block) => {
     const top = nextTop;

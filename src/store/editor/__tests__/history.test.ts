@@ -110,11 +110,17 @@ test("any run of edits leaves a valid score that can be stored", async () => {
   });
 });
 
-test("any run of edits undoes to the start and redoes to the end", async () => {
+test("any run of edits undoes to the start", async () => {
   await assertForAnyEdits((editor, initialScore) => {
-    const finalScore = editor.getSession().score;
     while (editor.getSession().undoSteps.length > 0) editor.pressKeys("undo");
     expect(getMusic(editor.getSession().score)).toEqual(getMusic(initialScore));
+  });
+});
+
+test("any run of undone edits redoes to the end", async () => {
+  await assertForAnyEdits((editor) => {
+    const finalScore = editor.getSession().score;
+    while (editor.getSession().undoSteps.length > 0) editor.pressKeys("undo");
     while (editor.getSession().redoSteps.length > 0) editor.pressKeys("redo");
     expect(getMusic(editor.getSession().score)).toEqual(getMusic(finalScore));
   });

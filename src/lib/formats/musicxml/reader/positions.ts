@@ -15,7 +15,7 @@ const MIN_WRITTEN_PITCH = -24;
 const MAX_WRITTEN_PITCH = 167;
 
 /**
- * Believes each note's string and fret over its written pitch, and clears those that a track with
+ * Prefers each note's string and fret to its written pitch, and clears those that a track with
  * `stringCount` strings cannot hold. Returns whether every note still has a position.
  */
 function validatePositions(event: NoteEvent, written: Instrument, stringCount: number): boolean {
