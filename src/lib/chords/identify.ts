@@ -6,7 +6,14 @@ import { getChordTones } from "./tones";
 import type { Chord } from "./types";
 
 /** The name with the lowest total cost comes first. */
-const NAME_COSTS = { qualityRank: 0.08, omittedTone: 0.7, inversion: 2.5, foreignBass: 3.6 };
+const NAME_COSTS = {
+  qualityRank: 0.08,
+  omittedTone: 0.7,
+  /** Among three notes, so that an inverted triad comes before an incomplete larger chord. */
+  omittedToneOfThree: 2,
+  inversion: 2.5,
+  foreignBass: 3.6,
+};
 
 /** A quality on the root C, so that bit `n` of a mask is `n` semitones above the root. */
 interface Formula {
@@ -36,7 +43,9 @@ function computeNameCost(formula: Formula, noteMask: number, bassMask: number): 
   if (foreignMask !== 0 && !(foreignMask === bassMask && formula.acceptsForeignBass)) return null;
 
   const omittedCount = countPitchClasses(formula.toneMask & ~noteMask);
-  const cost = formula.rank * NAME_COSTS.qualityRank + omittedCount * NAME_COSTS.omittedTone;
+  const omissionCost =
+    countPitchClasses(noteMask) === 3 ? NAME_COSTS.omittedToneOfThree : NAME_COSTS.omittedTone;
+  const cost = formula.rank * NAME_COSTS.qualityRank + omittedCount * omissionCost;
   if (bassMask === getPitchMask(0)) return cost;
   return cost + (foreignMask === 0 ? NAME_COSTS.inversion : NAME_COSTS.foreignBass);
 }

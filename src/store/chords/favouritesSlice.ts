@@ -4,13 +4,13 @@ import type { Fingering } from "@/lib/chords/types";
 import { FINGER_COUNT, formatFrets, MUTED_FRET } from "@/lib/chords/voicing";
 import {
   type Instrument,
-  MAX_CAPO_FRET,
   MAX_FRET,
   MAX_STRING_COUNT,
   MIN_STRING_COUNT,
 } from "@/lib/instrument/geometry";
-import { MAX_OPEN_PITCH, MIN_OPEN_PITCH } from "@/lib/instrument/tuning";
 import { defineStoredKind, mergeById } from "@/store/persistence/storedKind";
+
+const MAX_MIDI_PITCH = 127;
 
 // A favourite holds its own shape and strings, so it outlives a deleted tuning or a new generator.
 const favouriteSchema = z
@@ -19,11 +19,12 @@ const favouriteSchema = z
     chordName: z.string(),
     frets: z.array(z.int().min(MUTED_FRET).max(MAX_FRET)),
     fingers: z.array(z.int().min(0).max(FINGER_COUNT)),
+    // An imported track can have strings and a capo beyond the ranges that the pickers offer.
     openPitches: z
-      .array(z.int().min(MIN_OPEN_PITCH).max(MAX_OPEN_PITCH))
+      .array(z.int().min(0).max(MAX_MIDI_PITCH))
       .min(MIN_STRING_COUNT)
       .max(MAX_STRING_COUNT),
-    capo: z.int().min(0).max(MAX_CAPO_FRET),
+    capo: z.int().min(0).max(MAX_FRET),
   })
   .refine(
     ({ frets, fingers, openPitches }) =>

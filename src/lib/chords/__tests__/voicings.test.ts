@@ -48,8 +48,11 @@ describe("the checker", () => {
 describe("the bundled voicings", () => {
   const voicings = listBundledVoicings();
 
-  test("number at least 6,000, all distinct", () => {
+  test("number at least 6,000", () => {
     expect(voicings.length).toBeGreaterThanOrEqual(6000);
+  });
+
+  test("have unique ids", () => {
     expect(new Set(voicings.map(({ id }) => id)).size).toBe(voicings.length);
   });
 
@@ -98,7 +101,7 @@ describe("taught shapes", () => {
     expect(listFingerings(chordName)[0]).toBe(expectedFingering);
   });
 
-  test("run from the open chord through the barres to the jazz shapes", () => {
+  test("are ordered open, barre, then jazz", () => {
     const frets = findVoicings(parseChordName("G7"), guitar).map((voicing) =>
       formatFrets(voicing.frets),
     );
@@ -137,6 +140,10 @@ describe("other instruments", () => {
     ["Am", "seven-string", 0, "xx02210 0002310"],
   ])("%s in %s with capo %i starts with %s", (chordName, tuningId, capo, expectedFingering) => {
     expect(listFingerings(chordName, getInstrument(tuningId, capo))[0]).toBe(expectedFingering);
+  });
+
+  test("an open shape that would pass the last fret is not listed", () => {
+    expect(listFingerings("Bb", getInstrument("standard", 22))).toEqual([]);
   });
 
   test("a chord with more essential tones than strings has no voicing", () => {
@@ -180,7 +187,7 @@ describe("assignFingers", () => {
     expect(assignFingers(parseFrets(frets)).fingers.join("")).toBe(expectedFingers);
   });
 
-  test.each(["1x9xxx", "123456", "230234"])("finds no hand for %s", (frets) => {
+  test.each(["1x9xxx", "123456", "230234"])("returns null for the unplayable shape %s", (frets) => {
     expect(assignFingers(parseFrets(frets))).toBeNull();
   });
 

@@ -25,14 +25,12 @@ function parseForStringCount(text: string, stringCount: number): Fingering {
 }
 
 /** Lists `fingerings` in all twelve keys, from the nut up. */
-function listTranspositions(fingerings: readonly Fingering[], maxFret: number): Fingering[] {
+function listTranspositions(fingerings: readonly Fingering[]): Fingering[] {
   return createRange(0, OCTAVE_FRET_COUNT - 1).flatMap((fretOffset) =>
-    fingerings
-      .filter(({ frets }) => Math.max(...frets) + fretOffset <= maxFret)
-      .map(({ frets, fingers }) => ({
-        frets: frets.map((fret) => (fret === MUTED_FRET ? fret : fret + fretOffset)),
-        fingers,
-      })),
+    fingerings.map(({ frets, fingers }) => ({
+      frets: frets.map((fret) => (fret === MUTED_FRET ? fret : fret + fretOffset)),
+      fingers,
+    })),
   );
 }
 
@@ -49,7 +47,11 @@ export function findTaughtShapes(chord: Chord, constraints: ShapeConstraints): F
   const bassPitchClass = getBassPitchClass(chord);
   return [
     ...shapes.open.map(parseShape),
-    ...listTranspositions(shapes.barre.map(parseShape), constraints.maxFret),
-    ...listTranspositions(shapes.movable.map(parseShape), constraints.maxFret),
-  ].filter(({ frets }) => matchShape(frets, constraints)?.bassPitchClass === bassPitchClass);
+    ...listTranspositions(shapes.barre.map(parseShape)),
+    ...listTranspositions(shapes.movable.map(parseShape)),
+  ].filter(
+    ({ frets }) =>
+      Math.max(...frets) <= constraints.maxFret &&
+      matchShape(frets, constraints)?.bassPitchClass === bassPitchClass,
+  );
 }

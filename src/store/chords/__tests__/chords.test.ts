@@ -42,6 +42,14 @@ test("a stored favourite with fewer frets than strings is invalid", () => {
   expect(favouritesKind.schema.safeParse(state).success).toBe(false);
 });
 
+test.each([
+  ["a capo above fret 12", { ...guitar, capo: 14 }],
+  ["a string above B5", { openPitches: [88, 83, 79, 74, 69, 64], capo: 0 }],
+])("a favourite from an imported track with %s is valid", (_, instrument) => {
+  const state = { favourites: [createFavourite("Am", openAm, instrument)] };
+  expect(favouritesKind.schema.safeParse(state).success).toBe(true);
+});
+
 test("a new default tuning replaces the one chosen in the finder", async () => {
   const store = await createAppStore(createTestServices());
   store.dispatch(updateChordInstrument({ openPitches: [64, 59, 55, 50, 45, 38] }));
