@@ -15,10 +15,17 @@ import {
   isInWindow,
   isShapeInWindow,
   listNoteSetPositions,
+  listPitchClassPositions,
   shiftPositions,
   WHOLE_NECK,
 } from "./positions";
-import { getKeyMode, getNotePitchClass, listPitchClasses, type NoteSet } from "./spelling";
+import {
+  getKeyMode,
+  getNotePitchClass,
+  getSemitoneCount,
+  listPitchClasses,
+  type NoteSet,
+} from "./spelling";
 
 const OCTAVE_FRETS = 12;
 const NOTES_PER_STRING = 3;
@@ -128,11 +135,21 @@ export function createAscendingRun(
   return trimToRoots(instrument, sortByPitch(instrument, positions), noteSet.root);
 }
 
-/** Returns the lowest root of `fretWindow` and the note above it, for a two-note `interval`. */
+/**
+ * Returns a root in `fretWindow` and the note at the two-note `interval` above it. The upper note
+ * is outside the window only if no root has it inside. Empty if the window has no root.
+ */
 export function createIntervalPair(
   instrument: Instrument,
   interval: NoteSet,
   fretWindow: FretWindow,
 ): FretPosition[] {
-  return createAscendingRun(instrument, interval, fretWindow).slice(0, 2);
+  const semitoneCount = getSemitoneCount(interval.intervals[1]);
+  const roots = listPitchClassPositions(instrument, [getNotePitchClass(interval.root)], fretWindow);
+  const pairs = sortByPitch(instrument, roots).flatMap((root) =>
+    findPositions(instrument, getPitchAt(instrument, root) + semitoneCount)
+      .sort((left, right) => Math.abs(left.fret - root.fret) - Math.abs(right.fret - root.fret))
+      .map((upperPosition) => [root, upperPosition]),
+  );
+  return pairs.find((pair) => isShapeInWindow(pair, fretWindow)) ?? pairs.at(0) ?? [];
 }

@@ -52,8 +52,20 @@ export function listPitchClasses({ root, intervals }: NoteSet): number[] {
   return intervals.map((interval) => getPitchClass(rootPitchClass + Interval.get(interval).chroma));
 }
 
+/** The intervals that are spelled from a minor key's tonic, unless there is also a major 3rd. */
+const MINOR_MODE_INTERVALS = ["2m", "3m", "6m"];
+
 export function getKeyMode(intervals: readonly string[]): KeyMode {
-  return intervals.includes("3m") && !intervals.includes("3M") ? "minor" : "major";
+  const hasMinorInterval = MINOR_MODE_INTERVALS.some((interval) => intervals.includes(interval));
+  return hasMinorInterval && !intervals.includes("3M") ? "minor" : "major";
+}
+
+/** False for the altered scale, whose seven notes include two 2nds and no 4th. */
+function hasEachDegreeOnce(intervals: readonly string[]): boolean {
+  return (
+    intervals.length === DIATONIC_NOTE_COUNT &&
+    intervals.every((interval, index) => Interval.get(interval).step === index)
+  );
 }
 
 function countAccidentals(root: string, intervals: readonly string[]): number {
@@ -64,8 +76,9 @@ function countAccidentals(root: string, intervals: readonly string[]): number {
 
 /** Puts `intervals` on `tonic`, or on its enharmonic if that has fewer accidentals: C♯ minor. */
 export function createNoteSet(tonic: string, intervals: readonly string[]): NoteSet {
-  const keyIntervals =
-    intervals.length === DIATONIC_NOTE_COUNT ? intervals : KEY_INTERVALS[getKeyMode(intervals)];
+  const keyIntervals = hasEachDegreeOnce(intervals)
+    ? intervals
+    : KEY_INTERVALS[getKeyMode(intervals)];
   const enharmonic = Note.enharmonic(tonic);
   const isEnharmonicSimpler =
     countAccidentals(enharmonic, keyIntervals) < countAccidentals(tonic, keyIntervals);
@@ -78,9 +91,9 @@ export function transposeNote(root: string, interval: string): string {
   return Math.abs(Note.get(noteName).alt) > 1 ? Note.simplify(noteName) : noteName;
 }
 
-/** A seven-note scale keeps double accidentals, so that no letter is used twice. */
+/** A scale with each degree once keeps double accidentals, so that no letter is used twice. */
 export function spellNotes({ root, intervals }: NoteSet): string[] {
-  const transpose = intervals.length === DIATONIC_NOTE_COUNT ? Note.transpose : transposeNote;
+  const transpose = hasEachDegreeOnce(intervals) ? Note.transpose : transposeNote;
   return intervals.map((interval) => transpose(root, interval));
 }
 

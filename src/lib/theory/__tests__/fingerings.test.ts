@@ -66,17 +66,22 @@ test("a run in drop D skips no note across the fifth between its lowest strings"
   expect(getPitches(dropD, run).slice(0, 8)).toEqual([45, 47, 49, 50, 52, 54, 56, 57]);
 });
 
-test.each(BUILT_IN_TUNINGS)("each interval is played at its true size in $name", (tuning) => {
-  const instrument = createInstrument(tuning);
-  for (const tonic of TONICS.major) {
-    const sizes = INTERVALS.map(({ id }) => {
-      const pair = createIntervalPair(instrument, createScale(tonic, id), FIRST_OCTAVE);
-      const [lowerPitch, upperPitch] = getPitches(instrument, pair);
-      return upperPitch - lowerPitch;
+describe.each([FIRST_OCTAVE, { firstFret: 0, lastFret: 4 }, { firstFret: 5, lastFret: 9 }])(
+  "frets $firstFret–$lastFret",
+  (fretWindow) => {
+    test.each(BUILT_IN_TUNINGS)("each interval is played at its exact size in $name", (tuning) => {
+      const instrument = createInstrument(tuning);
+      for (const tonic of TONICS.major) {
+        const sizes = INTERVALS.map(({ id }) => {
+          const pair = createIntervalPair(instrument, createScale(tonic, id), fretWindow);
+          const [lowerPitch, upperPitch] = getPitches(instrument, pair);
+          return upperPitch - lowerPitch;
+        });
+        expect(sizes).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
+      }
     });
-    expect(sizes).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
-  }
-});
+  },
+);
 
 test("the shapes of C major spell CAGED up the neck", () => {
   const shapes = listCagedShapes(guitar, "C", "major").slice(0, 5);

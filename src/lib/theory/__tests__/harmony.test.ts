@@ -95,6 +95,10 @@ test("G7 fits Mixolydian and not G major", () => {
   expect(labels).not.toContain("G Major");
 });
 
+test.each(["E7#9", "E7b9", "E7b13"])("%s fits the altered scale", (chordName) => {
+  expect(getLabels(listScalesForChord(parseNoteSet(chordName)))).toContain("E Altered");
+});
+
 test("a minor 7th chord gets no scale with a major 3rd", () => {
   expect(getLabels(listScalesForChord(parseNoteSet("Dm7")))).toEqual([
     "D Natural minor",

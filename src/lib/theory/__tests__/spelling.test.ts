@@ -18,6 +18,9 @@ test.each([
   ["Db", "natural-minor", "C♯ D♯ E F♯ G♯ A B"],
   ["G#", "major", "A♭ B♭ C D♭ E♭ F G"],
   ["D", "harmonic-minor", "D E F G A B♭ C♯"],
+  ["E", "altered", "E F G G♯ B♭ C D"],
+  ["Db", "minor-second", "C♯ D"],
+  ["Db", "minor-sixth", "C♯ A"],
   ["E", "blues", "E G A B♭ B D"],
   ["Eb", "blues", "E♭ G♭ A♭ A B♭ D♭"],
 ])("%s %s is spelled %s", (tonic, patternId, expectedNotes) => {
@@ -54,7 +57,11 @@ test.each([
   ["arpeggios", PATTERNS_BY_CATEGORY.arpeggios, 12],
   ["intervals", PATTERNS_BY_CATEGORY.intervals, 12],
   ["progressions", BUILT_IN_PROGRESSIONS, 15],
-])("the bundled %s are each described in two sentences", (_, entries, minimumCount) => {
+])("the bundled %s reach their minimum count", (_, entries, minimumCount) => {
   expect(entries.length).toBeGreaterThanOrEqual(minimumCount);
+});
+
+test("every bundled pattern and progression is described in two sentences", () => {
+  const entries = [...Object.values(PATTERNS_BY_CATEGORY).flat(), ...BUILT_IN_PROGRESSIONS];
   for (const { description } of entries) expect(description.match(/\.( |$)/g)).toHaveLength(2);
 });
