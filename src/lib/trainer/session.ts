@@ -1,4 +1,4 @@
-import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import { findPositions, type FretPosition, type Instrument } from "@/lib/instrument/geometry";
 import { getPitchClass } from "@/lib/instrument/pitch";
 import { getPitchClassAt, includesPosition } from "@/lib/theory/positions";
 import type { TimedAnswer } from "./drills";
@@ -27,6 +27,16 @@ export function startPrompt(prompt: DrillPrompt, answers: readonly TimedAnswer[]
   return { prompt, foundPositions: [], verdict: null, answers };
 }
 
+/** A microphone cannot identify the string, so any octave within the asked string's range counts. */
+function isInAskedRange(
+  { askedString }: DrillPrompt,
+  pitch: number,
+  instrument: Instrument,
+): boolean {
+  if (askedString === undefined) return true;
+  return findPositions(instrument, pitch).some(({ string }) => string === askedString);
+}
+
 function isCorrectResponse(
   { prompt, foundPositions }: DrillSession,
   response: DrillResponse,
@@ -39,9 +49,11 @@ function isCorrectResponse(
     case "position":
       return includesPosition(expectedPositions, response.position);
     case "pitch":
-      // A microphone cannot tell the string, so the note name decides.
-      return expectedPositions.some(
-        (position) => getPitchClassAt(instrument, position) === getPitchClass(response.pitch),
+      return (
+        isInAskedRange(prompt, response.pitch, instrument) &&
+        expectedPositions.some(
+          (position) => getPitchClassAt(instrument, position) === getPitchClass(response.pitch),
+        )
       );
   }
 }

@@ -24,6 +24,7 @@ export function VerdictLine({ session, isListening }: VerdictLineProps): ReactEl
     if (response.kind === "option") return t("fretboard.drill.wrong", { answer });
     if (response.kind === "position") return t("fretboard.drill.wrongPosition", { answer });
     const note = prompt.noteLabels[getPitchClass(response.pitch)];
+    if (note === answer) return t("fretboard.drill.wrongOctave", { note });
     return t("fretboard.drill.wrongPitch", { answer, note });
   }
 

@@ -153,11 +153,18 @@ test("a phrase is scored once, after its third note", () => {
 test.each([
   [57, true],
   [58, false],
-])("playing pitch %i for an A is scored %s", (pitch, isCorrect) => {
+  [81, false],
+])("playing pitch %i for an A on string 5 is scored %s", (pitch, isCorrect) => {
   const session = startPrompt(createPromptAt("find-note", { string: 5, fret: 0 }), []);
   expect(applyResponse(session, { kind: "pitch", pitch }, 900, guitar).answers).toEqual([
     { isCorrect, elapsedMs: 900 },
   ]);
+});
+
+test("a played note below the asked string's range is a miss", () => {
+  const session = startPrompt(createPromptAt("find-note", { string: 1, fret: 1 }), []);
+  const { verdict } = applyResponse(session, { kind: "pitch", pitch: 41 }, 900, guitar);
+  expect(verdict.isCorrect).toBe(false);
 });
 
 test("a miss sounds the answer, not the tapped note", () => {
