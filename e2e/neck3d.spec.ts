@@ -136,7 +136,7 @@ test("200 chord changes add no GPU objects and stay within 30 draw calls", async
   expect(finalLog.maxDrawCallCount).toBeLessThanOrEqual(30);
 });
 
-test("without WebGL, a large diagram takes the neck's place", async ({ page }) => {
+test("without WebGL, a large diagram replaces the neck", async ({ page }) => {
   await page.addInitScript(() => {
     HTMLCanvasElement.prototype.getContext = () => null;
   });
@@ -147,7 +147,7 @@ test("without WebGL, a large diagram takes the neck's place", async ({ page }) =
   await expect(getNeck(page)).toHaveCount(0);
 });
 
-test("a shader that fails to compile also brings up the diagram", async ({
+test("a shader that fails to compile falls back to the diagram", async ({
   page,
   consoleProblems,
 }) => {

@@ -5,13 +5,15 @@ import { useSetting } from "@/hooks/useSetting";
 import { formatChordName, formatQualitySymbol } from "@/lib/chords/chordName";
 import { CHORD_QUALITIES, QUALITY_GROUPS } from "@/lib/chords/qualities";
 import { spellChord } from "@/lib/chords/spelling";
-import { getBassPitchClass, getNotePitchClass } from "@/lib/chords/tones";
+import { getBassPitchClass } from "@/lib/chords/tones";
 import type { Chord } from "@/lib/chords/types";
-import { createRange } from "@/lib/common/math";
-import { formatNoteName, getPitchClass } from "@/lib/instrument/pitch";
+import {
+  formatNoteName,
+  getNotePitchClass,
+  getPitchClass,
+  PITCH_CLASSES,
+} from "@/lib/instrument/pitch";
 import { ChipGroup } from "./ChipGroup";
-
-const PITCH_CLASSES = createRange(0, 11);
 
 interface ChordChipsProps {
   chord: Chord;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ChordDiagram } from "@/components/ChordDiagram";
+import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { useSetting } from "@/hooks/useSetting";
@@ -52,7 +52,7 @@ function VoicingDetails({
   return (
     <Card>
       <View style={styles.shapeRow}>
-        <ChordDiagram
+        <VoicingDiagram
           voicing={voicing}
           rootStrings={getRootStrings(voicing, instrument)}
           width={DIAGRAM_WIDTH}

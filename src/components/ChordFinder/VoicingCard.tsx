@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ChordDiagram } from "@/components/ChordDiagram";
-import { describeFingering } from "@/components/ChordDiagram/describeFingering";
+import { VoicingDiagram } from "@/components/VoicingDiagram";
+import { describeFingering } from "@/components/VoicingDiagram/describeFingering";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import type { ChordVoicing } from "@/lib/chords/types";
@@ -47,7 +47,7 @@ export function VoicingCard(props: VoicingCardProps): ReactElement {
           </AppText>
         ) : null}
         <View aria-hidden style={styles.diagram}>
-          <ChordDiagram voicing={voicing} rootStrings={rootStrings} width={diagramWidth} />
+          <VoicingDiagram voicing={voicing} rootStrings={rootStrings} width={diagramWidth} />
         </View>
         <AppText variant="caption" color="textSecondary" centered numberOfLines={1}>
           {caption}

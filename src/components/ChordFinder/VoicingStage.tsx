@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type Ref, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { ChordDiagram } from "@/components/ChordDiagram";
-import { describeFingering } from "@/components/ChordDiagram/describeFingering";
+import { VoicingDiagram } from "@/components/VoicingDiagram";
+import { describeFingering } from "@/components/VoicingDiagram/describeFingering";
 import { Neck3D } from "@/components/Neck3D";
 import type { Neck3DHandle } from "@/components/Neck3D/types";
 import { formatChordName } from "@/lib/chords/chordName";
@@ -47,7 +47,7 @@ export const VoicingStage = memo(function VoicingStage({
         shape: describeFingering(fingering, t),
       })}
       fallback={
-        <ChordDiagram
+        <VoicingDiagram
           voicing={fingering}
           rootStrings={voicing && getRootStrings(voicing, instrument)}
           width={Math.min(MAX_FALLBACK_WIDTH, height * FALLBACK_SIZE_FRACTION)}

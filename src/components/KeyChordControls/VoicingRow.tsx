@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { ChordDiagram } from "@/components/ChordDiagram";
+import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { useLayout } from "@/hooks/useLayout";
 import { listNamedVoicings } from "@/lib/theory/chords";
 import { selectDefaultInstrument } from "@/store/fretboard/selectors";
@@ -25,7 +25,7 @@ export const VoicingRow = memo(function VoicingRow({
   return (
     <View style={styles.row}>
       {voicings.map((voicing) => (
-        <ChordDiagram key={voicing.id} voicing={voicing} width={diagramWidth} />
+        <VoicingDiagram key={voicing.id} voicing={voicing} width={diagramWidth} />
       ))}
     </View>
   );

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { Chip } from "@/components/ui/Chip";
 import { Grid } from "@/components/ui/Grid";
 import { useSetting } from "@/hooks/useSetting";
-import { formatNoteName } from "@/lib/instrument/pitch";
-import { getNotePitchClass, type KeyMode, TONICS } from "@/lib/theory/spelling";
+import { formatNoteName, getNotePitchClass } from "@/lib/instrument/pitch";
+import { type KeyMode, TONICS } from "@/lib/theory/spelling";
 import { SPACING } from "@/themes";
 
 interface TonicChipsProps {

@@ -1,4 +1,4 @@
-import { type NeckView, rotateView, zoomView } from "@/lib/neck/view";
+import { type CameraView, rotateView, zoomView } from "@/lib/neck/view";
 
 const TURN_STEP_DEG = 30;
 const TILT_STEP_DEG = 20;
@@ -12,6 +12,6 @@ export const CAMERA_STEPS = {
   tiltDown: (view) => rotateView(view, 0, -TILT_STEP_DEG),
   zoomOut: (view) => zoomView(view, 1 / ZOOM_STEP),
   zoomIn: (view) => zoomView(view, ZOOM_STEP),
-} satisfies Record<string, (view: NeckView) => NeckView>;
+} satisfies Record<string, (view: CameraView) => CameraView>;
 
 export type CameraStepName = keyof typeof CAMERA_STEPS;

@@ -12,7 +12,6 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Stepper } from "@/components/ui/Stepper";
 import { useSetting } from "@/hooks/useSetting";
-import { createRange } from "@/lib/common/math";
 import {
   addLowestString,
   joinPitchName,
@@ -20,10 +19,8 @@ import {
   type TuningStringsError,
   validateTuningStrings,
 } from "@/lib/instrument/customTuning";
-import { formatPitchClass } from "@/lib/instrument/pitch";
+import { formatPitchClass, PITCH_CLASSES } from "@/lib/instrument/pitch";
 import { playHaptic } from "@/services/haptics";
-
-const PITCH_CLASSES = createRange(0, 11);
 
 interface StringsEditorProps {
   /** Pitch names, lowest string first. */

@@ -1,4 +1,5 @@
 import { getPitchAt } from "@/lib/instrument/geometry";
+import { getNotePitchClass } from "@/lib/instrument/pitch";
 import { createInstrument, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { type ResolvedChord, resolveProgression } from "@/lib/theory/progressions";
 import type { Progression } from "@/lib/theory/progressionSchema";
@@ -7,7 +8,7 @@ import {
   findScaleForProgression,
   type RootedScale,
 } from "@/lib/theory/scaleMatching";
-import { getNotePitchClass, getSemitoneCount } from "@/lib/theory/spelling";
+import { getSemitoneCount } from "@/lib/theory/spelling";
 import { voiceChord } from "@/lib/trainer/progressionScene";
 import type { BackingChord } from "./types";
 

@@ -1,8 +1,9 @@
 // The standard-tuning voicings that scripts/buildVoicings.ts writes. The app imports this lazily.
 import bundledFingerings from "@/data/generated/voicings.json";
+import { getNotePitchClass } from "@/lib/instrument/pitch";
 import { createChord, getChordName, parseChordName } from "./chordName";
 import { createVoicing } from "./createVoicing";
-import { getBassPitchClass, getNotePitchClass, ROOT_NAMES } from "./tones";
+import { getBassPitchClass, ROOT_NAMES } from "./tones";
 import type { Chord, ChordVoicing, Fingering } from "./types";
 import { parseFingering } from "./voicing";
 

@@ -1,7 +1,6 @@
-import { formatNoteName } from "@/lib/instrument/pitch";
+import { formatNoteName, getNotePitchClass } from "@/lib/instrument/pitch";
 import { getChordQuality } from "./qualities";
 import { findQualityBySuffix } from "./suffix";
-import { getNotePitchClass } from "./tones";
 import type { Chord } from "./types";
 
 /** Longer text is refused without being parsed. */

@@ -14,7 +14,7 @@ interface UnspelledChord {
   bass: number;
 }
 
-function getNoteName(pitchClass: number, accidentalStyle: AccidentalStyle): string {
+function spellPitchClass(pitchClass: number, accidentalStyle: AccidentalStyle): string {
   return Note.pitchClass(getPitchName(MIDDLE_C_PITCH + pitchClass, accidentalStyle));
 }
 
@@ -27,9 +27,9 @@ function countTriadAccidentals(chord: Chord): number {
 
 /** Chooses the spelling with fewer accidentals (B♭ major, but C♯ minor), or else the preferred one. */
 function spellRoot({ root, quality }: UnspelledChord, preferredStyle: AccidentalStyle): string {
-  const preferredName = getNoteName(root, preferredStyle);
+  const preferredName = spellPitchClass(root, preferredStyle);
   if (preferredName.length === 1) return preferredName;
-  const otherName = getNoteName(root, preferredStyle === "sharps" ? "flats" : "sharps");
+  const otherName = spellPitchClass(root, preferredStyle === "sharps" ? "flats" : "sharps");
   const isOtherSimpler =
     countTriadAccidentals({ root: otherName, quality }) <
     countTriadAccidentals({ root: preferredName, quality });

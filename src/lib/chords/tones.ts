@@ -1,6 +1,7 @@
 import * as Interval from "@tonaljs/interval";
 import * as Note from "@tonaljs/note";
-import { getPitchClass } from "@/lib/instrument/pitch";
+import { formatDegree } from "@/lib/instrument/degree";
+import { getNotePitchClass, getPitchClass } from "@/lib/instrument/pitch";
 import { getChordQuality } from "./qualities";
 import type { Chord } from "./types";
 
@@ -34,21 +35,16 @@ export interface ChordTone {
   inversion: Inversion | null;
 }
 
-export function getNotePitchClass(noteName: string): number {
-  return Note.get(noteName).chroma;
-}
-
 function spellChordTones(chord: Chord): ChordTone[] {
   const { intervals, optionalIntervals } = getChordQuality(chord.quality);
   const rootPitchClass = getNotePitchClass(chord.root);
   return intervals.map((intervalName) => {
-    const { num: intervalNumber, alt: alteration, semitones } = Interval.get(intervalName);
-    const accidentals = (alteration < 0 ? "♭" : "♯").repeat(Math.abs(alteration));
+    const { num: intervalNumber, semitones } = Interval.get(intervalName);
     return {
       noteName: Note.transpose(chord.root, intervalName),
       pitchClass: getPitchClass(rootPitchClass + semitones),
       semitones,
-      degree: intervalNumber === 1 ? "R" : `${accidentals}${intervalNumber}`,
+      degree: formatDegree(intervalName),
       isOptional: optionalIntervals.includes(intervalName),
       inversion: INVERSIONS_BY_INTERVAL_NUMBER[intervalNumber] ?? null,
     };

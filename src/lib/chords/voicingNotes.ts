@@ -1,14 +1,8 @@
 import { type FretPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
-import type { AccidentalStyle } from "@/lib/instrument/pitch";
+import { type AccidentalStyle, getNotePitchClass } from "@/lib/instrument/pitch";
 import { createVoicing } from "./createVoicing";
-import { identifyChords } from "./identify";
-import {
-  type ChordTone,
-  findChordTone,
-  getChordTones,
-  getNotePitchClass,
-  type Inversion,
-} from "./tones";
+import { findChordsByPitches } from "./findChordsByPitches";
+import { type ChordTone, findChordTone, getChordTones, type Inversion } from "./tones";
 import type { Chord, ChordVoicing } from "./types";
 import { getVoicingPitches, getVoicingPositions } from "./voicing";
 
@@ -60,7 +54,7 @@ export function getOtherNames(
 ): Chord[] {
   const rootPitchClass = getNotePitchClass(voicing.root);
   const omittedToneCount = getOmittedTones(voicing, instrument).length;
-  return identifyChords(getVoicingPitches(voicing, instrument), accidentalStyle).filter(
+  return findChordsByPitches(getVoicingPitches(voicing, instrument), accidentalStyle).filter(
     (chord) =>
       getNotePitchClass(chord.root) !== rootPitchClass &&
       getOmittedTones(createVoicing(chord, voicing), instrument).length <= omittedToneCount,

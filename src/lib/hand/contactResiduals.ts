@@ -26,7 +26,7 @@ const HINT_WEIGHT = 0.18;
 const MIN_LANDING_SINE = Math.sin(degToRad(57));
 const MIN_HOVER_MM = 9;
 const MAX_HOVER_MM = 18;
-/** By finger: unused fingers wait on the treble side, where they do not seem to be pressing. */
+/** By finger: unused fingers hover on the treble side, where they do not seem to be pressing. */
 const MIN_HOVER_Y_FRACTIONS: Record<number, number> = { 1: 0.2, 2: 0, 3: 0.4, 4: 0.75 };
 const THUMB_Y = -3;
 const THUMB_TIP_GAP_MM = 0.6;
@@ -35,7 +35,7 @@ const MAX_EDGE_OVERHANG_MM = 9;
 
 const AXES = { x: new Vector3(1, 0, 0), y: new Vector3(0, 1, 0), z: new Vector3(0, 0, 1) };
 
-/** Asks for one coordinate of a point to lie in a range. */
+/** Constrains one coordinate of a point to a range. */
 interface Goal {
   point: HandPoint;
   axis: keyof typeof AXES;

@@ -1,4 +1,4 @@
-// The posture that a teacher asks for, which the solver leaves only as far as a grip demands.
+// The preferred posture, from which the solver deviates only as far as a grip requires.
 import { computeSum } from "@/lib/common/math";
 import { getFretX, getHalfWidthMm } from "@/lib/neck/dimensions";
 import { degToRad, lerp } from "@/lib/neck/linearAlgebra";
@@ -62,7 +62,7 @@ export function getThumbX(grip: Grip): number {
   );
 }
 
-/** Returns where an unused finger waits: beside the nearest finger that is pressing. */
+/** Returns where an unused finger hovers: beside the nearest finger that is pressing. */
 export function getHoverX(grip: Grip, finger: number): number {
   const lower = grip.contacts.filter((contact) => contact.finger < finger).at(-1);
   const higher = grip.contacts.find((contact) => contact.finger > finger);

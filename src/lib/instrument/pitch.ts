@@ -1,15 +1,22 @@
 // A pitch is a MIDI note number. Stored note names use "#" and "b"; displayed ones use ♯ and ♭.
 import * as Midi from "@tonaljs/midi";
 import * as Note from "@tonaljs/note";
+import { createRange } from "@/lib/common/math";
 
 export type AccidentalStyle = "sharps" | "flats";
 
 export const STANDARD_A4_HZ = 440;
 const A4_PITCH = 69;
 
+export const PITCH_CLASSES = createRange(0, 11);
+
 /** Returns 0 for C up to 11 for B. */
 export function getPitchClass(pitch: number): number {
   return ((pitch % 12) + 12) % 12;
+}
+
+export function getNotePitchClass(noteName: string): number {
+  return Note.get(noteName).chroma;
 }
 
 /** Parses a name with an octave, such as "E2" or "Bb3"; returns null for anything else. */

@@ -22,7 +22,7 @@ const CENTER_LIFT_POINTS = 22;
 const MAX_PIVOT_Y = 16;
 const PIVOT_Z = -6;
 
-export interface NeckView {
+export interface CameraView {
   /** The turn about the screen's y-axis; 0 faces the fretboard. */
   angleDeg: number;
   /** The turn about the neck's length; 90 faces the fretboard upwards. */
@@ -39,7 +39,7 @@ export const VIEW_PRESETS = {
   player: { angleDeg: 180, tiltDeg: 125, zoom: 1 },
   front: { angleDeg: 0, tiltDeg: 8, zoom: 1 },
   back: { angleDeg: 180, tiltDeg: 0, zoom: 1 },
-} satisfies Record<string, NeckView>;
+} satisfies Record<string, CameraView>;
 
 type ViewPresetName = keyof typeof VIEW_PRESETS;
 export const VIEW_PRESET_NAMES = Object.keys(VIEW_PRESETS) as ViewPresetName[];
@@ -49,13 +49,13 @@ export function wrapAngleDeg(angleDeg: number): number {
 }
 
 /** Returns the preset that faces the same way as `view`, whatever its zoom. */
-export function findViewPreset({ angleDeg, tiltDeg }: NeckView): ViewPresetName | undefined {
+export function findViewPreset({ angleDeg, tiltDeg }: CameraView): ViewPresetName | undefined {
   return VIEW_PRESET_NAMES.find(
     (name) => VIEW_PRESETS[name].angleDeg === angleDeg && VIEW_PRESETS[name].tiltDeg === tiltDeg,
   );
 }
 
-export function rotateView(view: NeckView, turnDeg: number, tiltDeg: number): NeckView {
+export function rotateView(view: CameraView, turnDeg: number, tiltDeg: number): CameraView {
   return {
     angleDeg: wrapAngleDeg(view.angleDeg + turnDeg),
     tiltDeg: clampToRange(view.tiltDeg + tiltDeg, MIN_TILT_DEG, MAX_TILT_DEG),
@@ -64,16 +64,16 @@ export function rotateView(view: NeckView, turnDeg: number, tiltDeg: number): Ne
 }
 
 /** Moves the side that faces the camera along with a drag, by one degree for each point. */
-export function dragView(view: NeckView, deltaX: number, deltaY: number): NeckView {
+export function dragView(view: CameraView, deltaX: number, deltaY: number): CameraView {
   return rotateView(view, deltaX, -deltaY * Math.cos(degToRad(view.angleDeg)));
 }
 
-export function zoomView(view: NeckView, factor: number): NeckView {
+export function zoomView(view: CameraView, factor: number): CameraView {
   return { ...view, zoom: clampToRange(view.zoom * factor, MIN_ZOOM, MAX_ZOOM) };
 }
 
 /** Interpolates by the shorter way round. */
-export function interpolateViews(start: NeckView, end: NeckView, progress: number): NeckView {
+export function interpolateViews(start: CameraView, end: CameraView, progress: number): CameraView {
   const turnDeg = wrapAngleDeg(end.angleDeg - start.angleDeg + 180) - 180;
   return {
     angleDeg: wrapAngleDeg(start.angleDeg + turnDeg * progress),
@@ -89,7 +89,7 @@ export function getFocalLength(stage: StageSize): number {
 
 /** Returns the transform from neck space to that of a camera at the origin, looking at `focusX`. */
 export function computeViewMatrix(
-  view: NeckView,
+  view: CameraView,
   focusX: number,
   stage: StageSize,
   leftHanded: boolean,

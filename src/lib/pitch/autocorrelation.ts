@@ -11,13 +11,13 @@ const MAX_FREQUENCY_HZ = 1400;
 const LAG_SOURCE_PEAK_COUNT = 4;
 const MAX_CYCLES_PER_LAG = 8;
 
-/** Every multiple of the period correlates as well as the period, so longer lags pay a cost. */
+/** Every multiple of the period correlates as well as the period, so longer lags are penalised. */
 const COST_PER_OCTAVE = 0.07;
 /** Below the usual 2, so that one dominant partial does not decide the octave. */
 const COMPRESSION_EXPONENT = 0.9;
 /**
  * Each period is correlated within its own band. Below it lie the body's resonances, and above it
- * a stiff string's partials are no longer harmonic. Peaks outside only dilute the result.
+ * a stiff string's partials are no longer harmonic. Peaks outside only lower the result.
  */
 const MIN_BAND_HARMONIC = 0.75;
 const MAX_BAND_HARMONIC = 10.5;

@@ -4,7 +4,7 @@ import { isMainsHum, isPluckedNote, isSustainedNote, type NoteEvidence } from ".
 import { fitStringModel, type StringFit } from "./partialFit";
 import { type SpectralPeak, subtractPeaks } from "./peaks";
 
-/** The pick's noise and the body's thump outweigh the string until this long after an attack. */
+/** Pick noise and body transients mask the string until this long after an attack. */
 const MIN_PLUCK_AGE_SEC = 0.075;
 /** An attack that has led to no note by this time was not a pluck. */
 export const MAX_PLUCK_AGE_SEC = 0.45;

@@ -1,10 +1,10 @@
-// The rules that tell a played string from speech, knocks, hum and leftover resonances.
+// The rules that distinguish a played string from speech, transients, hum and resonances.
 
 export interface NoteEvidence {
   frequencyHz: number;
   harmonics: readonly number[];
   clarity: number;
-  /** The note's power over the last frame's. It passes 1 for a sound that is dying away. */
+  /** The note's power over the last frame's. It exceeds 1 for a decaying sound. */
   powerShare: number;
   /** The note's power over the room's, as last measured with nothing playing. */
   prominence: number;

@@ -13,10 +13,10 @@ const MAX_WEAK_FIT_OFFSET = 0.007;
 /** More than 1, so that hum of varying level is removed entirely. */
 const ROOM_SUBTRACTION_GAIN = 1.5;
 
-/** A reading outlasts its partials by five frames, which bridges a beat or the next attack. */
+/** A reading is held for five frames without partials, to span a beat or the next attack. */
 const MAX_MISS_SCORE = 5;
-/** A hit repays only part of a miss, so that stray noise peaks cannot keep a note alive. */
-const HIT_CREDIT = 0.5;
+/** Subtracted from `missScore` per fitted frame; below 1, so that noise cannot sustain a note. */
+const MISS_SCORE_DECREMENT = 0.5;
 
 export interface TrackedNote extends StringFit {
   missScore: number;
@@ -31,7 +31,7 @@ function applyFit(note: TrackedNote, fit: StringFit): TrackedNote {
     frequencyHz: note.frequencyHz + gain * (fit.frequencyHz - note.frequencyHz),
     stretch: note.stretch + gain * (fit.stretch - note.stretch),
     variance: (1 - gain) * predictedVariance,
-    missScore: Math.max(0, note.missScore - HIT_CREDIT),
+    missScore: Math.max(0, note.missScore - MISS_SCORE_DECREMENT),
   };
 }
 

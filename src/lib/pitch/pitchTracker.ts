@@ -36,7 +36,7 @@ export function createPitchTracker(sampleRate: number): TrackPitch {
     const detectedNote = detectNote(analysis, references);
     if (detectedNote) {
       note = { ...detectedNote.fit, missScore: 0 };
-      // A note without an attack was itself part of what passed for the room.
+      // A note without an attack was already sounding when `room` was measured.
       if (!detectedNote.hasAttack) room = SILENT_ROOM;
     }
     if (!note || analysis.isSilent) return null;

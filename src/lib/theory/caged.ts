@@ -1,8 +1,8 @@
 import cagedShapes from "@/data/cagedShapes.json";
 import { type FretPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
-import { formatNoteName, getPitchClass } from "@/lib/instrument/pitch";
+import { formatNoteName, getNotePitchClass, getPitchClass } from "@/lib/instrument/pitch";
 import { includesPosition, shiftPositions } from "./positions";
-import { getNotePitchClass, type KeyMode } from "./spelling";
+import { type KeyMode } from "./spelling";
 
 interface CagedShape {
   /** "C", or "Cm" for the minor shape. */

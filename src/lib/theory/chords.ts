@@ -5,8 +5,8 @@ import { getChordQuality } from "@/lib/chords/qualities";
 import { getBassPitchClass, getChordTones } from "@/lib/chords/tones";
 import type { Chord, ChordVoicing } from "@/lib/chords/types";
 import type { Instrument } from "@/lib/instrument/geometry";
-import { getPitchClass } from "@/lib/instrument/pitch";
-import { CHROMATIC_INTERVALS, getNotePitchClass, type NoteSet } from "./spelling";
+import { getNotePitchClass, getPitchClass } from "@/lib/instrument/pitch";
+import { CHROMATIC_INTERVALS, type NoteSet } from "./spelling";
 
 /** Lists the voicings of a stored chord name, the usual shape first. A tuning may have none. */
 export function listNamedVoicings(chordName: string, instrument: Instrument): ChordVoicing[] {

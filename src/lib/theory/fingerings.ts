@@ -6,7 +6,7 @@ import {
   getPitchAt,
   type Instrument,
 } from "@/lib/instrument/geometry";
-import { getPitchClass } from "@/lib/instrument/pitch";
+import { getNotePitchClass, getPitchClass } from "@/lib/instrument/pitch";
 import {
   findNearestPosition,
   type FretWindow,
@@ -19,13 +19,7 @@ import {
   shiftPositions,
   WHOLE_NECK,
 } from "./positions";
-import {
-  getKeyMode,
-  getNotePitchClass,
-  getSemitoneCount,
-  listPitchClasses,
-  type NoteSet,
-} from "./spelling";
+import { getKeyMode, getSemitoneCount, listPitchClasses, type NoteSet } from "./spelling";
 
 const OCTAVE_FRETS = 12;
 const NOTES_PER_STRING = 3;

@@ -1,8 +1,9 @@
 import * as Key from "@tonaljs/key";
 import keyChords from "@/data/keyChords.json";
+import { getNotePitchClass, PITCH_CLASSES } from "@/lib/instrument/pitch";
 import { type ResolvedChord, resolveStep } from "./progressions";
 import type { ProgressionStep } from "./progressionSchema";
-import { getNotePitchClass, type KeyMode, PITCH_CLASSES, TONICS, transposeNote } from "./spelling";
+import { type KeyMode, TONICS, transposeNote } from "./spelling";
 
 export const HARMONIC_FUNCTIONS = ["tonic", "subdominant", "dominant"] as const;
 export type HarmonicFunction = (typeof HARMONIC_FUNCTIONS)[number];

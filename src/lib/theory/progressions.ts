@@ -1,11 +1,11 @@
 import * as Interval from "@tonaljs/interval";
 import progressions from "@/data/progressions.json";
+import { formatAlteration } from "@/lib/instrument/degree";
 import { formatNoteName } from "@/lib/instrument/pitch";
 import { findArpeggio } from "./patterns";
 import type { Progression, ProgressionStep } from "./progressionSchema";
 import {
   createNoteSet,
-  formatAlteration,
   getKeyMode,
   KEY_INTERVALS,
   type KeyMode,

@@ -1,12 +1,15 @@
 // Note names are stored names without an octave ("Bb"). Intervals are tonal's ("3m").
 import * as Interval from "@tonaljs/interval";
 import * as Note from "@tonaljs/note";
-import { computeSum, createRange } from "@/lib/common/math";
+import { computeSum } from "@/lib/common/math";
+import { formatDegree } from "@/lib/instrument/degree";
 import {
   type AccidentalStyle,
   formatNoteName,
   formatPitchClass,
+  getNotePitchClass,
   getPitchClass,
+  PITCH_CLASSES,
 } from "@/lib/instrument/pitch";
 
 export const KEY_MODES = ["major", "minor"] as const;
@@ -18,7 +21,6 @@ export interface NoteSet {
   intervals: readonly string[];
 }
 
-export const PITCH_CLASSES = createRange(0, 11);
 export const DIATONIC_NOTE_COUNT = 7;
 
 export const KEY_INTERVALS: Record<KeyMode, readonly string[]> = {
@@ -37,10 +39,6 @@ export const TONICS: Record<KeyMode, readonly string[]> = {
 
 export function isTonicName(name: unknown): name is string {
   return typeof name === "string" && /^[A-G][#b]?$/.test(name);
-}
-
-export function getNotePitchClass(noteName: string): number {
-  return Note.get(noteName).chroma;
 }
 
 export function getSemitoneCount(interval: string): number {
@@ -100,18 +98,6 @@ export function spellNotes({ root, intervals }: NoteSet): string[] {
 /** Formats the notes of `noteSet`, such as "F G A B♭ C D E". */
 export function formatNotes(noteSet: NoteSet): string {
   return spellNotes(noteSet).map(formatNoteName).join(" ");
-}
-
-/** Formats `alteration` semitones as that many sharp or flat signs. */
-export function formatAlteration(alteration: number): string {
-  return (alteration < 0 ? "♭" : "♯").repeat(Math.abs(alteration));
-}
-
-/** Formats an interval as a scale degree: "3m" is "♭3" and "1P" is "R". */
-export function formatDegree(interval: string): string {
-  if (interval === "1P") return "R";
-  const { alt, num } = Interval.get(interval);
-  return `${formatAlteration(alt)}${num}`;
 }
 
 export function formatFormula(intervals: readonly string[]): string {

@@ -5,7 +5,7 @@ import type { TrainerMode } from "./neckView";
 
 /** The weight of the newest answer in the exponential moving averages. */
 const SMOOTHING_FACTOR = 0.35;
-/** Assumed before the first answer, so that one lucky guess does not mark a position as known. */
+/** Assumed before the first answer, so that one correct answer does not mark a position as known. */
 export const PRIOR_MISS_RATE = 0.3;
 /** A longer answer is an interruption, and would mark its position as slow for weeks. */
 const MAX_COUNTED_MS = 20_000;

@@ -1,7 +1,8 @@
+import { formatDegree } from "@/lib/instrument/degree";
 import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
 import { formatNoteName } from "@/lib/instrument/pitch";
 import { type FretWindow, getPitchClassAt } from "@/lib/theory/positions";
-import { formatDegree, listPitchClasses, type NoteSet, spellNotes } from "@/lib/theory/spelling";
+import { listPitchClasses, type NoteSet, spellNotes } from "@/lib/theory/spelling";
 import type { ColorName, LabelStyle } from "./neckView";
 
 export interface NeckMark extends FretPosition {

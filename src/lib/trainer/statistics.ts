@@ -28,7 +28,7 @@ export function listAskedPositions(
   });
 }
 
-/** Lifts the fret, note and string limits of `view`, so that a drill can reach every weak spot. */
+/** Removes the fret, note and string limits of `view`, so that a drill can reach every weak spot. */
 export function widenViewToAskedPositions(
   view: NeckView,
   totalsByKey: TotalsByKey,

@@ -18,7 +18,7 @@ export function pickRandomItem<Item>(items: readonly Item[], getRandom: RandomSo
 function computeWeight(totals: PositionTotals | undefined, medianMs: number): number {
   const missRate = totals?.recentMissRate ?? PRIOR_MISS_RATE;
   const slowness = totals ? clampToRange(totals.recentMs / Math.max(1, medianMs) - 1, 0, 1) : 0;
-  // Squaring the miss rate sets repeated misses well apart from a single slip.
+  // Squaring the miss rate weights repeated misses well above a single one.
   return 1 + MISS_WEIGHT * missRate ** 2 + SLOWNESS_WEIGHT * slowness;
 }
 

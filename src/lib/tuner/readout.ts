@@ -1,6 +1,6 @@
 import { computeCents, IN_TUNE_CENTS, type TunerState } from "./tunerState";
 
-/** A note further than this from every string is not taken for a detuned open string. */
+/** A note further than this from every string is not treated as a detuned open string. */
 const MAX_STRING_DISTANCE_CENTS = 450;
 
 type StringAdvice = "tuneUp" | "inTune" | "tuneDown";
@@ -15,7 +15,7 @@ export interface Readout {
   wholeCents: number;
   /** The string's advice, or the note's own accuracy if it is far from every string. */
   verdict: StringAdvice | NoteAccuracy;
-  /** The way to the nearest string when `verdict` is about the note; otherwise null. */
+  /** The direction of the nearest string when `verdict` is about the note; otherwise null. */
   distantStringAdvice: Exclude<StringAdvice, "inTune"> | null;
 }
 

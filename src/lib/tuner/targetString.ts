@@ -1,4 +1,4 @@
-/** Another string takes over only once it is this many semitones nearer. */
+/** Another string becomes the target only once it is this many semitones nearer. */
 const HYSTERESIS_SEMITONES = 1;
 
 interface TargetPreferences {

@@ -1,7 +1,7 @@
 import { chooseTargetString } from "./targetString";
 
 export const IN_TUNE_CENTS = 3;
-/** A tuned string loses its tick only beyond this, so that a wavering note does not toggle it. */
+/** A tuned string loses its tick only beyond this, so that a fluctuating pitch does not toggle it. */
 const OUT_OF_TUNE_CENTS = 8;
 /** How long a string must stay in tune to gain its tick, or out of tune to lose it. */
 const HOLD_SEC = 0.5;
@@ -9,7 +9,7 @@ const HOLD_SEC = 0.5;
 export interface TunerState {
   /** The fractional pitch that is sounding, or null. */
   pitch: number | null;
-  /** It stays after the note has ended. */
+  /** Retained after the note has ended. */
   targetString: number | null;
   isLocked: boolean;
   tunedStrings: readonly number[];

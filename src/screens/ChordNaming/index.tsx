@@ -12,7 +12,7 @@ import { usePluck } from "@/hooks/usePluck";
 import { useSetting } from "@/hooks/useSetting";
 import { createVoicing } from "@/lib/chords/createVoicing";
 import { getMaxVoicingFret } from "@/lib/chords/generator/constraints";
-import { identifyChords } from "@/lib/chords/identify";
+import { findChordsByPitches } from "@/lib/chords/findChordsByPitches";
 import type { ChordVoicing } from "@/lib/chords/types";
 import { getVoicingPitches, getVoicingPositions, MUTED_FRET } from "@/lib/chords/voicing";
 import { getVoicingNotes } from "@/lib/chords/voicingNotes";
@@ -54,7 +54,7 @@ export default function ChordNamingScreen(): ReactElement {
   const fingering = { frets, fingers: frets.map(() => 0) };
   const positions = getVoicingPositions(fingering);
   const pitches = getVoicingPitches(fingering, instrument);
-  const namedVoicings = identifyChords(pitches, accidentalStyle).map((chord) =>
+  const namedVoicings = findChordsByPitches(pitches, accidentalStyle).map((chord) =>
     createVoicing(chord, fingering),
   );
   const dots =

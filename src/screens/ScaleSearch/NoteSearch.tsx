@@ -8,7 +8,7 @@ import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useNeckView } from "@/hooks/useNeckView";
 import { usePluck } from "@/hooks/usePluck";
 import { useSetting } from "@/hooks/useSetting";
-import { identifyChords } from "@/lib/chords/identify";
+import { findChordsByPitches } from "@/lib/chords/findChordsByPitches";
 import { toggleItem } from "@/lib/common/toggleItem";
 import type { FretPosition } from "@/lib/instrument/geometry";
 import { FIRST_OCTAVE, getPitchClassAt, listPitchClassPositions } from "@/lib/theory/positions";
@@ -48,7 +48,7 @@ export function NoteSearch({ pitchClasses, onChange }: NoteSearchProps): ReactEl
   );
   // Stacked an octave apart, so that the first note is the bass.
   const pitches = pitchClasses.map((pitchClass, index) => pitchClass + 12 * index);
-  const chord = hasEnoughNotes ? identifyChords(pitches, accidentalStyle).at(0) : undefined;
+  const chord = hasEnoughNotes ? findChordsByPitches(pitches, accidentalStyle).at(0) : undefined;
 
   const input = (
     <>

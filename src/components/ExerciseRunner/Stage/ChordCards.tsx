@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { ChordDiagram } from "@/components/ChordDiagram";
+import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { ControlRow } from "@/components/ui/ControlRow";
@@ -40,7 +40,7 @@ export const ChordCards = memo(function ChordCards({
           <AppText variant="pageTitle" numberOfLines={1} adjustsFontSizeToFit>
             {chord.name}
           </AppText>
-          <ChordDiagram voicing={chord} width={diagramWidth} />
+          <VoicingDiagram voicing={chord} width={diagramWidth} />
         </Card>
       ))}
     </ControlRow>

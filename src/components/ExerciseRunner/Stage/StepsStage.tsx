@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ChordDiagram } from "@/components/ChordDiagram";
+import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { FlatNeck } from "@/components/FlatNeck";
 import { MARK_APPEARANCES } from "@/components/Staff/markAppearances";
 import { AppText } from "@/components/ui/AppText";
@@ -63,7 +63,7 @@ export function StepsStage({ exercise, result, phase }: StageProps<StepsExercise
         </View>
         <View style={[isSideBySide && styles.half, isChordStep(step) && styles.centered]}>
           {isChordStep(step) ? (
-            <ChordDiagram voicing={step} width={DIAGRAM_WIDTH} />
+            <VoicingDiagram voicing={step} width={DIAGRAM_WIDTH} />
           ) : (
             <FlatNeck
               stringCount={instrument.openPitches.length}

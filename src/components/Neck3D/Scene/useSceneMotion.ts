@@ -5,7 +5,7 @@ import { interpolatePoses } from "@/lib/hand/skinning";
 import { solvePose } from "@/lib/hand/solvePose";
 import { lerp } from "@/lib/neck/linearAlgebra";
 import { Transition } from "@/lib/neck/transition";
-import { interpolateViews, type NeckView } from "@/lib/neck/view";
+import { interpolateViews, type CameraView } from "@/lib/neck/view";
 import type { SceneProps } from "../types";
 import { useThree } from "./fiber";
 
@@ -16,7 +16,7 @@ interface SceneMotion {
   pose: HandPose;
   poseProgress: number;
   focusX: number;
-  view: NeckView;
+  view: CameraView;
   isMoving: boolean;
 }
 

@@ -1,7 +1,7 @@
 import { createInstrument, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { getChordName, parseChordName } from "../chordName";
 import { findVoicings } from "../findVoicings";
-import { identifyChords } from "../identify";
+import { findChordsByPitches } from "../findChordsByPitches";
 import { CHORD_QUALITIES } from "../qualities";
 import { getChordTones } from "../tones";
 import { getVoicingPitches, parseFrets } from "../voicing";
@@ -10,7 +10,7 @@ import { getOmittedTones, getOtherNames, getVoicingNotes } from "../voicingNotes
 const guitar = createInstrument(STANDARD_TUNING);
 
 function listNames(frets, accidentalStyle = "sharps") {
-  return identifyChords(
+  return findChordsByPitches(
     getVoicingPitches({ frets: parseFrets(frets) }, guitar),
     accidentalStyle,
   ).map(getChordName);
@@ -86,7 +86,7 @@ test("every generated voicing has its own chord among its names", () => {
     findVoicings({ root: "D", quality: id }, guitar),
   ).filter(
     (voicing) =>
-      !identifyChords(getVoicingPitches(voicing, guitar), "sharps").some(
+      !findChordsByPitches(getVoicingPitches(voicing, guitar), "sharps").some(
         ({ root, quality }) => root === voicing.root && quality === voicing.quality,
       ),
   );

@@ -1,8 +1,9 @@
 import { type FretPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
+import { getNotePitchClass } from "@/lib/instrument/pitch";
 import { sortByPitch } from "@/lib/theory/fingerings";
 import { findArpeggio } from "@/lib/theory/patterns";
 import { getPitchClassAt, listNoteSetPositions, WHOLE_NECK } from "@/lib/theory/positions";
-import { createNoteLabels, getNotePitchClass, getSemitoneCount } from "@/lib/theory/spelling";
+import { createNoteLabels, getSemitoneCount } from "@/lib/theory/spelling";
 import { getViewKey } from "../neckView";
 import { CHORD_SEC, createNoteSteps, SLOW_NOTE_SEC } from "../playbackSteps";
 import { pickRandomItem } from "../targetSelection";
@@ -14,7 +15,7 @@ const PHRASE_NOTE_COUNT = 3;
 /** A phrase moves to one of this many nearest notes of the key. */
 const PHRASE_NEIGHBOR_COUNT = 4;
 const ASKED_ARPEGGIOS = ["", "m", "7", "maj7", "m7", "dim"].map(findArpeggio);
-/** C3. A close voicing is muddy below it. */
+/** C3. The notes of a close voicing are hard to distinguish below it. */
 const LOWEST_CHORD_ROOT_PITCH = 48;
 
 /** Lists one position for each other pitch of `positions`, the closest to `origin` first. */

@@ -1,7 +1,8 @@
 import { createRange } from "@/lib/common/math";
 import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import { PITCH_CLASSES } from "@/lib/instrument/pitch";
 import { listPitchClassPositions } from "@/lib/theory/positions";
-import { KEY_INTERVALS, listPitchClasses, PITCH_CLASSES } from "@/lib/theory/spelling";
+import { KEY_INTERVALS, listPitchClasses } from "@/lib/theory/spelling";
 import { getViewKey, type NeckView } from "../neckView";
 import { createBasePrompt, listOctavePositions } from "./promptParts";
 import type { DrillPrompt, PromptContext } from "./types";

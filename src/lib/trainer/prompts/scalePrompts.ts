@@ -1,7 +1,8 @@
+import { formatDegree } from "@/lib/instrument/degree";
 import { type FretPosition, isSamePosition } from "@/lib/instrument/geometry";
 import { findPattern, formatPatternName } from "@/lib/theory/patterns";
 import { excludePositions, getPitchClassAt, listNoteSetPositions } from "@/lib/theory/positions";
-import { createDegreeLabels, createNoteSet, formatDegree } from "@/lib/theory/spelling";
+import { createDegreeLabels, createNoteSet } from "@/lib/theory/spelling";
 import { createBasePrompt } from "./promptParts";
 import type { DrillPrompt, PromptClue, PromptContext } from "./types";
 

@@ -43,11 +43,11 @@ describe("the readout", () => {
     fc.assert(property, { seed: 4 });
   });
 
-  test("a string exactly on the wrong note is told to move", () => {
+  test("a string exactly on the wrong note is advised to tune up", () => {
     expect(readPitch(39)).toMatchObject({ notePitch: 39, cents: 0, verdict: "tuneUp" });
   });
 
-  test("a note far from every string is judged by itself", () => {
+  test("a note far from every string is rated against its nearest semitone", () => {
     expect(readPitch(69)).toMatchObject({ verdict: "inTune", distantStringAdvice: "tuneDown" });
   });
 
@@ -55,7 +55,7 @@ describe("the readout", () => {
     expect(readPitch(64, setLockedString(INITIAL_TUNER_STATE, 6)).verdict).toBe("tuneDown");
   });
 
-  test("there is none once the note has ended", () => {
+  test("it is null once the note has ended", () => {
     expect(createReadout(playNote([40, null]), STANDARD_PITCHES)).toBeNull();
   });
 
@@ -66,11 +66,11 @@ describe("the readout", () => {
 });
 
 describe("the target string", () => {
-  test("it stays put while a note wavers halfway between two strings", () => {
+  test("it is unchanged while the pitch fluctuates midway between two strings", () => {
     expect(playNote([42.4, 42.6, 42.45, 42.7]).targetString).toBe(6);
   });
 
-  test("it stays put when that note is plucked again", () => {
+  test("it is unchanged when that note is plucked again", () => {
     expect(playNote([42.6], playNote([42.4, null])).targetString).toBe(6);
   });
 
@@ -98,11 +98,11 @@ describe("ticks", () => {
     expect(playNote(holdPitch(44)).tunedStrings).toEqual([]);
   });
 
-  test("a tick survives a slight waver", () => {
+  test("a tick is kept at an offset of 5 cents", () => {
     expect(playNote([...holdPitch(45), ...holdPitch(45.05)]).tunedStrings).toEqual([5]);
   });
 
-  test("a tick goes when the string is clearly out of tune again", () => {
+  test("a tick is cleared at an offset of 20 cents", () => {
     expect(playNote([...holdPitch(45), ...holdPitch(44.8)]).tunedStrings).toEqual([]);
   });
 });

@@ -2,8 +2,8 @@ import Play from "lucide-react-native/icons/play";
 import { type ReactElement, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ChordDiagram } from "@/components/ChordDiagram";
-import { describeFingering } from "@/components/ChordDiagram/describeFingering";
+import { VoicingDiagram } from "@/components/VoicingDiagram";
+import { describeFingering } from "@/components/VoicingDiagram/describeFingering";
 import { Neck3D } from "@/components/Neck3D";
 import type { Neck3DHandle } from "@/components/Neck3D/types";
 import { Chip } from "@/components/ui/Chip";
@@ -53,7 +53,7 @@ export function HandPicture({ shapeIds }: PictureOfKind<"hand">): ReactElement {
           name: shape.label,
           shape: describeFingering(shape, t),
         })}
-        fallback={<ChordDiagram voicing={shape} width={FALLBACK_DIAGRAM_WIDTH} />}
+        fallback={<VoicingDiagram voicing={shape} width={FALLBACK_DIAGRAM_WIDTH} />}
         style={{ height: clampToRange(windowRatio * windowHeight, minimum, maximum) }}
       />
       {shapes.length > 1 && (
@@ -69,7 +69,7 @@ export function HandPicture({ shapeIds }: PictureOfKind<"hand">): ReactElement {
         </ControlRow>
       )}
       <ControlRow style={styles.example}>
-        <ChordDiagram voicing={shape} width={DIAGRAM_WIDTH} />
+        <VoicingDiagram voicing={shape} width={DIAGRAM_WIDTH} />
         <View style={styles.buttons}>
           <PillButton
             variant="primary"

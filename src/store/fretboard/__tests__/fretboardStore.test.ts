@@ -40,13 +40,19 @@ test("a finished drill is saved as a DrillResult that survives a restart", async
   ]);
 });
 
-test("an abandoned drill keeps its position totals and saves no result", async () => {
+test("an unfinished drill saves no result", async () => {
   const store = await createAppStore(createTestServices());
   answerPrompts(store, "find-note", 2, 3);
 
-  const { results, totalsByKey } = store.getState().trainerProgress;
+  expect(store.getState().trainerProgress.results).toEqual([]);
+});
 
-  expect(results).toEqual([]);
+test("an unfinished drill keeps its position totals", async () => {
+  const store = await createAppStore(createTestServices());
+  answerPrompts(store, "find-note", 2, 3);
+
+  const { totalsByKey } = store.getState().trainerProgress;
+
   expect(Object.values(totalsByKey)).toMatchObject([
     { answerCount: 3, correctCount: 2, totalMs: 3300 },
   ]);

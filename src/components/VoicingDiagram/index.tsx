@@ -19,7 +19,7 @@ const RING_THICKNESS = 1.3;
 const BASELINE_OFFSET = 0.36;
 const ROOT_CORNER_RATIO = 0.45;
 
-interface ChordDiagramProps {
+interface VoicingDiagramProps {
   voicing: Fingering;
   width: number;
   /** The strings that sound the root, which is drawn square and in the main text colour. */
@@ -44,11 +44,11 @@ function mergeLines(lines: DiagramLayout["lines"]): LinePath[] {
   return [...pathByStyle.values()];
 }
 
-export const ChordDiagram = memo(function ChordDiagram({
+export const VoicingDiagram = memo(function VoicingDiagram({
   voicing,
   width,
   rootStrings,
-}: ChordDiagramProps): ReactElement {
+}: VoicingDiagramProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const leftHanded = useSetting("leftHanded");

@@ -51,7 +51,7 @@ function computeNameCost(formula: Formula, noteMask: number, bassMask: number): 
 }
 
 /** Lists the names of the chord that `pitches` sound, the most likely first. */
-export function identifyChords(
+export function findChordsByPitches(
   pitches: readonly number[],
   accidentalStyle: AccidentalStyle,
 ): Chord[] {
