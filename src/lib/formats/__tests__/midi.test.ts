@@ -50,6 +50,13 @@ describe("import", () => {
     expect(result).toMatchObject({ notes: [[0, 84, 1, 20]], report: { movedNoteCount: 1 } });
   });
 
+  test("a note that would move onto another of its chord is counted as omitted", async () => {
+    const [highOn, highOff] = buildNoteEvents(96);
+    const [lowOn, lowOff] = buildNoteEvents(84, { length: 0 });
+    const { report } = await importContent(buildMidi(highOn, lowOn, highOff, lowOff));
+    expect(report).toMatchObject({ movedNoteCount: 0, omittedNoteCount: 1 });
+  });
+
   test("tempo and metre changes apply from their bar", async () => {
     const { score, measures } = await importContent(
       buildMidi(

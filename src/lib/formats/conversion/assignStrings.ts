@@ -102,11 +102,15 @@ class StringAssigner {
   }
 
   private placeNotes(sources: SourceNote[], placedNotes: SourceNote[], startTick: number): void {
-    const pitches: number[] = [];
-    for (const source of sources) {
-      const pitch = this.foldPitch(source.pitch);
-      if (!pitches.includes(pitch)) pitches.push(pitch);
+    // Of the notes that fold to one pitch, only one is kept: the one already there, if any.
+    const keptPitchByFoldedPitch = new Map<number, number>();
+    for (const { pitch } of sources) {
+      const foldedPitch = this.foldPitch(pitch);
+      if (foldedPitch === pitch || !keptPitchByFoldedPitch.has(foldedPitch)) {
+        keptPitchByFoldedPitch.set(foldedPitch, pitch);
+      }
     }
+    const pitches = [...keptPitchByFoldedPitch.keys()];
     const placement = this.findPlacement(pitches, placedNotes, startTick);
 
     for (const { pitch, note } of sources) {
@@ -119,7 +123,8 @@ class StringAssigner {
       }
       const isDoubled = placedNotes.some((placed) => placed.pitch === pitch);
       if (note.tieFromPrev || isDoubled) continue;
-      if (!position) this.report.omittedNoteCount++;
+      const isKept = position && keptPitchByFoldedPitch.get(foldedPitch) === pitch;
+      if (!isKept) this.report.omittedNoteCount++;
       else if (foldedPitch !== pitch) this.report.movedNoteCount++;
     }
   }
