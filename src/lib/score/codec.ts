@@ -26,11 +26,19 @@ function omitFalseFlag(_key: string, value: unknown): unknown {
   return value === false ? undefined : value;
 }
 
+const beatJsonsByVoice = new WeakMap<readonly Beat[], string[]>();
+
+/** Caches the voices that the store has frozen, so that an autosave serialises only edited ones. */
+function serializeBeats(beats: readonly Beat[]): string[] {
+  const beatJsons = beatJsonsByVoice.get(beats) ?? beats.map((beat) => JSON.stringify(beat));
+  if (Object.isFrozen(beats)) beatJsonsByVoice.set(beats, beatJsons);
+  return beatJsons;
+}
+
 export function encodeScore(score: Score): string {
   const tableIndexByBeatJson = new Map<string, number>();
 
-  function getTableIndex(beat: Beat): number {
-    const beatJson = JSON.stringify(beat);
+  function getTableIndex(beatJson: string): number {
     const tableIndex = tableIndexByBeatJson.get(beatJson) ?? tableIndexByBeatJson.size;
     tableIndexByBeatJson.set(beatJson, tableIndex);
     return tableIndex;
@@ -39,7 +47,7 @@ export function encodeScore(score: Score): string {
   const tracks = score.tracks.map((track) => ({
     ...track,
     measures: track.measures.map((measure) =>
-      getVoices(measure).map((beats) => beats.map(getTableIndex)),
+      getVoices(measure).map((beats) => serializeBeats(beats).map(getTableIndex)),
     ),
   }));
 

@@ -26,6 +26,15 @@ test("a score with every optional field decodes to what was encoded", () => {
   expect(decodeScore(encodeScore(score))).toEqual(score);
 });
 
+test("a voice that is mutated between two encodings is encoded afresh", () => {
+  const score = buildScore([[buildBeat(4, [[1, 3]])]]);
+  encodeScore(score);
+
+  score.tracks[0].measures[0].beats[0].notes[0].fret = 5;
+
+  expect(decodeScore(encodeScore(score))).toEqual(score);
+});
+
 test.each([
   ["a fret above 24", [[1, 25]], /fret/],
   ["a string beyond the string count", [[7, 0]], /string 7 is outside/],
