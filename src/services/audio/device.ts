@@ -33,9 +33,10 @@ async function applyClaims(): Promise<void> {
   // On Android expo-audio requests audio focus itself, which a second holder would see as a call.
   const hasOtherFocusHolder = Platform.OS === "android" && claimCounts.file > 0;
 
+  // On iOS a category change under a running engine can leave other apps' audio interrupted.
+  if (!needsClock) await context?.suspend();
   AudioManager.setAudioSessionOptions(claimCounts.capture > 0 ? CAPTURE_SESSION : PLAYBACK_SESSION);
   AudioManager.observeAudioInterruptions(needsSession && !hasOtherFocusHolder);
-  if (!needsClock) await context?.suspend();
   await AudioManager.setAudioSessionActivity(needsSession);
   if (needsClock) await getNativeContext().resume();
 }

@@ -51,10 +51,12 @@ export function startVoice(
   }
 
   function cancelStop(): void {
+    // A source's stop time can be replaced but not removed.
+    const endTimeSec = atTime + (durationSec ?? MAX_RING_SEC);
+    if (releaseTimeSec >= endTimeSec) return;
     envelope.gain.cancelScheduledValues(releaseTimeSec);
     releaseTimeSec = Infinity;
-    // A source's stop time can be replaced but not removed.
-    stop(atTime + (durationSec ?? MAX_RING_SEC));
+    stop(endTimeSec);
   }
 
   if (durationSec !== undefined) stop(atTime + durationSec);
