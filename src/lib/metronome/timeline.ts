@@ -23,7 +23,7 @@ export interface MetronomeBeat {
   arrangement: Arrangement;
 }
 
-export type StartPosition = Pick<MetronomeBeat, "barIndex" | "bpm" | "formStartBarIndex">;
+type StartPosition = Pick<MetronomeBeat, "barIndex" | "bpm" | "formStartBarIndex">;
 
 export interface MetronomeTimeline {
   /** Earlier bars are the count-in. */

@@ -46,8 +46,12 @@ export function startMetronome(backgroundTitle: string): AppThunk<Promise<void>>
     const sequence = createMetronomeSequence(timeline);
 
     dispatch(applyMetronomeMix());
+    const startRequest = transport.startSequence(sequence, {
+      owner: METRONOME_OWNER,
+      backgroundTitle,
+    });
     dispatch(setTimeline(timeline));
-    await transport.startSequence(sequence, { owner: METRONOME_OWNER, backgroundTitle });
+    await startRequest;
     const withGroove = arrangement.groove !== null;
     dispatch(track("metronome_started", { bpm: arrangement.bpm, withGroove }));
     // The set-up may have changed while the sounds were loading.
