@@ -269,6 +269,12 @@ describe("content that a score cannot hold", () => {
     expect(report.omittedLyricCount).toBe(2);
   });
 
+  test("a note with fingering adds to the marking count", async () => {
+    const fingeredNote = buildNote("F4", 4, buildPosition(1, 1, "<fingering>1</fingering>"));
+    const { report } = await importMeasures(fingeredNote);
+    expect(report.omittedMarkingCount).toBe(1);
+  });
+
   test.each([
     ["<dynamics><mf/></dynamics>", 1],
     ["<rehearsal>Chorus</rehearsal>", 1],

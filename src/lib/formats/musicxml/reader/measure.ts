@@ -1,6 +1,6 @@
 import { TICKS_PER_QUARTER } from "@/lib/score/time";
 import { NO_STRING } from "../../conversion/assignStrings";
-import { getChildNumber, type XmlElement } from "../xml";
+import { findChild, getChildNumber, type XmlElement } from "../xml";
 import { readAttributes } from "./attributes";
 import { ROUNDING_TOLERANCE_TICKS } from "./bars";
 import { readBarline, readDirection, readSound } from "./directions";
@@ -46,6 +46,7 @@ function addNote(element: XmlElement, cursor: MeasureCursor): void {
   const staff = getOrCreateStaff(part, noteElement.staffNumber);
   if (written) registerNote(written, staff);
   if (noteElement.hasLyric) writtenBar.lyricCount++;
+  if (noteElement.hasOmittedMark) writtenBar.markingCount++;
 
   const isChordMember = noteElement.isChordMember && lastEvent !== null;
   if (isChordMember && staff === cursor.lastStaff) {
@@ -114,6 +115,7 @@ export function readMeasure(measure: XmlElement, part: Part, writtenBar: Written
         break;
       case "harmony":
         addChordSymbol(element, cursor);
+        if (findChild(element, "frame")) writtenBar.markingCount++;
         break;
       case "attributes":
         readAttributes(element, part, writtenBar);

@@ -5,7 +5,7 @@ import { NO_STRING } from "../../conversion/assignStrings";
 import { NOTE_TYPE_BY_DURATION } from "../vocabulary";
 import { getChildNumber, getNumber, getText, INSTRUCTION_NAME, type XmlElement } from "../xml";
 import { findDrumPitch } from "./drums";
-import { readNoteMarks } from "./noteMarks";
+import { hasOmittedMark, readNoteMarks } from "./noteMarks";
 import { readPitch } from "./pitch";
 import type { Part, WrittenNote } from "./types";
 
@@ -30,6 +30,7 @@ export interface NoteElement {
   isChordMember: boolean;
   isMeasureRest: boolean;
   hasLyric: boolean;
+  hasOmittedMark: boolean;
 }
 
 /** The children of a `<note>` that occur at most once, by name. */
@@ -104,6 +105,7 @@ export function readNote(element: XmlElement, part: Part): NoteElement {
     isChordMember: fields.chord !== undefined,
     isMeasureRest: fields.rest?.attributes.measure === "yes",
     hasLyric: fields.lyric !== undefined,
+    hasOmittedMark: fields.notations !== undefined && hasOmittedMark(fields.notations),
   };
   readLength(fields, part, noteElement);
   return noteElement;

@@ -10,6 +10,31 @@ import {
 } from "../xml";
 import type { WrittenNote } from "./types";
 
+/** The marks that the score model has no field for. */
+const OMITTED_MARK_NAMES = new Set([
+  "arpeggiate",
+  "articulations",
+  "artificial",
+  "down-bow",
+  "dynamics",
+  "fermata",
+  "fingering",
+  "inverted-mordent",
+  "mordent",
+  "pluck",
+  "pre-bend",
+  "release",
+  "tap",
+  "tremolo",
+  "trill-mark",
+  "turn",
+  "up-bow",
+]);
+
+export function hasOmittedMark(element: XmlElement): boolean {
+  return OMITTED_MARK_NAMES.has(element.name) || element.children.some(hasOmittedMark);
+}
+
 /** A bend and its release are separate elements; the note keeps the widest. */
 function readBend(bend: XmlElement, note: Note): void {
   const semitones = Math.abs(getChildNumber(bend, "bend-alter") ?? 0);
