@@ -14,7 +14,7 @@ export interface PickingPattern {
   measures: string[];
 }
 
-export interface StrummingPattern {
+interface StrummingPattern {
   /** A "D", "U" or "-" for each slot of a measure. */
   pattern: string;
   name: string;

@@ -11,7 +11,7 @@ export const DRILL_PASS_PERCENT = 85;
 export const TEMPO_STEP = 5;
 const RECENT_RECORD_COUNT = 3;
 
-export interface WeakestDrill {
+interface WeakestDrill {
   drillId: PracticeDrillId;
   /** The mean of the latest results, or null for a drill that has never been played. */
   percent: number | null;

@@ -42,7 +42,7 @@ function createBeatChord(name: string, beat: Beat, instrument: Instrument): Exer
   return { name: usualChord?.name ?? name, frets, fingers: frets.map(() => 0) };
 }
 
-export interface TrackChords {
+interface TrackChords {
   /** Each named chord once, in the shape of its first beat. */
   chords: ExerciseChord[];
   /** By measure and beat, the index of the chord that is held; −1 before the first. */

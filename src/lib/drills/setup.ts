@@ -58,7 +58,7 @@ export const drillSetupSchema = z.discriminatedUnion("kind", [
 ]);
 
 export type DrillSetup = z.infer<typeof drillSetupSchema>;
-export type DrillKind = DrillSetup["kind"];
+type DrillKind = DrillSetup["kind"];
 export type SetupOfKind<Kind extends DrillKind> = Extract<DrillSetup, { kind: Kind }>;
 
 export const DEFAULT_SETUPS: { [Kind in DrillKind]: SetupOfKind<Kind> } = {

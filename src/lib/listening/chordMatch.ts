@@ -18,7 +18,7 @@ const MAX_FOREIGN_SHARE = 0.2;
 const MIN_TONE_SHARE = 0.004;
 const MAX_FOREIGN_TO_TONE_RATIO = 4;
 
-export interface ChordMatch {
+interface ChordMatch {
   isMatch: boolean;
   /** The fraction of the sound that is new and belongs to no note of the chord. */
   foreignShare: number;

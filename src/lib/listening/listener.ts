@@ -11,7 +11,7 @@ const HISTORY_SEC = 1.6;
 const HIGH_PASS_CUTOFF_HZ = 150;
 const MAX_PRIOR_SEC = 0.1;
 
-export interface AnalysisSpan {
+interface AnalysisSpan {
   onsetSec: number;
   startSec: number;
   endSec: number;

@@ -63,14 +63,13 @@ export function PlayAlongRunner({
               : t("drills.playAlong.wholeTrack")
           }
           description={`${score.title} · ${score.tracks[trackIndex].name}`}
-        >
-          {range && (
-            <PillButton
-              label={t("drills.playAlong.playWholeTrack")}
-              onPress={() => setExercise(applyLoop(exercise, undefined))}
-            />
-          )}
-        </ListRow>
+        />
+        {range && (
+          <ListRow
+            label={t("drills.playAlong.playWholeTrack")}
+            onPress={() => setExercise(applyLoop(exercise, undefined))}
+          />
+        )}
         <StepperRow
           label={t("drills.playAlong.speed")}
           value={speedPercent}

@@ -15,7 +15,7 @@ const MAX_STROKE_SEC = 0.1;
 const MIN_EXTRA_FLUX_DB = 4;
 const MIN_EXTRA_POWER_RATIO = 0.5;
 
-export interface TimedJudgeOptions {
+interface TimedJudgeOptions {
   toleranceMs: number;
   countsExtraStrokes: boolean;
 }
