@@ -17,7 +17,8 @@ export default function NeckDrillScreen(): ReactElement {
   const navigation = useAppNavigation();
   const params = useRouteParams<"NeckDrill">();
   const { instrument } = useNeckView();
-  const [isFinished, setIsFinished] = useState(false);
+  // A link can change `params.drillId` while the summary of another drill is shown.
+  const [finishedDrillId, setFinishedDrillId] = useState<string | null>(null);
   const [isListening, setIsListening] = useState(false);
   const drillId = DRILL_IDS.find((id) => id === params.drillId);
 
@@ -41,7 +42,9 @@ export default function NeckDrillScreen(): ReactElement {
       </Screen>
     );
   }
-  if (isFinished) return <DrillSummary drillId={drillId} onRepeat={() => setIsFinished(false)} />;
+  if (drillId === finishedDrillId) {
+    return <DrillSummary drillId={drillId} onRepeat={() => setFinishedDrillId(null)} />;
+  }
   return (
     <DrillRun
       key={drillId}
@@ -49,7 +52,7 @@ export default function NeckDrillScreen(): ReactElement {
       weakSpotsOnly={params.focus === "weak"}
       isListening={isListening}
       onListeningChange={setIsListening}
-      onFinish={() => setIsFinished(true)}
+      onFinish={() => setFinishedDrillId(drillId)}
     />
   );
 }

@@ -15,7 +15,8 @@ export default function ScaleSearchScreen(): ReactElement {
   const params = useRouteParams<"ScaleSearch">();
   const { view } = useNeckView();
   const [source, setSource] = useState<(typeof SOURCES)[number]>("chord");
-  const [query, setQuery] = useState(params?.chord ?? `${view.tonic}7`);
+  // A URL that repeats the parameter delivers an array.
+  const [query, setQuery] = useState(String(params?.chord ?? `${view.tonic}7`));
   const [pitchClasses, setPitchClasses] = useState<number[]>([]);
 
   return (

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@test/renderApp";
 import { renderPlucks, splitIntoFrames } from "@test/syntheticAudio";
-import { AppState } from "react-native";
+import { AppState, Linking } from "react-native";
 
 const OPEN_PITCHES = [64, 59, 55, 50, 45, 40];
 
@@ -44,10 +44,7 @@ test("time spent away from the app is not counted", async () => {
   await changeAppState("active");
 });
 
-/** Misses the first prompt with the microphone on, and moves on while its answer is sounding. */
-async function skipSoundingAnswer() {
-  const services = await renderApp("fretboard/drills/name-note");
-  await pressButton("Answer by playing");
+async function missPrompt() {
   const [string, fret] = screen
     .getByText(/^Which note/)
     .props.children.match(/\d+/g)
@@ -55,6 +52,13 @@ async function skipSoundingAnswer() {
   const answerPitch = OPEN_PITCHES[string - 1] + fret;
   await pressButton(answerPitch % 12 === 0 ? "D" : "C");
   await pressButton("Next");
+}
+
+/** Misses the first prompt with the microphone on, and advances while its answer is sounding. */
+async function skipSoundingAnswer() {
+  const services = await renderApp("fretboard/drills/name-note");
+  await pressButton("Answer by playing");
+  await missPrompt();
   return services;
 }
 
@@ -73,4 +77,15 @@ test("a note played after the app has gone silent is an answer", async () => {
   playNote(services, 57);
 
   expect(screen.getByText(/^(Correct: A$|Heard A\.)/)).toBeOnTheScreen();
+});
+
+test("a link opened on a drill's summary starts the linked drill", async () => {
+  const addLinkListener = jest.spyOn(Linking, "addEventListener").mockClear();
+  await renderApp("fretboard/drills/name-note");
+  for (let index = 0; index < 20; index++) await missPrompt();
+
+  const event = { url: "fretwren://fretboard/drills/name-interval" };
+  await act(async () => addLinkListener.mock.calls.forEach(([, listener]) => listener(event)));
+
+  expect(screen.getByText(/^Which interval/)).toBeOnTheScreen();
 });
