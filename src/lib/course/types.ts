@@ -11,7 +11,7 @@ export interface TabDefinition {
 }
 
 /** `positions` and `steps` are space-separated "string:fret" pairs; a step may also be a shape id. */
-export type PictureDefinition = { caption: string } & (
+type PictureDefinition = { caption: string } & (
   | { kind: "hand"; shapeIds: string[] }
   | { kind: "neck"; positions: string; root?: string }
   | ({ kind: "tab" } & TabDefinition)

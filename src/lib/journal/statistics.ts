@@ -3,7 +3,7 @@ import { type EpochDay, getTimestampDay } from "./days";
 import type { PracticeSession } from "./session";
 
 /** Has an entry only for days with at least one session. */
-export type MinutesByDay = ReadonlyMap<EpochDay, number>;
+type MinutesByDay = ReadonlyMap<EpochDay, number>;
 
 /** A session that crosses midnight counts in full towards the day on which it started. */
 export function sumMinutesByDay(sessions: readonly PracticeSession[]): MinutesByDay {
