@@ -66,7 +66,10 @@ export const startCapture: StartCapture = async (onFrame, onFailure) => {
   return () => {
     processor.port.onmessage = null;
     processor.port.postMessage("stop");
+    processor.port.close();
     source.disconnect();
+    // Chromium keeps the track while the context runs, and the listener would keep its screen too.
+    track.removeEventListener("ended", onFailure);
     track.stop();
     releaseClaim();
   };
