@@ -1,7 +1,7 @@
 const expoPreset = require("jest-expo/jest-preset");
 
 const SCRIPT_PATTERN = "\\.[jt]sx?$";
-const ASSET_TRANSFORM = { "\\.(flac|glb|onnx)$": "<rootDir>/test/assetTransformer.js" };
+const ASSET_TRANSFORM = { "\\.(flac|onnx)$": "<rootDir>/test/assetTransformer.js" };
 
 const MODULE_ALIASES = {
   "^@/(.*)$": "<rootDir>/src/$1",

@@ -6,7 +6,7 @@ export interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-export interface DialogAction<Value extends string> {
+interface DialogAction<Value extends string> {
   value: Value;
   label: string;
   variant?: "primary" | "outline" | "danger";

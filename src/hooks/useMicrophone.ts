@@ -7,7 +7,7 @@ import { useServices } from "./useServices";
 import { useStableCallback } from "./useStableCallback";
 
 /** "idle" covers starting, too. "failed" covers a missing or busy device and an interruption. */
-export type MicrophoneStatus = "idle" | "listening" | "denied" | "failed";
+type MicrophoneStatus = "idle" | "listening" | "denied" | "failed";
 
 export interface MicrophoneState {
   status: MicrophoneStatus;

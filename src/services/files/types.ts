@@ -12,7 +12,7 @@ export interface ExportFile {
 
 /** The directories of the app's private files. */
 export const STORED_DIRECTORIES = ["recordings", "stems"] as const;
-export type StoredDirectory = (typeof STORED_DIRECTORIES)[number];
+type StoredDirectory = (typeof STORED_DIRECTORIES)[number];
 export type StoredPath = `${StoredDirectory}/${string}`;
 
 /** Writes are not atomic: write under a new name, and record the name once the file is closed. */
