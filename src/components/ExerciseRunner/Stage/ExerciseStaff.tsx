@@ -39,7 +39,7 @@ function getRangeCursor({ range, trackIndex }: TimedExercise): StaffCursor | nul
   };
 }
 
-export default function ExerciseStaff(
+export function ExerciseStaff(
   props: StageProps<TimedExercise> & { plan: TimedPlan },
 ): ReactElement {
   const { exercise, result, phase, plan } = props;

@@ -1,8 +1,7 @@
-import { lazy, type ReactElement, Suspense, useMemo } from "react";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { LoadingView } from "@/components/ui/LoadingView";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useLayout } from "@/hooks/useLayout";
@@ -12,14 +11,12 @@ import { createTimedPlan, type TimedPlan } from "@/lib/drills/timedPlan";
 import { useAppSelector } from "@/store/hooks";
 import { selectTunings } from "@/store/tunings/selectors";
 import { SPACING } from "@/themes";
+import { ExerciseStaff } from "./ExerciseStaff";
 import { MarkFeedback } from "./MarkFeedback";
 import { ScoreChords } from "./ScoreChords";
 import { StrokeStrip } from "./StrokeStrip";
 import { TimingPlot } from "./TimingPlot";
 import type { StageProps } from "./types";
-
-// The engraver loads only for an exercise that shows a staff.
-const ExerciseStaff = lazy(() => import("./ExerciseStaff"));
 
 /** Shows the count-in and then the latest mark, over the progress of the run. */
 function RunStatus({ plan, marks }: { plan: TimedPlan; marks: readonly Mark[] }): ReactElement {
@@ -84,11 +81,7 @@ export function TimedStage(props: StageProps<TimedExercise>): ReactElement {
       {view === "plot" && (
         <TimingPlot marks={result.marks} toleranceMs={toleranceMs} isGrowing={isRunning} />
       )}
-      {view === "staff" && (
-        <Suspense fallback={<LoadingView />}>
-          <ExerciseStaff {...props} plan={plan} />
-        </Suspense>
-      )}
+      {view === "staff" && <ExerciseStaff {...props} plan={plan} />}
     </View>
   );
 }

@@ -20,7 +20,7 @@ interface TabPictureProps {
   title: string;
 }
 
-export default function TabPicture({ tab, title }: TabPictureProps): ReactElement {
+export function TabPicture({ tab, title }: TabPictureProps): ReactElement {
   const { t } = useTranslation();
   const player = useScorePlayer("lesson");
   const score = useMemo(() => createTabScore(tab, title), [tab, title]);

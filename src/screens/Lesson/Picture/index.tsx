@@ -1,14 +1,11 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { lazy, type ReactElement, Suspense, useCallback } from "react";
+import { type ReactElement, useCallback } from "react";
 import { AppText } from "@/components/ui/AppText";
-import { LoadingView } from "@/components/ui/LoadingView";
 import { useServices } from "@/hooks/useServices";
 import type { Lesson } from "@/lib/course/types";
 import { HandPicture } from "./HandPicture";
 import { NeckPicture } from "./NeckPicture";
-
-// The engraver loads only for a lesson that shows tab.
-const TabPicture = lazy(() => import("./TabPicture"));
+import { TabPicture } from "./TabPicture";
 
 /** A lesson's live picture, with the controls that play its example. */
 export function Picture({ lesson: { picture, title } }: { lesson: Lesson }): ReactElement {
@@ -19,11 +16,7 @@ export function Picture({ lesson: { picture, title } }: { lesson: Lesson }): Rea
     <>
       {picture.kind === "hand" && <HandPicture {...picture} />}
       {picture.kind === "neck" && <NeckPicture {...picture} />}
-      {picture.kind === "tab" && (
-        <Suspense fallback={<LoadingView />}>
-          <TabPicture tab={picture} title={title} />
-        </Suspense>
-      )}
+      {picture.kind === "tab" && <TabPicture tab={picture} title={title} />}
       <AppText variant="description" color="textSecondary" centered>
         {picture.caption}
       </AppText>
