@@ -69,9 +69,22 @@ export function createListeningSequence(
   };
 }
 
+/** Makes the player's track audible, whatever the editor's mute, solo and volume settings are. */
+function unmutePlayerTrack(exercise: TimedExercise): TimedExercise {
+  const { score, trackIndex } = exercise;
+  const hasSolo = score.tracks.some(({ solo, muted }) => solo && !muted);
+  const tracks = score.tracks.map((track) =>
+    track.order === trackIndex
+      ? { ...track, muted: false, solo: hasSolo, volume: track.volume || 1 }
+      : track,
+  );
+  return { ...exercise, score: { ...score, tracks } };
+}
+
 /** Creates the demonstration of `exercise`, which plays only while the microphone is off. */
 export function createExampleSequence(exercise: Exercise, options: SoundOptions): Sequence {
-  if (exercise.kind === "timed") return createTimedSequence(exercise, options, []);
+  if (exercise.kind === "timed")
+    return createTimedSequence(unmutePlayerTrack(exercise), options, []);
   const steps = exercise.kind === "steps" ? exercise.steps : exercise.chords;
   const events = steps.flatMap((step, index) =>
     createPluckEvents(getStepPositions(step), exercise.instrument, options.guitarSound).map(

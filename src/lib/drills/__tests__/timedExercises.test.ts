@@ -6,6 +6,7 @@ import { createDrillExercise, createScoreExercise } from "../createDrillExercise
 import { PICKING_PATTERNS, STRUMMING_PATTERNS } from "../patterns";
 import { computeTiming, findWorstMeasures } from "../results";
 import { scoreExercise } from "../scoreExercise";
+import { createExampleSequence } from "../sequences";
 import { DEFAULT_SETUPS } from "../setup";
 
 const buildDrill = (kind, fields, tuning = STANDARD_TUNING) =>
@@ -107,6 +108,23 @@ it("penalises strokes in the gaps of a strumming pattern", () => {
 it("summarises offsets as their mean and standard deviation", () => {
   const marks = [{ kind: "hit", offsetMs: -10 }, { kind: "hit", offsetMs: 30 }, { kind: "missed" }];
   expect(computeTiming(marks)).toEqual({ averageMs: 10, spreadMs: 20 });
+});
+
+it.each([
+  ["it is muted", { muted: true }, {}],
+  ["its volume is 0", { volume: 0 }, {}],
+  ["another track is solo", {}, { solo: true }],
+])("the example plays the player's track when %s", (_condition, playerFields, otherFields) => {
+  const [track] = RIFF.score.tracks;
+  const tracks = [
+    { ...track, ...playerFields, sound: "nylon" },
+    { ...track, ...otherFields, id: "other", order: 1 },
+  ];
+  const example = createExampleSequence(
+    { ...RIFF, score: { ...RIFF.score, tracks } },
+    { tunings: [STANDARD_TUNING], guitarSound: "steel" },
+  );
+  expect(example.getEvents(0, 10).filter(({ sound }) => sound === "nylon")).toHaveLength(4);
 });
 
 describe("the worst measures", () => {
