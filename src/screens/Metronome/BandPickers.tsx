@@ -4,12 +4,13 @@ import { BackingPickers } from "@/components/MetronomeControls/BackingPickers";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { Notice } from "@/components/ui/Notice";
 import { useAppSelector } from "@/store/hooks";
-import { selectLockedGroove } from "@/store/metronome/selectors";
+import { selectIsMetronomeSilent, selectLockedGroove } from "@/store/metronome/selectors";
 import { GroovePicker } from "./GroovePicker";
 
 export function BandPickers(): ReactElement {
   const { t } = useTranslation();
   const lockedGroove = useAppSelector(selectLockedGroove);
+  const isSilent = useAppSelector(selectIsMetronomeSilent);
   return (
     <>
       <ControlRow>
@@ -17,6 +18,7 @@ export function BandPickers(): ReactElement {
         <BackingPickers />
       </ControlRow>
       {lockedGroove && <Notice message={t("metronome.band.locked", { name: lockedGroove.name })} />}
+      {isSilent && <Notice message={t("metronome.mix.clickOff")} />}
     </>
   );
 }

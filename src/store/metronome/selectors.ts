@@ -20,6 +20,11 @@ function selectPlayableGroove(state: RootState): Groove | null {
   return groove?.timeSig === timeSig && !selectLockedGroove(state) ? groove : null;
 }
 
+/** The mix outlasts a groove, so a click that was turned off for the band may be the only part. */
+export function selectIsMetronomeSilent(state: RootState): boolean {
+  return state.metronome.volumePercents.click === 0 && !selectPlayableGroove(state);
+}
+
 /** Selects the progression that the band plays; null without a groove or after its deletion. */
 export function selectBackingProgression(state: RootState): Progression | null {
   if (!selectPlayableGroove(state)) return null;

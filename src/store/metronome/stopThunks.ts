@@ -23,10 +23,12 @@ export function pauseMetronome(): AppThunk {
   };
 }
 
-/** Marks the metronome as stopped when the transport has stopped or has another owner. */
+/** Marks the metronome as stopped when the transport stops it. Other playback also ends a pause. */
 export function syncMetronomeStatus(): AppThunk {
   return (dispatch, getState, { services }) => {
-    const isOwner = services.transport.getPlaybackInfo()?.owner === METRONOME_OWNER;
-    if (!isOwner && getState().metronomePlayback.timeline) dispatch(markStopped());
+    const playbackInfo = services.transport.getPlaybackInfo();
+    if (playbackInfo?.owner === METRONOME_OWNER) return;
+    const { timeline, pausedBeat } = getState().metronomePlayback;
+    if (timeline || (pausedBeat && playbackInfo)) dispatch(markStopped());
   };
 }

@@ -5,7 +5,7 @@ import { createAppStore } from "@/store/createAppStore";
 import { setEntitlement } from "@/store/pro/proSlice";
 import { setLibraryOpen } from "../playbackSlice";
 import { applyMetronomeSetup, startMetronome } from "../playThunks";
-import { selectArrangement } from "../selectors";
+import { selectArrangement, selectIsMetronomeSilent } from "../selectors";
 import { setMixVolume, updateMetronomeSetup } from "../setupSlice";
 import { stopMetronome } from "../stopThunks";
 
@@ -44,6 +44,19 @@ test("a start applies the mix", async () => {
   await startWithSetup();
   expect(output.busGains).toMatchObject({ click: 1, drums: 0.25 });
 });
+
+test.each([
+  [null, true],
+  ["funk", true],
+  ["rock", false],
+])(
+  "with the click at volume 0 and grooveId %p, selectIsMetronomeSilent is %p",
+  (grooveId, expected) => {
+    store.dispatch(setMixVolume({ bus: "click", percent: 0 }));
+    store.dispatch(updateMetronomeSetup({ grooveId }));
+    expect(selectIsMetronomeSilent(store.getState())).toBe(expected);
+  },
+);
 
 test("a tempo change during play neither drops nor doubles a click", async () => {
   await startWithSetup();
@@ -93,6 +106,11 @@ describe("a call", () => {
     await startWithSetup();
     const [firstBeat] = store.getState().metronomePlayback.timeline.sections;
     expect(firstBeat).toMatchObject({ barIndex: 2, beatIndex: 0, bpm: 140 });
+  });
+
+  test("leaves nothing to resume once a score has started", async () => {
+    await services.transport.startSequence(createSequence([], 5), { owner: "editor" });
+    expect(store.getState().metronomePlayback.pausedBeat).toBeNull();
   });
 });
 
