@@ -1,3 +1,4 @@
+import { clampToRange } from "@/lib/common/math";
 import type { Instrument } from "@/lib/instrument/geometry";
 import { createInstrument, type Tuning } from "@/lib/instrument/tuning";
 import { createUniformBars } from "@/lib/quantiser/bars";
@@ -5,7 +6,7 @@ import { quantiseNotes } from "@/lib/quantiser/quantiseNotes";
 import type { TimedChord, TimedNote } from "@/lib/quantiser/types";
 import { createScore } from "@/lib/score/create";
 import { parseTimeSignature, TICKS_PER_QUARTER } from "@/lib/score/time";
-import type { Note, Score } from "@/lib/score/types";
+import { MAX_TEMPO, MIN_TEMPO, type Note, type Score } from "@/lib/score/types";
 import { type BeatGrid, convertTimeToBeats } from "./beatGrid";
 import { createChord } from "./chords";
 import { estimateKey } from "./key";
@@ -98,7 +99,7 @@ export function notateChords(
   options: NotationOptions,
 ): Score {
   const { title, trackName, tuning, capo, timeSig, tempoScale, preferredFret } = options;
-  const tempo = Math.round(grid.tempo * tempoScale);
+  const tempo = clampToRange(Math.round(grid.tempo * tempoScale), MIN_TEMPO, MAX_TEMPO);
   const notes = listPlayedNotes(chords, createBeatConverter(chords[0].onsetSec, grid, options));
   const spreadBeats = Math.max(TIMING_SPREAD_BEATS * tempoScale, (TIMING_SPREAD_SEC * tempo) / 60);
   const measures = quantiseNotes(notes, {

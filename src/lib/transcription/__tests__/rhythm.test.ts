@@ -78,6 +78,12 @@ test("halving the tempo halves the note values", () => {
   expect([score.tempo, ...formatRhythm(score)]).toEqual([60, "8. 16 8 16 16 8. 16 8 16 16"]);
 });
 
+test("doubling a very fast tempo gives a score that can be stored", () => {
+  const grid = { beatTimesSec: [0, 60 / 210], downbeatIndex: 0, tempo: 210 };
+  const score = createDraft([createDetectedChord(0, [57])], { tempoScale: 2 }, grid);
+  expect(parseScore(score).tempo).toBe(400);
+});
+
 test("a beat shift moves the music within its bar", () => {
   const score = createDraft([createDetectedChord(1, [57])], { beatShift: 1 });
   expect(formatRhythm(score)).toEqual(["r4 4 r2"]);
