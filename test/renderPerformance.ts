@@ -3,7 +3,7 @@ import type { MicrophoneFrame } from "@/lib/audio/types";
 import { createRange } from "@/lib/common/math";
 import { getStepPitches } from "@/lib/drills/builders";
 import type { ChangesExercise, Exercise, TimedExercise } from "@/lib/drills/exercise";
-import { CHANGES_COUNT_IN_SEC } from "@/lib/drills/judges/changesJudge";
+import { CHANGES_COUNT_IN_SEC } from "@/lib/drills/evaluators/changesEvaluator";
 import { createTimedPlan, listTargets } from "@/lib/drills/timedPlan";
 import { BUILT_IN_TUNINGS } from "@/lib/instrument/tuning";
 import { renderPlucks, splitIntoFrames, type TimedPluck } from "./syntheticAudio";

@@ -4,7 +4,7 @@ import { usePlayback } from "@/hooks/usePlayback";
 import { useServices } from "@/hooks/useServices";
 import { useSetting } from "@/hooks/useSetting";
 import type { Exercise, ExerciseResult } from "@/lib/drills/exercise";
-import { createJudge, createScorer, type Scorer } from "@/lib/drills/scoreExercise";
+import { createEvaluator, createScorer, type Scorer } from "@/lib/drills/scorer";
 import { createExampleSequence, createListeningSequence } from "@/lib/drills/sequences";
 import { useAppSelector } from "@/store/hooks";
 import { selectTunings } from "@/store/tunings/selectors";
@@ -48,7 +48,7 @@ export function useExerciseRun(props: ExerciseRunnerProps): ExerciseRun {
     onStart() {
       const estimatedSec = transport.output.getOutputLatencySec() + ESTIMATED_INPUT_LATENCY_SEC;
       scoring.current = {
-        scorer: createScorer(createJudge(run.exercise, tunings), a4Hz),
+        scorer: createScorer(createEvaluator(run.exercise, tunings), a4Hz),
         latencySec: roundTripMs === null ? estimatedSec : roundTripMs / 1000,
       };
       setRun({ ...run, result: EMPTY_RESULT });

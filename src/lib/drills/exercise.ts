@@ -53,7 +53,7 @@ export const DEFAULT_TOLERANCE_MS = 60;
 
 export type MarkKind = "hit" | "missed" | "early" | "late";
 
-/** The verdict on one step, one timed beat or one strum of a changes exercise. */
+/** The result of one step, one timed beat or one strum of a changes exercise. */
 export interface Mark {
   kind: MarkKind;
   /** Timed only: the beat in each voice that starts at this time. */

@@ -18,7 +18,7 @@ function formatCount(beatOffset: number): string {
   return Number.isInteger(2 * beatOffset) ? "&" : "·";
 }
 
-/** Lists one slot for each beat of `measure`, dealing `strokes` out to those that are struck. */
+/** Lists one slot for each beat of `measure`, assigning `strokes` in order to those that are struck. */
 export function listStrokeSlots(measure: Measure, strokes: string): StrokeSlot[] {
   const ticksPerCount = TICKS_PER_WHOLE / parseTimeSignature(measure.timeSig).beatUnit;
   let tick = 0;

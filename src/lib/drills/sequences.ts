@@ -7,7 +7,7 @@ import { createScoreSequence } from "@/lib/playback/score/scoreSequence";
 import { createSequence, type Sequence, type SoundEvent } from "@/lib/playback/sequence";
 import { getStepPositions } from "./builders";
 import type { ChangesExercise, Exercise, TimedExercise } from "./exercise";
-import { CHANGES_COUNT_IN_SEC } from "./judges/changesJudge";
+import { CHANGES_COUNT_IN_SEC } from "./evaluators/changesEvaluator";
 import { createTimedPlan } from "./timedPlan";
 
 const EXAMPLE_STEP_SEC = 1.2;
@@ -50,7 +50,7 @@ export function hasBacking(exercise: Exercise): boolean {
 /**
  * Creates what plays while the microphone is scored: narrow clicks, and with headphones the other
  * tracks. Drums are muted like the rest, since a drum is an attack. The player's part never
- * sounds. The sequence has no end, so that the run holds the transport until it is judged.
+ * sounds. The sequence has no end, so that the run holds the transport until it is scored.
  */
 export function createListeningSequence(
   exercise: Exercise,

@@ -3,7 +3,7 @@ import { listTimedNotes, type TimedNote } from "@/lib/playback/score/timedNotes"
 import { createTimeline, type ScoreTimeline } from "@/lib/playback/score/timeline";
 import { getBendSemitones } from "@/lib/score/pitches";
 import type { TimedExercise } from "./exercise";
-import type { TimedTarget } from "./judges/timedTarget";
+import type { TimedTarget } from "./evaluators/timedTarget";
 
 /** Absorbs floating-point error between times that are equal in ticks. */
 const EPSILON_SEC = 0.001;

@@ -14,14 +14,14 @@ const REGISTER_SEMITONES = 14;
 const MAX_HARMONIC_NUMBER = 10;
 const EVIDENCE_INTERVALS = [1, 2, 3].map(getHarmonicInterval);
 /** Fractions of the summed amplitude. */
-const MAX_FOREIGN_SHARE = 0.2;
-const MIN_TONE_SHARE = 0.004;
-const MAX_FOREIGN_TO_TONE_RATIO = 4;
+const MAX_UNMATCHED_FRACTION = 0.2;
+const MIN_TONE_FRACTION = 0.004;
+const MAX_UNMATCHED_TO_TONE_RATIO = 4;
 
 interface ChordMatch {
   isMatch: boolean;
   /** The fraction of the sound that is new and belongs to no note of the chord. */
-  foreignShare: number;
+  unmatchedFraction: number;
   /** A note that does not sound in an otherwise right chord. */
   missingPitch?: number;
 }
@@ -72,25 +72,25 @@ function listToneHarmonics(tone: number, pitches: readonly number[]): ToneHarmon
 function isToneMissing(
   { all, own }: ToneHarmonics,
   partials: readonly SoundPartial[],
-  foreignPartials: readonly SoundPartial[],
+  unmatchedPartials: readonly SoundPartial[],
 ): boolean {
   if (own.length === 0) return false;
   // An unplugged electric guitar has little bass, so a tone is weighed within its own register.
   const maxPitch = Math.max(...own) + REGISTER_SEMITONES;
   const isInRegister = ({ pitch }: SoundPartial): boolean => pitch <= maxPitch;
-  const registerForeignPartials = foreignPartials.filter(isInRegister);
-  const rivalPitches = all.flatMap((pitch) => [pitch - 1, pitch + 1]);
+  const registerUnmatchedPartials = unmatchedPartials.filter(isInRegister);
+  const adjacentPitches = all.flatMap((pitch) => [pitch - 1, pitch + 1]);
   const minAmplitude = Math.max(
-    MIN_TONE_SHARE * sumAmplitudes(partials.filter(isInRegister)),
-    sumNewAmplitudes(registerForeignPartials) / MAX_FOREIGN_TO_TONE_RATIO,
-    sumNewAmplitudes(filterByPitch(registerForeignPartials, rivalPitches)),
+    MIN_TONE_FRACTION * sumAmplitudes(partials.filter(isInRegister)),
+    sumNewAmplitudes(registerUnmatchedPartials) / MAX_UNMATCHED_TO_TONE_RATIO,
+    sumNewAmplitudes(filterByPitch(registerUnmatchedPartials, adjacentPitches)),
   );
   return sumAmplitudes(filterByPitch(partials, own)) <= minAmplitude;
 }
 
 /**
  * A chord matches if little else sounds, and if each of its tones sounds in some octave and is
- * stronger than its rivals a semitone away, which is what tells major from minor.
+ * stronger than the partials a semitone away, which is what tells major from minor.
  */
 export function matchChord(
   allPartials: readonly SoundPartial[],
@@ -99,15 +99,16 @@ export function matchChord(
   const minPitch = Math.min(...pitches) - SEMITONES_BELOW_CHORD;
   const maxPitch = Math.max(...pitches) + SEMITONES_ABOVE_CHORD;
   const partials = allPartials.filter(({ pitch }) => pitch >= minPitch && pitch <= maxPitch);
-  const foreignPartials = partials.filter(
+  const unmatchedPartials = partials.filter(
     ({ pitch }) => !isHarmonicOfAny(pitch, pitches, MAX_HARMONIC_NUMBER),
   );
   const amplitudeSum = sumAmplitudes(partials);
-  const foreignShare = amplitudeSum > 0 ? sumNewAmplitudes(foreignPartials) / amplitudeSum : 1;
-  if (foreignShare > MAX_FOREIGN_SHARE) return { isMatch: false, foreignShare };
+  const unmatchedFraction =
+    amplitudeSum > 0 ? sumNewAmplitudes(unmatchedPartials) / amplitudeSum : 1;
+  if (unmatchedFraction > MAX_UNMATCHED_FRACTION) return { isMatch: false, unmatchedFraction };
 
   const missingPitch = pitches.find((tone) =>
-    isToneMissing(listToneHarmonics(tone, pitches), partials, foreignPartials),
+    isToneMissing(listToneHarmonics(tone, pitches), partials, unmatchedPartials),
   );
-  return { isMatch: missingPitch === undefined, foreignShare, missingPitch };
+  return { isMatch: missingPitch === undefined, unmatchedFraction, missingPitch };
 }

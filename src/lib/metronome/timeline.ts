@@ -117,7 +117,10 @@ function hasSameForm(left: Arrangement, right: Arrangement): boolean {
  * Returns the position from which `arrangement` takes over in the bar of `beat`. A ramp keeps the
  * tempo it has reached, and a new time signature or progression starts its form again.
  */
-export function getTakeoverPosition(beat: MetronomeBeat, arrangement: Arrangement): StartPosition {
+export function getContinuationPosition(
+  beat: MetronomeBeat,
+  arrangement: Arrangement,
+): StartPosition {
   const continuesRamp = arrangement.ramp.isEnabled && arrangement.bpm === beat.arrangement.bpm;
   const continuesForm = hasSameForm(arrangement, beat.arrangement);
   return {
@@ -145,7 +148,10 @@ export function continueTimeline(
   while (beat.beatIndex > 0 && !hasSameForm(arrangement, beat.arrangement)) {
     beat = findNextBeat(timeline, beat);
   }
-  const { bpm, formStartBarIndex } = getTakeoverPosition(skipCountIn(timeline, beat), arrangement);
+  const { bpm, formStartBarIndex } = getContinuationPosition(
+    skipCountIn(timeline, beat),
+    arrangement,
+  );
   const firstBeat = { ...beat, bpm, formStartBarIndex, arrangement };
 
   const recentSections = timeline.sections.filter((section, index) => {

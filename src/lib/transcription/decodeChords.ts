@@ -6,10 +6,10 @@ import { decodeNotes } from "./decodeNotes";
 import type { DecodedNote, DetectedChord } from "./types";
 
 /** A stronger note is kept even if it makes its chord hard to play. */
-const MAX_DOUBTFUL_STRENGTH = 1.35;
-const COMFORTABLE_SPAN = 3;
+const MAX_LOW_CONFIDENCE_STRENGTH = 1.35;
+const MAX_UNSTRETCHED_SPAN = 3;
 const HIGHEST_COMMON_FRET = 12;
-/** The difficulty of each fret of stretch beyond COMFORTABLE_SPAN, and of a note with no string. */
+/** The difficulty of each fret of stretch beyond MAX_UNSTRETCHED_SPAN, and of a note with no string. */
 const STRETCH_DIFFICULTY = 3;
 
 /** Returns 0 for an ordinary shape, and more the wider it is or the higher up the neck. */
@@ -17,7 +17,7 @@ function getDifficulty(placement: Readonly<Placement>): number {
   const positions = placement.filter((position) => position !== null);
   const frets = positions.map(({ fret }) => fret).filter((fret) => fret > 0);
   const highestFret = Math.max(0, ...frets);
-  const stretch = Math.max(0, highestFret - Math.min(...frets) - COMFORTABLE_SPAN);
+  const stretch = Math.max(0, highestFret - Math.min(...frets) - MAX_UNSTRETCHED_SPAN);
   return (
     Math.max(0, highestFret - HIGHEST_COMMON_FRET) +
     STRETCH_DIFFICULTY * (stretch + placement.length - positions.length)
@@ -40,7 +40,7 @@ function createDifficultyLookup(instrument: Instrument): (notes: readonly Decode
 
 /**
  * Decodes the notes and strums in `activations`. One false note can force a whole chord into an
- * absurd shape, so the weakest doubtful note that does so is left out.
+ * unplayable shape, so the weakest low-confidence note that does so is left out.
  */
 export function decodeChords(activations: Activations, instrument: Instrument): DetectedChord[] {
   const lookUpDifficulty = createDifficultyLookup(instrument);
@@ -49,9 +49,9 @@ export function decodeChords(activations: Activations, instrument: Instrument): 
     const maxEasierDifficulty = lookUpDifficulty(notes) - STRETCH_DIFFICULTY;
     if (notes.length === 1 || maxEasierDifficulty < 0) return chord;
     const easierNotes = notes
-      .filter(({ strength }) => strength <= MAX_DOUBTFUL_STRENGTH)
+      .filter(({ strength }) => strength <= MAX_LOW_CONFIDENCE_STRENGTH)
       .sort((left, right) => left.strength - right.strength)
-      .map((doubtfulNote) => notes.filter((note) => note !== doubtfulNote))
+      .map((excludedNote) => notes.filter((note) => note !== excludedNote))
       .find((otherNotes) => lookUpDifficulty(otherNotes) <= maxEasierDifficulty);
     return easierNotes ? createChord(onsetSec, easierNotes) : chord;
   });

@@ -19,14 +19,14 @@ const CLEAR_STRENGTH = 1.05;
 /** The notes of a chord mask each other, so the threshold falls as a passage holds more chords. */
 const MELODY_THRESHOLD = 1.25;
 const CHORD_THRESHOLD = 1;
-const COMPANION_BONUS = 0.05;
-const MAX_COMPANION_COUNT = 2;
+const CHORD_TONE_BONUS = 0.05;
+const MAX_CHORD_TONE_COUNT = 2;
 const OVERTONE_PENALTY = 0.4;
 /** A small microphone weakens a low fundamental, which may trail its overtone by this much. */
 const FUNDAMENTAL_MARGIN = 0.25;
 const SEMITONE_PENALTY = 0.3;
 const REPEAT_PENALTY = 0.15;
-const DOUBTFUL_REPEAT_PENALTY = 0.1;
+const EXTRA_REPEAT_PENALTY = 0.1;
 /** The model is less sure of notes in a bass's range. */
 const BASS_BONUS = { highestPitch: 43, perSemitone: 0.02, maximum: 0.2 };
 
@@ -47,7 +47,7 @@ function listNeighborRanges(peaks: readonly OnsetPeak[], frameCount: number): [n
 }
 
 /** Counts the clear notes among `neighbors` that must come from another string than `peak`. */
-function countCompanions(peak: OnsetPeak, neighbors: readonly OnsetPeak[]): number {
+function countChordTones(peak: OnsetPeak, neighbors: readonly OnsetPeak[]): number {
   return neighbors.filter(({ pitch, strength }) => {
     const interval = Math.abs(pitch - peak.pitch);
     return strength >= CLEAR_STRENGTH && interval > 1 && !OVERTONE_INTERVALS.has(interval);
@@ -57,14 +57,14 @@ function countCompanions(peak: OnsetPeak, neighbors: readonly OnsetPeak[]): numb
 /** Returns, for each peak, the fraction of the clear peaks in its passage that belong to a chord. */
 function listChordFractions(
   peaks: readonly OnsetPeak[],
-  companionCounts: readonly number[],
+  chordToneCounts: readonly number[],
 ): number[] {
   const clearTotals = [0];
   const chordTotals = [0];
   peaks.forEach(({ strength }, index) => {
     const isClear = strength >= CLEAR_STRENGTH;
     clearTotals.push(clearTotals[index] + Number(isClear));
-    chordTotals.push(chordTotals[index] + Number(isClear && companionCounts[index] > 0));
+    chordTotals.push(chordTotals[index] + Number(isClear && chordToneCounts[index] > 0));
   });
   return listNeighborRanges(peaks, PASSAGE_FRAME_COUNT).map(
     ([start, end]) =>
@@ -76,8 +76,8 @@ function listChordFractions(
 function getRepeatPenalty(peak: OnsetPeak, strongerPeaks: readonly OnsetPeak[]): number {
   if (!peak.isRepeat) return 0;
   let penalty = REPEAT_PENALTY;
-  if (!peak.hasAttack) penalty += DOUBTFUL_REPEAT_PENALTY;
-  if (strongerPeaks.some(({ isRepeat }) => !isRepeat)) penalty += DOUBTFUL_REPEAT_PENALTY;
+  if (!peak.hasAttack) penalty += EXTRA_REPEAT_PENALTY;
+  if (strongerPeaks.some(({ isRepeat }) => !isRepeat)) penalty += EXTRA_REPEAT_PENALTY;
   return penalty;
 }
 
@@ -91,7 +91,7 @@ function isPossibleOvertone(peak: OnsetPeak, neighbors: readonly OnsetPeak[]): b
 /** Chords double their notes at the octave and the twelfth, so in a chord the penalty is lower. */
 function getOvertonePenalty(neighbors: readonly OnsetPeak[], chordFraction: number): number {
   const isChord = neighbors.some(
-    (peak) => peak.strength >= CLEAR_STRENGTH && countCompanions(peak, neighbors) > 0,
+    (peak) => peak.strength >= CLEAR_STRENGTH && countChordTones(peak, neighbors) > 0,
   );
   return OVERTONE_PENALTY * (isChord ? 1 - chordFraction : 1);
 }
@@ -109,7 +109,7 @@ function getThreshold(
 ): number {
   const strongerPeaks = neighbors.filter(({ strength }) => strength > peak.strength);
   let threshold = MELODY_THRESHOLD + (CHORD_THRESHOLD - MELODY_THRESHOLD) * chordFraction;
-  threshold -= COMPANION_BONUS * Math.min(MAX_COMPANION_COUNT, countCompanions(peak, neighbors));
+  threshold -= CHORD_TONE_BONUS * Math.min(MAX_CHORD_TONE_COUNT, countChordTones(peak, neighbors));
   threshold -= getBassBonus(peak.pitch);
   threshold += getRepeatPenalty(peak, strongerPeaks);
   if (isPossibleOvertone(peak, neighbors))
@@ -126,8 +126,8 @@ function selectPlayedPeaks(peaks: readonly OnsetPeak[]): OnsetPeak[] {
   const neighborLists = listNeighborRanges(peaks, SIMULTANEOUS_FRAME_COUNT).map(([start, end]) =>
     peaks.slice(start, end),
   );
-  const companionCounts = peaks.map((peak, index) => countCompanions(peak, neighborLists[index]));
-  const chordFractions = listChordFractions(peaks, companionCounts);
+  const chordToneCounts = peaks.map((peak, index) => countChordTones(peak, neighborLists[index]));
+  const chordFractions = listChordFractions(peaks, chordToneCounts);
   return peaks.filter(
     (peak, index) =>
       peak.strength >= getThreshold(peak, neighborLists[index], chordFractions[index]),

@@ -1,5 +1,9 @@
 import { createMetronomeSequence, listArrangementSounds } from "@/lib/metronome/metronomeSequence";
-import { continueTimeline, createTimeline, getTakeoverPosition } from "@/lib/metronome/timeline";
+import {
+  continueTimeline,
+  createTimeline,
+  getContinuationPosition,
+} from "@/lib/metronome/timeline";
 import { BUS_NAMES } from "@/lib/playback/audioOutput";
 import { track } from "@/store/analytics/track";
 import type { AppThunk } from "@/store/types";
@@ -41,7 +45,7 @@ export function startMetronome(backgroundTitle: string): AppThunk<Promise<void>>
   return async (dispatch, getState, { services: { transport } }) => {
     const arrangement = selectArrangement(getState());
     const { pausedBeat } = getState().metronomePlayback;
-    const start = pausedBeat ? getTakeoverPosition(pausedBeat, arrangement) : undefined;
+    const start = pausedBeat ? getContinuationPosition(pausedBeat, arrangement) : undefined;
     const timeline = createTimeline(arrangement, start);
     const sequence = createMetronomeSequence(timeline);
 

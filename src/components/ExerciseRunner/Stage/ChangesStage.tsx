@@ -7,7 +7,7 @@ import { usePlaybackValue } from "@/hooks/usePlaybackValue";
 import { formatAudioTime } from "@/lib/audio/time";
 import { clampToRange } from "@/lib/common/math";
 import type { ChangesExercise } from "@/lib/drills/exercise";
-import { CHANGES_COUNT_IN_SEC } from "@/lib/drills/judges/changesJudge";
+import { CHANGES_COUNT_IN_SEC } from "@/lib/drills/evaluators/changesEvaluator";
 import { getNextChordIndex } from "@/lib/drills/results";
 import { ChordCards } from "./ChordCards";
 import { MarkFeedback } from "./MarkFeedback";

@@ -1,5 +1,5 @@
 import { renderPerformance } from "@test/renderPerformance";
-import { scoreExercise } from "@/lib/drills/scoreExercise";
+import { scoreExercise } from "@test/scoreExercise";
 import { LESSONS, UNITS } from "../catalogue";
 import { createCourseExercise } from "../createCourseExercise";
 

@@ -1,4 +1,5 @@
 import { distortLikeSpeaker } from "@test/phoneSpeaker";
+import { scoreExercise } from "@test/scoreExercise";
 import { buildBeat, buildScore } from "@test/scoreBuilders";
 import {
   createNoise,
@@ -17,7 +18,6 @@ import { renderNarrowClick } from "@/lib/listening/narrowClick";
 import { createTrack } from "@/lib/score/create";
 import { createTimingExercise } from "../builders";
 import { createScoreExercise } from "../createDrillExercise";
-import { scoreExercise } from "../scoreExercise";
 import { createListeningSequence } from "../sequences";
 
 const SOUND_OPTIONS = { tunings: BUILT_IN_TUNINGS, guitarSound: "steel", wearsHeadphones: false };

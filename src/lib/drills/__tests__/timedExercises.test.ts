@@ -1,11 +1,11 @@
 import { PERFORMANCE_RATE, renderPerformance } from "@test/renderPerformance";
+import { scoreExercise } from "@test/scoreExercise";
 import { buildBeat, buildScore } from "@test/scoreBuilders";
 import { renderPlucks, splitIntoFrames } from "@test/syntheticAudio";
 import { BASS_TUNING, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { createDrillExercise, createScoreExercise } from "../createDrillExercise";
 import { PICKING_PATTERNS, STRUMMING_PATTERNS } from "../patterns";
 import { computeTiming, findWorstMeasures } from "../results";
-import { scoreExercise } from "../scoreExercise";
 import { createExampleSequence } from "../sequences";
 import { DEFAULT_SETUPS } from "../setup";
 

@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { renderPerformance, PERFORMANCE_RATE } from "@test/renderPerformance";
+import { scoreExercise } from "@test/scoreExercise";
 import {
   concatenateSignals,
   createNoise,
@@ -12,7 +13,7 @@ import {
 import { createRange } from "@/lib/common/math";
 import { createInstrument, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { findExerciseChord, getStepPitches } from "../builders";
-import { createJudge, createScorer, scoreExercise } from "../scoreExercise";
+import { createEvaluator, createScorer } from "../scorer";
 
 const instrument = createInstrument(STANDARD_TUNING);
 const sampleRate = PERFORMANCE_RATE;
@@ -56,7 +57,7 @@ describe("a note", () => {
   });
 
   it("follows the A4 reference", () => {
-    const scorer = createScorer(createJudge(buildSteps(OPEN_G), []), 430);
+    const scorer = createScorer(createEvaluator(buildSteps(OPEN_G), []), 430);
     renderFrames([{ timeSec: 0.6, pitches: [54.4] }]).forEach(scorer.pushFrame);
     expect(scorer.getResult().percent).toBe(100);
   });

@@ -3,7 +3,7 @@ import type { ChangesExercise, Mark } from "@/lib/drills/exercise";
 import { countMarks, getNextChordIndex } from "@/lib/drills/results";
 import { type Attempt, createAttemptDetector } from "@/lib/listening/attemptDetector";
 import { matchChord } from "@/lib/listening/chordMatch";
-import { type Judge, LEAD_IN_SEC } from "./types";
+import { type Evaluator, LEAD_IN_SEC } from "./types";
 
 /** Lets a strum in the last moment ring for long enough to be analysed. */
 const FINAL_RING_SEC = 0.4;
@@ -11,7 +11,7 @@ const FINAL_RING_SEC = 0.4;
 /** The clock starts this long after the run, which leaves time to put the hand on the neck. */
 export const CHANGES_COUNT_IN_SEC = 3;
 
-export function createChangesJudge(exercise: ChangesExercise): Judge {
+export function createChangesEvaluator(exercise: ChangesExercise): Evaluator {
   const { instrument, chords, durationSec, targetChangeCount } = exercise;
   const pitchesByChord = chords.map((chord) => getStepPitches(chord, instrument));
   const endSec = CHANGES_COUNT_IN_SEC + durationSec;
@@ -25,7 +25,7 @@ export function createChangesJudge(exercise: ChangesExercise): Judge {
     const next = matchChord(partials, pitchesByChord[chordIndex]);
     const held = matchChord(partials, pitchesByChord[(chordIndex || chords.length) - 1]);
     // Strumming the held chord again is neither a change nor a mistake.
-    if (held.isMatch && (!next.isMatch || held.foreignShare <= next.foreignShare)) return;
+    if (held.isMatch && (!next.isMatch || held.unmatchedFraction <= next.unmatchedFraction)) return;
     if (next.isMatch) marks.push({ kind: "hit" });
     else if (isDistinct) marks.push({ kind: "missed", missingPitch: next.missingPitch });
   }

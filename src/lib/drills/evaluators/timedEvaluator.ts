@@ -4,7 +4,7 @@ import { computePercent, computeTiming } from "@/lib/drills/results";
 import type { ListenerUpdate } from "@/lib/listening/listener";
 import { isDistinctOnset, type Onset, removePickContacts } from "@/lib/listening/onset";
 import { checkLegato, checkOnset, getRingSec, type TimedTarget } from "./timedTarget";
-import type { Judge } from "./types";
+import type { Evaluator } from "./types";
 
 /** How far from its time a target may be played. Pitch tells neighbouring notes apart. */
 const MIN_PITCHED_WINDOW_SEC = 0.12;
@@ -15,7 +15,7 @@ const MAX_STROKE_SEC = 0.1;
 const MIN_EXTRA_FLUX_DB = 4;
 const MIN_EXTRA_POWER_RATIO = 0.5;
 
-interface TimedJudgeOptions {
+interface TimedEvaluatorOptions {
   toleranceMs: number;
   countsExtraStrokes: boolean;
 }
@@ -27,10 +27,10 @@ function createTimedMark(offsetSec: number, toleranceMs: number): Mark {
 }
 
 /** `targets` must be in time order. Each receives exactly one mark. */
-export function createTimedJudge(
+export function createTimedEvaluator(
   targets: readonly TimedTarget[],
-  { toleranceMs, countsExtraStrokes }: TimedJudgeOptions,
-): Judge {
+  { toleranceMs, countsExtraStrokes }: TimedEvaluatorOptions,
+): Evaluator {
   const marks: Mark[] = [];
   let pendingOnsets: Onset[] = [];
   let lastStroke: Onset | null = null;
@@ -63,7 +63,7 @@ export function createTimedJudge(
   }
 
   /** Returns null until everything that could belong to the target has been heard. */
-  function judgeTarget(index: number, update: ListenerUpdate): Mark | null {
+  function evaluateTarget(index: number, update: ListenerUpdate): Mark | null {
     const target = targets[index];
     const gapSec = getGapAfterSec(index);
     const earliestSec = target.timeSec - getWindowSec(target, getGapAfterSec(index - 1));
@@ -96,7 +96,7 @@ export function createTimedJudge(
         pendingOnsets = removePickContacts([...pendingOnsets, ...update.onsets]);
       }
       while (marks.length < targets.length) {
-        const mark = judgeTarget(marks.length, update);
+        const mark = evaluateTarget(marks.length, update);
         if (!mark) break;
         marks.push({ ...mark, addresses: targets[marks.length].addresses });
       }

@@ -4,12 +4,12 @@ import { computePercent } from "@/lib/drills/results";
 import { type Attempt, createAttemptDetector } from "@/lib/listening/attemptDetector";
 import { matchChord } from "@/lib/listening/chordMatch";
 import { identifyNote, matchesNote } from "@/lib/listening/noteMatch";
-import { type Judge, LEAD_IN_SEC } from "./types";
+import { type Evaluator, LEAD_IN_SEC } from "./types";
 
 /** A wrong sound this far below the last attempt is a finger landing on or leaving a string. */
 const MIN_POWER_RATIO = 0.06;
 
-function judgeAttempt({ partials }: Attempt, pitches: readonly number[]): Mark {
+function evaluateAttempt({ partials }: Attempt, pitches: readonly number[]): Mark {
   if (pitches.length > 1) {
     const { isMatch, missingPitch } = matchChord(partials, pitches);
     return isMatch ? { kind: "hit" } : { kind: "missed", missingPitch };
@@ -18,7 +18,7 @@ function judgeAttempt({ partials }: Attempt, pitches: readonly number[]): Mark {
   return { kind: "missed", heardPitch: identifyNote(partials) ?? undefined };
 }
 
-export function createStepsJudge({ instrument, steps }: StepsExercise): Judge {
+export function createStepsEvaluator({ instrument, steps }: StepsExercise): Evaluator {
   const detectAttempts = createAttemptDetector();
   const marks: Mark[] = [];
   let lastPower = 0;
@@ -26,7 +26,7 @@ export function createStepsJudge({ instrument, steps }: StepsExercise): Judge {
 
   function processAttempt(attempt: Attempt): void {
     if (attempt.timeSec < LEAD_IN_SEC) return;
-    const mark = judgeAttempt(attempt, getStepPitches(steps[marks.length], instrument));
+    const mark = evaluateAttempt(attempt, getStepPitches(steps[marks.length], instrument));
     const isFaint = !attempt.isDistinct || attempt.newPower < MIN_POWER_RATIO * lastPower;
     if (mark.kind === "missed" && isFaint) return;
     marks.push(mark);

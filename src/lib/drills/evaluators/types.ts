@@ -5,7 +5,7 @@ import type { ListenerUpdate } from "@/lib/listening/listener";
 export const LEAD_IN_SEC = 0.4;
 
 /** Scores one run. Times count from its start, with the latency removed. */
-export interface Judge {
+export interface Evaluator {
   /** Returns whether the result changed. */
   processUpdate: (update: ListenerUpdate) => boolean;
   /** Returns the result of what has been played so far. */
