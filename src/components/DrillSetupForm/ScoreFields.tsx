@@ -10,7 +10,7 @@ import type { Score } from "@/lib/score/types";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectSortedEntries } from "@/store/library/selectors";
 import { loadLibrary, readScore } from "@/store/library/thunks";
-import { OptionRow } from "./OptionRow";
+import { OptionRow } from "@/components/ui/OptionRow";
 
 interface ScoreFieldsProps {
   setup: SetupOfKind<"score">;

@@ -18,7 +18,7 @@ import {
 } from "@/lib/drills/setup";
 import type { Score } from "@/lib/score/types";
 import { ChordFields } from "./ChordFields";
-import { OptionRow } from "./OptionRow";
+import { OptionRow } from "@/components/ui/OptionRow";
 import { PatternSlots } from "./PatternSlots";
 import { ScoreFields } from "./ScoreFields";
 

@@ -3,7 +3,7 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DrillSetupForm } from "@/components/DrillSetupForm";
-import { OptionRow } from "@/components/DrillSetupForm/OptionRow";
+import { OptionRow } from "@/components/ui/OptionRow";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { PillButton } from "@/components/ui/PillButton";

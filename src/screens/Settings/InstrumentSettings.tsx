@@ -2,10 +2,10 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TuningSheet } from "@/components/TuningSheet";
 import { ListRow } from "@/components/ui/ListRow";
-import { OptionSheet } from "@/components/ui/OptionSheet";
+import { OptionRow } from "@/components/ui/OptionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { Stepper } from "@/components/ui/Stepper";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useServices } from "@/hooks/useServices";
 import { useSoundErrorHandler } from "@/hooks/useSoundErrorHandler";
@@ -26,7 +26,7 @@ export function InstrumentSettings(): ReactElement {
   const handleSoundError = useSoundErrorHandler();
   const settings = useAppSelector((state) => state.settings);
   const defaultTuning = useAppSelector(selectDefaultTuning);
-  const [openSheet, setOpenSheet] = useState<"tuning" | "sound" | null>(null);
+  const [isTuningSheetOpen, setIsTuningSheetOpen] = useState(false);
 
   function chooseGuitarSound(guitarSound: GuitarSound): void {
     dispatch(updateSettings({ guitarSound }));
@@ -45,23 +45,25 @@ export function InstrumentSettings(): ReactElement {
         <ListRow
           label={t("settings.defaultTuning")}
           value={defaultTuning.name}
-          onPress={() => setOpenSheet("tuning")}
+          onPress={() => setIsTuningSheetOpen(true)}
         />
-        <ListRow
+        <OptionRow
           label={t("settings.guitarSound")}
-          value={t(`settings.guitarSounds.${settings.guitarSound}`)}
-          onPress={() => setOpenSheet("sound")}
+          options={GUITAR_SOUNDS.map((sound) => ({
+            value: sound,
+            label: t(`settings.guitarSounds.${sound}`),
+          }))}
+          value={settings.guitarSound}
+          onChange={chooseGuitarSound}
         />
-        <ListRow label={t("settings.referencePitch")}>
-          <Stepper
-            label={t("settings.referencePitch")}
-            value={settings.a4Hz}
-            valueText={t("settings.hertz", { value: settings.a4Hz })}
-            minimum={MIN_A4_HZ}
-            maximum={MAX_A4_HZ}
-            onChange={(a4Hz) => dispatch(updateSettings({ a4Hz }))}
-          />
-        </ListRow>
+        <StepperRow
+          label={t("settings.referencePitch")}
+          value={settings.a4Hz}
+          valueText={t("settings.hertz", { value: settings.a4Hz })}
+          minimum={MIN_A4_HZ}
+          maximum={MAX_A4_HZ}
+          onChange={(a4Hz) => dispatch(updateSettings({ a4Hz }))}
+        />
         <SwitchRow
           label={t("settings.leftHanded")}
           description={t("settings.leftHandedDescription")}
@@ -70,22 +72,11 @@ export function InstrumentSettings(): ReactElement {
         />
       </RowGroup>
       <TuningSheet
-        visible={openSheet === "tuning"}
+        visible={isTuningSheetOpen}
         title={t("settings.defaultTuning")}
         selectedTuningId={defaultTuning.id}
         onSelect={(tuning) => dispatch(updateSettings({ defaultTuningId: tuning.id }))}
-        onClose={() => setOpenSheet(null)}
-      />
-      <OptionSheet
-        visible={openSheet === "sound"}
-        title={t("settings.guitarSound")}
-        options={GUITAR_SOUNDS.map((sound) => ({
-          value: sound,
-          label: t(`settings.guitarSounds.${sound}`),
-        }))}
-        value={settings.guitarSound}
-        onChange={chooseGuitarSound}
-        onClose={() => setOpenSheet(null)}
+        onClose={() => setIsTuningSheetOpen(false)}
       />
     </>
   );

@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui/ListRow";
-import { OptionSheet } from "@/components/ui/OptionSheet";
+import { OptionRow } from "@/components/ui/OptionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { StepperRow } from "@/components/ui/StepperRow";
@@ -28,8 +28,6 @@ export function AdjustmentRows({
   onChange,
 }: AdjustmentRowsProps): ReactElement {
   const { t } = useTranslation();
-  const [isPositionSheetOpen, setIsPositionSheetOpen] = useState(false);
-  const selectedFret = adjustments.preferredFret ?? AUTOMATIC_FRET;
 
   function formatPosition(fret: number): string {
     return fret === AUTOMATIC_FRET
@@ -38,51 +36,42 @@ export function AdjustmentRows({
   }
 
   return (
-    <>
-      <RowGroup>
-        <ListRow
+    <RowGroup>
+      <ListRow
+        label={t("transcribe.review.tempo")}
+        description={t("transcribe.review.tempoValue", { tempo })}
+      >
+        <SegmentedControl
           label={t("transcribe.review.tempo")}
-          description={t("transcribe.review.tempoValue", { tempo })}
-        >
-          <SegmentedControl
-            label={t("transcribe.review.tempo")}
-            options={[
-              { value: 0.5, label: t("transcribe.review.halfTempo") },
-              { value: 1, label: t("transcribe.review.heardTempo") },
-              { value: 2, label: t("transcribe.review.doubleTempo") },
-            ]}
-            value={adjustments.tempoScale}
-            onChange={(tempoScale) => onChange({ ...adjustments, tempoScale })}
-          />
-        </ListRow>
-        <ListRow
-          label={t("transcribe.review.position")}
-          value={formatPosition(selectedFret)}
-          onPress={() => setIsPositionSheetOpen(true)}
+          options={[
+            { value: 0.5, label: t("transcribe.review.halfTempo") },
+            { value: 1, label: t("transcribe.review.heardTempo") },
+            { value: 2, label: t("transcribe.review.doubleTempo") },
+          ]}
+          value={adjustments.tempoScale}
+          onChange={(tempoScale) => onChange({ ...adjustments, tempoScale })}
         />
-        <StepperRow
-          label={t("transcribe.review.beatShift")}
-          description={t("transcribe.review.beatShiftDescription")}
-          value={adjustments.beatShift}
-          minimum={-MAX_BEAT_SHIFT}
-          maximum={MAX_BEAT_SHIFT}
-          step={BEAT_SHIFT_STEP}
-          onChange={(beatShift) => onChange({ ...adjustments, beatShift })}
-        />
-      </RowGroup>
-      <OptionSheet
-        visible={isPositionSheetOpen}
-        title={t("transcribe.review.position")}
+      </ListRow>
+      <OptionRow
+        label={t("transcribe.review.position")}
         options={createRange(AUTOMATIC_FRET, MAX_PREFERRED_FRET).map((fret) => ({
           value: fret,
           label: formatPosition(fret),
         }))}
-        value={selectedFret}
+        value={adjustments.preferredFret ?? AUTOMATIC_FRET}
         onChange={(fret) =>
           onChange({ ...adjustments, preferredFret: fret === AUTOMATIC_FRET ? null : fret })
         }
-        onClose={() => setIsPositionSheetOpen(false)}
       />
-    </>
+      <StepperRow
+        label={t("transcribe.review.beatShift")}
+        description={t("transcribe.review.beatShiftDescription")}
+        value={adjustments.beatShift}
+        minimum={-MAX_BEAT_SHIFT}
+        maximum={MAX_BEAT_SHIFT}
+        step={BEAT_SHIFT_STEP}
+        onChange={(beatShift) => onChange({ ...adjustments, beatShift })}
+      />
+    </RowGroup>
   );
 }

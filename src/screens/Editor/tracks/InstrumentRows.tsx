@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TuningSheet } from "@/components/TuningSheet";
 import { ListRow } from "@/components/ui/ListRow";
-import { OptionSheet } from "@/components/ui/OptionSheet";
+import { OptionRow } from "@/components/ui/OptionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useFeedback } from "@/hooks/useFeedback";
 import { MAX_CAPO_FRET } from "@/lib/instrument/geometry";
@@ -28,7 +28,7 @@ export function InstrumentRows({ track }: { track: TrackHeader }): ReactElement 
   const hasMusic = useAppSelector((state) =>
     hasNotes(selectOpenScore(state).tracks[track.order]?.measures ?? []),
   );
-  const [openPicker, setOpenPicker] = useState<"tuning" | "sound" | null>(null);
+  const [isTuningSheetOpen, setIsTuningSheetOpen] = useState(false);
 
   function getSoundLabel(sound: (typeof SOUND_CHOICES)[number]): string {
     return sound === "default"
@@ -62,7 +62,7 @@ export function InstrumentRows({ track }: { track: TrackHeader }): ReactElement 
         <ListRow
           label={t("editor.tracks.tuning")}
           value={currentTuning.name}
-          onPress={() => setOpenPicker("tuning")}
+          onPress={() => setIsTuningSheetOpen(true)}
         />
         <StepperRow
           label={t("editor.tracks.capo")}
@@ -74,27 +74,20 @@ export function InstrumentRows({ track }: { track: TrackHeader }): ReactElement 
           onChange={(capo) => updateTrack({ capo: capo || undefined }, "capo")}
         />
         {track.instrument === "guitar" && (
-          <ListRow
+          <OptionRow
             label={t("editor.tracks.sound")}
-            value={getSoundLabel(track.sound ?? "default")}
-            onPress={() => setOpenPicker("sound")}
+            options={SOUND_CHOICES.map((value) => ({ value, label: getSoundLabel(value) }))}
+            value={track.sound ?? "default"}
+            onChange={(sound) => updateTrack({ sound: sound === "default" ? undefined : sound })}
           />
         )}
       </RowGroup>
       <TuningSheet
-        visible={openPicker === "tuning"}
+        visible={isTuningSheetOpen}
         title={t("editor.tracks.tuning")}
         selectedTuningId={currentTuning.id}
         onSelect={(tuning) => void changeTuning(tuning)}
-        onClose={() => setOpenPicker(null)}
-      />
-      <OptionSheet
-        visible={openPicker === "sound"}
-        title={t("editor.tracks.sound")}
-        options={SOUND_CHOICES.map((value) => ({ value, label: getSoundLabel(value) }))}
-        value={track.sound ?? "default"}
-        onChange={(sound) => updateTrack({ sound: sound === "default" ? undefined : sound })}
-        onClose={() => setOpenPicker(null)}
+        onClose={() => setIsTuningSheetOpen(false)}
       />
     </>
   );
