@@ -1,4 +1,5 @@
-import { formatElapsedTime, getElapsedSec, isTimerStale } from "@/lib/journal/timer";
+import { formatClockTime } from "@/lib/common/formatClockTime";
+import { getElapsedSec, isTimerStale } from "@/lib/journal/timer";
 import { useAppSelector } from "@/store/hooks";
 import { useClockValue } from "./useClockValue";
 
@@ -22,7 +23,7 @@ export function useSessionTimer(): TimerStatus | null {
   if (!timer) return null;
   return {
     startedAt: timer.startedAt,
-    elapsedText: formatElapsedTime(elapsedSec),
+    elapsedText: formatClockTime(elapsedSec),
     isPaused: !isRunning,
     isStale: isTimerStale(elapsedSec),
   };

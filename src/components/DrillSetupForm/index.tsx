@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { StepperRow } from "@/components/ui/StepperRow";
-import { formatAudioTime } from "@/lib/audio/time";
+import { formatClockTime } from "@/lib/common/formatClockTime";
 import {
   NOTES_PER_BEAT_OPTIONS,
   PICKING_PATTERNS,
@@ -83,7 +83,7 @@ function LengthRow({ setup, onChange }: FieldProps): ReactElement {
           {...DURATION_LIMITS_SEC}
           label={t("drills.setup.length")}
           value={setup.durationSec}
-          valueText={formatAudioTime(setup.durationSec)}
+          valueText={formatClockTime(setup.durationSec)}
           step={DURATION_LIMITS_SEC.minimum}
           onChange={(durationSec) => onChange({ ...setup, durationSec })}
         />

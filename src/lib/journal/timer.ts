@@ -41,11 +41,3 @@ export function createTimerDraft(timer: SessionTimer, nowMs: number): SessionDra
   const minutesText = isTimerStale(elapsedSec) ? "" : String(minutes);
   return { id: timer.sessionId, startedAt: timer.startedAt, minutesText, focus: "", note: "" };
 }
-
-/** Formats `elapsedSec` as "9:05", or as "1:09:05" from one hour. */
-export function formatElapsedTime(elapsedSec: number): string {
-  const hours = Math.floor(elapsedSec / 3600);
-  const minutes = String(Math.floor(elapsedSec / 60) % 60);
-  const seconds = String(elapsedSec % 60).padStart(2, "0");
-  return hours > 0 ? `${hours}:${minutes.padStart(2, "0")}:${seconds}` : `${minutes}:${seconds}`;
-}

@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
-import { formatAudioTime } from "@/lib/audio/time";
+import { formatClockTime } from "@/lib/common/formatClockTime";
 import type { Take } from "@/store/transcription/transcriptionSlice";
 import { PlayTakeButton } from "./PlayTakeButton";
 import { SetupRows } from "./SetupRows";
@@ -30,7 +30,7 @@ export function KeptTakeView(props: KeptTakeViewProps): ReactElement {
       ? t("transcribe.take.unfinished")
       : t("transcribe.take.summary", {
           name: take.fileName ?? t("transcribe.take.recorded"),
-          duration: formatAudioTime(take.durationSec),
+          duration: formatClockTime(take.durationSec),
         });
   const playButton = take.durationSec ? <PlayTakeButton takeId={take.id} /> : null;
 

@@ -6,7 +6,7 @@ import { MicrophoneNotice } from "@/components/MicrophoneNotice";
 import { AppText } from "@/components/ui/AppText";
 import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
-import { formatAudioTime } from "@/lib/audio/time";
+import { formatClockTime } from "@/lib/common/formatClockTime";
 import { MAX_TAKE_DURATION_SEC } from "@/lib/transcription/types";
 import { createStyles, RADII, SPACING } from "@/themes";
 import type { TakeRecording } from "./useTakeRecording";
@@ -56,7 +56,7 @@ export function RecordingView({ recording, onChooseFile }: RecordingViewProps): 
           </AppText>
         </View>
         <AppText variant="display" role="timer" style={styles.clock}>
-          {formatAudioTime(elapsedSec)}
+          {formatClockTime(elapsedSec)}
         </AppText>
         <View
           accessible
@@ -79,7 +79,7 @@ export function RecordingView({ recording, onChooseFile }: RecordingViewProps): 
         >
           {inputLevel.isTooLoud
             ? t("transcribe.recording.tooLoud")
-            : t("transcribe.recording.limit", { time: formatAudioTime(MAX_TAKE_DURATION_SEC) })}
+            : t("transcribe.recording.limit", { time: formatClockTime(MAX_TAKE_DURATION_SEC) })}
         </AppText>
       </View>
     </Screen>

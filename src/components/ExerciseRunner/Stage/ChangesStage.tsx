@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { usePlaybackValue } from "@/hooks/usePlaybackValue";
-import { formatAudioTime } from "@/lib/audio/time";
+import { formatClockTime } from "@/lib/common/formatClockTime";
 import { clampToRange } from "@/lib/common/math";
 import type { ChangesExercise } from "@/lib/drills/exercise";
 import { CHANGES_COUNT_IN_SEC } from "@/lib/drills/evaluators/changesEvaluator";
@@ -34,7 +34,7 @@ function Scoreboard({ exercise, result }: StageProps<ChangesExercise>): ReactEle
       </View>
       <MarkFeedback marks={marks} />
       <AppText role="timer" variant="pageTitle" centered style={styles.clock}>
-        {formatAudioTime(remainingSec)}
+        {formatClockTime(remainingSec)}
       </AppText>
     </View>
   );

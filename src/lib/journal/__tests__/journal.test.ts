@@ -1,6 +1,6 @@
 import { parseSessionDraft } from "../session";
 import { countCurrentStreak, countLongestStreak, getGoalLevel } from "../statistics";
-import { createTimerDraft, formatElapsedTime, getElapsedSec } from "../timer";
+import { createTimerDraft, getElapsedSec } from "../timer";
 
 const DRAFT = {
   id: "a",
@@ -63,12 +63,4 @@ test("a stale timer proposes no duration", () => {
 
 test("setting the clock back does not subtract from the accumulated time", () => {
   expect(getElapsedSec({ accumulatedMs: 60_000, runningSinceMs: 500_000 }, 0)).toBe(60);
-});
-
-test.each([
-  [0, "0:00"],
-  [545, "9:05"],
-  [4145, "1:09:05"],
-])("%d s is formatted as %s", (elapsedSec, expectedText) => {
-  expect(formatElapsedTime(elapsedSec)).toBe(expectedText);
 });
