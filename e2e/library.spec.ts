@@ -54,3 +54,33 @@ test("a swipe deletes a tab only after confirmation", async ({ page }) => {
   await tapButtons(page, "Delete");
   await expect(page.getByText("No tabs yet")).toBeVisible();
 });
+
+test.describe("a long library under the editor", () => {
+  const titles = Array.from({ length: 200 }, (_, index) => `Riff ${index}`);
+
+  test.beforeEach(async ({ page }) => {
+    await seedScores(
+      page,
+      titles.map((title) => buildScore(undefined, { title })),
+    );
+    await page.goto("/tabs");
+  });
+
+  test("mounts only the rows near the viewport", async ({ page }) => {
+    await getCards(page).first().click();
+    await page.getByTestId("staff-cursor").waitFor();
+
+    expect(await page.getByLabel(/^Actions for/).count()).toBeLessThan(40);
+  });
+
+  test("keeps its scroll position", async ({ page }) => {
+    const card = getCards(page).filter({ hasText: await getCards(page).nth(11).textContent() });
+    await card.scrollIntoViewIfNeeded();
+    const expectedBox = await card.boundingBox();
+
+    await card.click();
+    await tapButtons(page, "Next beat", "Back");
+
+    await expect.poll(() => card.boundingBox()).toEqual(expectedBox);
+  });
+});

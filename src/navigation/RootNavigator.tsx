@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ComponentType, type ReactElement, useState } from "react";
 import { TabBarInsetContext } from "@/hooks/useBottomInset";
+import { IsScreenCoveredContext } from "@/hooks/useIsScreenCovered";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { track } from "@/store/analytics/track";
 import { useAppDispatch } from "@/store/hooks";
@@ -47,12 +49,20 @@ function HomeTabs(): ReactElement {
   );
 }
 
+function StackScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  const isFocused = useIsFocused();
+  return <IsScreenCoveredContext value={!isFocused}>{children}</IsScreenCoveredContext>;
+}
+
 export function RootNavigator(): ReactElement {
   const animation = useReducedMotion() ? "none" : "slide_from_right";
   // By default iOS 26 goes back on a swipe from anywhere, which takes drags from the neck and sliders.
   const screenOptions = { headerShown: false, animation, fullScreenGestureEnabled: false } as const;
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
+    <Stack.Navigator
+      screenOptions={screenOptions}
+      screenLayout={({ children }) => <StackScreenLayout>{children}</StackScreenLayout>}
+    >
       <Stack.Screen name="Home" component={HomeTabs} />
       {STACK_SCREENS.map(({ name, component }) => (
         <Stack.Screen key={name} name={name} component={component} />

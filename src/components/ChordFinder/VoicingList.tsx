@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { memo, type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Notice } from "@/components/ui/Notice";
 import { PillButton } from "@/components/ui/PillButton";
+import { RecyclerList } from "@/components/ui/RecyclerList";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import { DEFAULT_FILTERS } from "@/lib/chords/filters";
@@ -107,7 +108,7 @@ export const VoicingList = memo(function VoicingList({
       aria-label={t("chords.voicings.label")}
       style={isGrid ? styles.grid : styles.carousel}
     >
-      <FlashList
+      <RecyclerList
         ref={listRef}
         data={voicings}
         horizontal={!isGrid}

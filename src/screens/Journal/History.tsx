@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, type ReactNode, useMemo } from "react";
@@ -7,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PillButton } from "@/components/ui/PillButton";
+import { RecyclerList } from "@/components/ui/RecyclerList";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import type { EpochDay } from "@/lib/journal/days";
 import { formatDay } from "@/lib/journal/formatDay";
@@ -44,7 +44,7 @@ export function History({
   }, [allSessions, selectedDay]);
 
   return (
-    <FlashList
+    <RecyclerList
       data={newestFirst}
       keyExtractor={(session) => session.id}
       // Otherwise a change of filter would scroll the calendar in the header out of view.

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { RecyclerList } from "@/components/ui/RecyclerList";
 import { SearchField } from "@/components/ui/SearchField";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useLayout } from "@/hooks/useLayout";
@@ -44,7 +44,7 @@ export function ScoreList({ entries, buttons, notice }: ScoreListProps): ReactEl
           {hasTwoColumns && buttons}
         </ControlRow>
       </View>
-      <FlashList
+      <RecyclerList
         // Recycled rows keep their old reading order, so a reordered list starts afresh, at its top.
         key={`${sortOrder}/${entries[0].id}`}
         data={matches}

@@ -1,0 +1,1 @@
+export { FlashList as RecyclerList } from "@shopify/flash-list";
