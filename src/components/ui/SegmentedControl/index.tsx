@@ -1,5 +1,6 @@
 import NativeSegmentedControl from "@react-native-segmented-control/segmented-control";
 import type { ReactElement } from "react";
+import { useWindowDimensions } from "react-native";
 import { playHaptic } from "@/services/haptics";
 import { FONTS, MIN_TARGET_SIZE, useTheme } from "@/themes";
 import { DEFAULT_SEGMENT_WIDTH, type SegmentedControlProps } from "./types";
@@ -7,6 +8,7 @@ import { DEFAULT_SEGMENT_WIDTH, type SegmentedControlProps } from "./types";
 export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): ReactElement {
   const { label, options, value, onChange, segmentWidth = DEFAULT_SEGMENT_WIDTH } = props;
   const { scheme, colors } = useTheme();
+  const width = options.length * segmentWidth * Math.max(1, useWindowDimensions().fontScale);
   const segmentLabels = options.map((option) => option.label);
   // On Android the library reads a segment's test id aloud as its label; its types omit this prop.
   const androidLabelProps = { testIDS: segmentLabels };
@@ -23,7 +25,7 @@ export function SegmentedControl<Value>(props: SegmentedControlProps<Value>): Re
       appearance={scheme}
       fontStyle={{ fontFamily: FONTS.regular, fontSize: 13, color: colors.text }}
       activeFontStyle={{ fontFamily: FONTS.semibold, fontWeight: "normal", color: colors.text }}
-      style={{ width: options.length * segmentWidth, maxWidth: "100%", height: MIN_TARGET_SIZE }}
+      style={{ width, flexShrink: 1, maxWidth: "100%", height: MIN_TARGET_SIZE }}
     />
   );
 }
