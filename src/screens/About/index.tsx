@@ -7,6 +7,7 @@ import { Screen } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { APP_ICON, APP_VERSION } from "@/services/appInfo";
 import { RADII } from "@/themes";
+import { LicenceList } from "./LicenceList";
 
 export default function AboutScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,11 +24,13 @@ export default function AboutScreen(): ReactElement {
         <AppText>{t("about.privacyMicrophone")}</AppText>
         <AppText>{t("about.privacyAnalytics")}</AppText>
       </Card>
+      <SectionHeading title={t("about.licencesHeading")} />
+      <LicenceList />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   identity: { alignItems: "center", gap: 4, paddingVertical: 12 },
-  icon: { width: 84, height: 84, marginBottom: 8, borderRadius: RADII.tile },
+  icon: { width: 88, height: 88, marginBottom: 8, borderRadius: RADII.tile },
 });
