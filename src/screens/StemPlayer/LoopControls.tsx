@@ -4,30 +4,13 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Grid } from "@/components/ui/Grid";
-import { ListRow } from "@/components/ui/ListRow";
 import { PillButton } from "@/components/ui/PillButton";
-import { Stepper } from "@/components/ui/Stepper";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { type LoopRange, MIN_LOOP_SEC, setLoopEnd, setLoopStart } from "@/lib/audio/loopRange";
-import { formatAudioTime } from "@/lib/audio/time";
+import { formatClockTime } from "@/lib/common/formatClockTime";
 import { SPACING } from "@/themes";
 
 const STEP_SEC = 0.1;
-
-interface LoopPointRowProps {
-  label: string;
-  value: number;
-  minimum: number;
-  maximum: number;
-  onChange: (timeSec: number) => void;
-}
-
-function LoopPointRow(props: LoopPointRowProps): ReactElement {
-  return (
-    <ListRow label={props.label}>
-      <Stepper {...props} step={STEP_SEC} valueText={formatAudioTime(props.value, 1)} />
-    </ListRow>
-  );
-}
 
 interface LoopControlsProps {
   loop: LoopRange | null;
@@ -58,16 +41,20 @@ export function LoopControls({
       </Grid>
       {loop ? (
         <View>
-          <LoopPointRow
+          <StepperRow
             label={t("stems.player.loopStart")}
             value={loop.startSec}
+            valueText={formatClockTime(loop.startSec, 1)}
+            step={STEP_SEC}
             minimum={0}
             maximum={loop.endSec - MIN_LOOP_SEC}
             onChange={(startSec) => onChange({ ...loop, startSec })}
           />
-          <LoopPointRow
+          <StepperRow
             label={t("stems.player.loopEnd")}
             value={loop.endSec}
+            valueText={formatClockTime(loop.endSec, 1)}
+            step={STEP_SEC}
             minimum={loop.startSec + MIN_LOOP_SEC}
             maximum={durationSec}
             onChange={(endSec) => onChange({ ...loop, endSec })}

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { Stepper } from "@/components/ui/Stepper";
+import { StepperRow } from "@/components/ui/StepperRow";
 
 const PERCENT_RANGE = { minimum: 50, maximum: 125, step: 5 };
 
@@ -15,15 +14,14 @@ export function SpeedControl({ percent, onChange }: SpeedControlProps): ReactEle
   const { t } = useTranslation();
   return (
     <RowGroup>
-      <ListRow label={t("stems.player.speed")} description={t("stems.player.speedDescription")}>
-        <Stepper
-          label={t("stems.player.speed")}
-          value={percent}
-          valueText={t("common.percent", { value: percent })}
-          onChange={onChange}
-          {...PERCENT_RANGE}
-        />
-      </ListRow>
+      <StepperRow
+        label={t("stems.player.speed")}
+        description={t("stems.player.speedDescription")}
+        value={percent}
+        valueText={t("common.percent", { value: percent })}
+        onChange={onChange}
+        {...PERCENT_RANGE}
+      />
     </RowGroup>
   );
 }

@@ -6,7 +6,7 @@ import { Slider } from "@/components/ui/Slider";
 import type { FilePlayback } from "@/hooks/useFilePlayer";
 import { useLayout } from "@/hooks/useLayout";
 import type { LoopRange } from "@/lib/audio/loopRange";
-import { formatAudioTime } from "@/lib/audio/time";
+import { formatClockTime } from "@/lib/common/formatClockTime";
 import type { StemJob } from "@/store/stems/stemsSlice";
 import { Waveform } from "./Waveform";
 
@@ -42,9 +42,9 @@ export function Timeline({ job, playback, loop }: TimelineProps): ReactElement {
       />
       <View style={styles.times}>
         <AppText variant="headline" style={styles.digits}>
-          {formatAudioTime(playback.elapsedSec)}
+          {formatClockTime(playback.elapsedSec)}
         </AppText>
-        <AppText color="textSecondary">{formatAudioTime(job.durationSec)}</AppText>
+        <AppText color="textSecondary">{formatClockTime(job.durationSec)}</AppText>
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Slider } from "@/components/ui/Slider";
-import { formatAudioTime } from "@/lib/audio/time";
+import { formatClockTime } from "@/lib/common/formatClockTime";
 import { getLastPreviewStartSec, PREVIEW_DURATION_SEC } from "@/lib/stems/preview";
 
 interface PreviewCardProps {
@@ -31,8 +31,8 @@ export function PreviewCard({
       <Card>
         <AppText variant="cardTitle" centered>
           {t("stems.tool.previewRange", {
-            start: formatAudioTime(startSec),
-            end: formatAudioTime(endSec),
+            start: formatClockTime(startSec),
+            end: formatClockTime(endSec),
           })}
         </AppText>
         {lastStartSec > 0 && (

@@ -10,7 +10,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { TwoColumns } from "@/components/ui/TwoColumns";
-import { formatAudioTime } from "@/lib/audio/time";
+import { formatClockTime } from "@/lib/common/formatClockTime";
 import { PreviewCard } from "./PreviewCard";
 import { PreviewPlayer } from "./PreviewPlayer";
 import { StemPicker } from "./StemPicker";
@@ -71,7 +71,7 @@ export default function StemRemoverScreen(): ReactElement {
           <>
             <SectionHeading title={t("stems.tool.songHeading")} />
             <RowGroup>
-              <ListRow label={song.name} description={formatAudioTime(song.durationSec)}>
+              <ListRow label={song.name} description={formatClockTime(song.durationSec)}>
                 <PillButton label={t("stems.tool.change")} onPress={actions.chooseSong} />
               </ListRow>
             </RowGroup>

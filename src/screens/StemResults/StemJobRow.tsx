@@ -12,7 +12,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useStemJob } from "@/hooks/useStemJob";
-import { formatAudioTime } from "@/lib/audio/time";
+import { formatClockTime } from "@/lib/common/formatClockTime";
 import type { StemJob } from "@/store/stems/stemsSlice";
 import { SPACING } from "@/themes";
 
@@ -21,7 +21,7 @@ export function StemJobRow({ job }: { job: StemJob }): ReactElement {
   const navigation = useAppNavigation();
   const { title, mutedSummary, sizeText, shareJob, confirmDeletion } = useStemJob(job);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const details = [formatAudioTime(job.durationSec), sizeText, format(job.createdAt, "d MMM yyyy")];
+  const details = [formatClockTime(job.durationSec), sizeText, format(job.createdAt, "d MMM yyyy")];
 
   return (
     <Card style={styles.card}>

@@ -20,6 +20,7 @@ export async function decodeSong(decoder: AudioDecoder, file: PickedFile): Promi
   if (Number.isFinite(declaredSec)) validateDuration(declaredSec);
 
   const audio = await wrapFailure(decoder.decodeFile(file.uri, MODEL_SAMPLE_RATE), "decodeFailed");
+  if (audio.channels[0].length === 0) throw new StemError("emptyFile");
   validateDuration(getAudioDurationSec(audio));
   if (audio.channels.length > MAX_CHANNEL_COUNT) throw new StemError("tooManyChannels");
   return audio;

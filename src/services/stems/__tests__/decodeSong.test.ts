@@ -33,6 +33,7 @@ test.each([
   ["tooManyChannels", createDecoder({ channelCount: 6 }), FILE],
   ["decodeFailed", { ...createDecoder(), decodeFile: rejectCall }, FILE],
   ["unsupportedFormat", { getDurationSec: rejectCall }, FILE],
+  ["emptyFile", createDecoder({ declaredSec: 0 }), FILE],
   ["emptyFile", { getDurationSec: rejectCall }, { ...FILE, byteCount: 0 }],
 ])("a refused file reports %s", async (code, decoder, file) => {
   await expect(decodeSong(decoder, file)).rejects.toMatchObject({ code });
