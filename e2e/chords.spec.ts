@@ -1,6 +1,7 @@
 import { saveScore } from "@/store/library/thunks";
 import { buildScore } from "../test/scoreBuilders";
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/interactions";
 import { getScheduledNotes, getScheduledPitches } from "./support/soundLog";
 import { seedStorage } from "./support/storage";
 
@@ -8,7 +9,6 @@ const OPEN_AM_PITCHES = [45, 52, 57, 60, 64];
 /** The neck turns one degree per point dragged. */
 const QUARTER_TURN_DISTANCE = 90;
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const getSearchField = (page) => page.getByRole("textbox", { name: "Search chords" });
 const getSelectedVoicing = (page) => page.getByRole("button", { name: /^Voicing/, pressed: true });
 

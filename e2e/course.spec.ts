@@ -1,5 +1,5 @@
 import { createPcmAudio, renderPlucks } from "../test/syntheticAudio";
-import { getButton, tapButtons } from "./support/editor";
+import { getButton, tapButtons } from "./support/interactions";
 import { expect, test } from "./support/fixtures";
 import { getScheduledPitches } from "./support/soundLog";
 

@@ -1,7 +1,8 @@
 import { readFileSync } from "node:fs";
 import { importContent } from "../test/formats/importHelpers";
 import { buildBeat, buildScore } from "../test/scoreBuilders";
-import { getButton, seedScores, tapButtons } from "./support/editor";
+import { getButton, tapButtons } from "./support/interactions";
+import { seedScores } from "./support/scores";
 import { expect, test } from "./support/fixtures";
 
 const TITLE = "Кино / <A&B> F♯";

@@ -3,15 +3,15 @@ import { addDrillResult, recordAnswer } from "@/store/fretboard/trainerProgressS
 import { updateSettings } from "@/store/settings/settingsSlice";
 import { createPcmAudio, renderPlucks } from "../test/syntheticAudio";
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/interactions";
 import { getScheduledPitches } from "./support/soundLog";
 import { seedStorage } from "./support/storage";
 
 const OPEN_PITCHES = [64, 59, 55, 50, 45, 40];
 const NOTE_NAMES = "C C♯ D D♯ E F F♯ G G♯ A A♯ B".split(" ");
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const getCell = (page, string, fret) =>
-  page.getByLabel(new RegExp(`^String ${string}, fret ${fret}(,|$)`));
+  page.getByLabel(new RegExp(`^String ${string}, fret ${fret}(,|$)`)).filter({ visible: true });
 const getQuestion = (page) => page.getByRole("heading", { level: 2 });
 const getOptions = (page) => page.getByRole("group", { name: "Answers" }).getByRole("button");
 

@@ -1,4 +1,4 @@
-import { tapButtons } from "./support/editor";
+import { tapButtons } from "./support/interactions";
 import { expect, test } from "./support/fixtures";
 
 /** `marker` is a string that only that library's code contains. */

@@ -1,5 +1,6 @@
 import { buildScore } from "../test/scoreBuilders";
-import { dragBy, getButton, seedScores, tapButtons } from "./support/editor";
+import { dragBy, getButton, tapButtons } from "./support/interactions";
+import { seedScores } from "./support/scores";
 import { expect, test } from "./support/fixtures";
 
 const getCards = (page) => page.getByRole("button", { name: /Edited/ });

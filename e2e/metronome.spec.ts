@@ -1,11 +1,10 @@
 import { clampToRange } from "@/lib/common/math";
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/interactions";
 import { openWithOutputTap, recordOnsets } from "./support/outputTap";
 import { getScheduledNotes } from "./support/soundLog";
 
 const BEAT_SEC = 0.5;
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 function computeWorstErrorMs(onsets) {
   const errorsSec = onsets.map(({ timeSec }, index) => Math.abs(timeSec - index * BEAT_SEC));

@@ -1,7 +1,7 @@
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/interactions";
 import { countDrawnFrames, getWebGlLog, installWebGlLog, measureCanvas } from "./support/webGlLog";
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const getNeck = (page) => page.getByRole("slider", { name: /^3D neck/ });
 const pollCanvas = (page, property) =>
   expect.poll(async () => (await measureCanvas(page))[property]);

@@ -1,7 +1,7 @@
 import { encodeWav } from "@/lib/audio/wav";
 import { SCREEN_PATHS } from "../test/screenPaths";
 import { createPcmAudio, renderPlucks } from "../test/syntheticAudio";
-import { getButton, tapButtons } from "./support/editor";
+import { getButton, tapButtons } from "./support/interactions";
 import { expect, test } from "./support/fixtures";
 import { openScreen, seedSampleData } from "./support/sampleData";
 import { getScheduledNotes } from "./support/soundLog";

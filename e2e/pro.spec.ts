@@ -23,7 +23,7 @@ test("a cancelled purchase changes nothing", async ({ page }) => {
   await openProSheet(page, "cancel");
   await getBuyButton(page).click();
   await expect(page.getByText("Purchase cancelled")).toBeVisible();
-  await expect(page.getByText("3/3")).toHaveCount(5);
+  await expect(page.getByRole("dialog").getByText("3/3")).toHaveCount(5);
 });
 
 test("buying offline asks to connect and keeps the trials", async ({ page, context }) => {
@@ -31,7 +31,7 @@ test("buying offline asks to connect and keeps the trials", async ({ page, conte
   await context.setOffline(true);
   await getBuyButton(page).click();
   await expect(page.getByText("Connect to buy")).toBeVisible();
-  await expect(page.getByText("3/3")).toHaveCount(5);
+  await expect(page.getByRole("dialog").getByText("3/3")).toHaveCount(5);
 });
 
 test("a pending purchase unlocks when it is approved", async ({ page }) => {

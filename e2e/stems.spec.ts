@@ -3,11 +3,10 @@ import { recordToolOpen } from "@/store/pro/proSlice";
 import { readAudioFile } from "../bench/support/audioFile";
 import { createBandMix } from "../bench/support/bandMix";
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/interactions";
 import { seedStorage } from "./support/storage";
 
 const SEPARATION_TIMEOUT_MS = 70_000;
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 function createSilentWav(durationSec) {
   return encodeWav({ channels: [new Float32Array(durationSec * 8000)], sampleRate: 8000 });

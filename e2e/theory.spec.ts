@@ -1,7 +1,6 @@
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/interactions";
 import { getScheduledPitches } from "./support/soundLog";
-
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 
 test("tapping a mode maps it on the neck and plays it ascending", async ({ page }) => {
   await page.goto("/theory");

@@ -3,10 +3,10 @@ import { addCustomTuning } from "@/store/tunings/tuningsSlice";
 import { buildScore } from "../test/scoreBuilders";
 import { createPcmAudio, createSine, renderPlucks } from "../test/syntheticAudio";
 import { expect, test } from "./support/fixtures";
+import { getButton } from "./support/interactions";
 import { getScheduledPitches } from "./support/soundLog";
 import { seedStorage } from "./support/storage";
 
-const getButton = (page, name) => page.getByRole("button", { name, exact: true });
 const getReading = (page) => page.getByTestId("tuner-reading");
 const getAdvice = (page) => page.getByTestId("tuner-advice");
 

@@ -1,19 +1,10 @@
 import type { Locator, Page } from "@playwright/test";
-import type { Score } from "@/lib/score/types";
-import { saveScore } from "@/store/library/thunks";
-import { seedStorage } from "./storage";
 
 export const getButton = (page: Page, name: string | RegExp): Locator =>
   page.getByRole("button", { name, exact: true });
 
 export async function tapButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) await getButton(page, name).click();
-}
-
-export function seedScores(page: Page, scores: Score[]): Promise<void> {
-  return seedStorage(page, (store) =>
-    Promise.all(scores.map((score) => store.dispatch(saveScore(score)))),
-  );
 }
 
 /** Drags with the mouse from the centre of `locator`. */
