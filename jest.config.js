@@ -1,18 +1,17 @@
 const expoPreset = require("jest-expo/jest-preset");
 
 const SCRIPT_PATTERN = "\\.[jt]sx?$";
-const ASSET_TRANSFORM = { "\\.(flac|onnx)$": "<rootDir>/test/assetTransformer.js" };
 
 const MODULE_ALIASES = {
   "^@/(.*)$": "<rootDir>/src/$1",
   "^@test/(.*)$": "<rootDir>/test/$1",
 };
 
-// Packages that publish untranspiled or ES module sources.
-const TRANSFORMED_PACKAGES = [
-  "(jest-)?react-native",
-  "@react-native",
-  "@?expo",
+// Packages that need Expo's Babel preset.
+const NATIVE_PACKAGES = ["(jest-)?react-native", "@react-native", "@?expo"];
+
+// Packages that only publish ES modules. SWC converts these and our own code, many times faster.
+const ES_MODULE_PACKAGES = [
   "@react-navigation",
   "standard-navigation",
   "@shopify/flash-list",
@@ -27,6 +26,18 @@ const TRANSFORMED_PACKAGES = [
   "three",
 ];
 
+const TRANSFORMED_PACKAGES = [...NATIVE_PACKAGES, ...ES_MODULE_PACKAGES];
+
+const SWC_TRANSFORMER = [
+  "@swc/jest",
+  { jsc: { target: "es2022", transform: { react: { runtime: "automatic" } } } },
+];
+const SHARED_TRANSFORM = {
+  [SCRIPT_PATTERN]: SWC_TRANSFORMER,
+  "\\.mjs$": SWC_TRANSFORMER,
+  "\\.(flac|onnx)$": "<rootDir>/test/assetTransformer.js",
+};
+
 const sharedConfig = {
   roots: ["<rootDir>/src", "<rootDir>/test"],
   moduleNameMapper: MODULE_ALIASES,
@@ -35,15 +46,8 @@ const sharedConfig = {
 
 function createPhoneProject(platform) {
   const [transformer, babelOptions] = expoPreset.transform[SCRIPT_PATTERN];
-  const scriptTransform = [
-    transformer,
-    {
-      ...babelOptions,
-      caller: { ...babelOptions.caller, platform },
-      // Screens load through import(), which Jest's module system cannot run as written.
-      plugins: ["@babel/plugin-transform-dynamic-import"],
-    },
-  ];
+  const caller = { ...babelOptions.caller, platform };
+  const nativeScriptPattern = `/node_modules/(${NATIVE_PACKAGES.join("|")}).*${SCRIPT_PATTERN}`;
   return {
     ...sharedConfig,
     displayName: platform,
@@ -52,9 +56,8 @@ function createPhoneProject(platform) {
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/setupPhone.ts"],
     transform: {
-      [SCRIPT_PATTERN]: scriptTransform,
-      "\\.mjs$": scriptTransform,
-      ...ASSET_TRANSFORM,
+      [nativeScriptPattern]: [transformer, { ...babelOptions, caller }],
+      ...SHARED_TRANSFORM,
     },
   };
 }
@@ -67,10 +70,7 @@ module.exports = {
       ...sharedConfig,
       displayName: "node",
       testMatch: ["**/*.test.ts"],
-      transform: {
-        "\\.m?[jt]s$": ["@swc/jest", { jsc: { target: "es2022" } }],
-        ...ASSET_TRANSFORM,
-      },
+      transform: SHARED_TRANSFORM,
     },
     createPhoneProject("ios"),
     createPhoneProject("android"),

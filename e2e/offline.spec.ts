@@ -3,7 +3,7 @@ import { SCREEN_PATHS } from "../test/screenPaths";
 import { createPcmAudio, renderPlucks } from "../test/syntheticAudio";
 import { getButton, tapButtons } from "./support/interactions";
 import { expect, test } from "./support/fixtures";
-import { openScreen, seedSampleData } from "./support/sampleData";
+import { openScreen, seedSampleData, switchScreen } from "./support/sampleData";
 import { getScheduledNotes } from "./support/soundLog";
 
 test.use({ serviceWorkers: "allow" });
@@ -37,7 +37,7 @@ test("every screen opens offline without calling another host", async ({
   context.on("request", (request) => requestedOrigins.add(new URL(request.url()).origin));
 
   for (const [name, path] of SCREEN_PATHS) {
-    await openScreen(page, path);
+    await switchScreen(page, path);
     await expect(page.getByText("This screen ran into a problem"), name).toBeHidden();
   }
 

@@ -4,6 +4,27 @@ import type { LaunchOptions } from "@playwright/test";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
+// Chromium renders its address bar's two popups for every new context, which doubles the cost of a
+// short test. A second --disable-features replaces Playwright's own, so its entries follow.
+const DISABLED_FEATURES = [
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "AimEnabled",
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PaintHolding",
+  "PreconnectToSearch",
+  "SkipListAccountsWithoutGaiaCookies",
+  "ThirdPartyStoragePartitioning",
+];
+
 function findChromium(): string {
   const directories: string[] = process.env.PATH?.split(delimiter) ?? [];
   const candidatePaths = directories.flatMap((directory) =>
@@ -24,6 +45,7 @@ export function createLaunchOptions(microphoneWavPath?: string): LaunchOptions {
       "--enable-unsafe-swiftshader",
       // Compositing pages on the emulated GPU is several times slower than doing it in software.
       "--disable-gpu-compositing",
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       "--use-fake-device-for-media-stream",
       ...(microphoneWavPath ? [`--use-file-for-fake-audio-capture=${microphoneWavPath}`] : []),
     ],

@@ -18,9 +18,23 @@ export async function seedSampleData(page) {
   }, silentWav);
 }
 
-/** Opens the URL of a screen, and waits until nothing on it is loading. */
-export async function openScreen(page, path) {
-  await page.goto(`/${path}`);
+async function waitUntilLoaded(page) {
   await page.getByRole("heading", { level: 1 }).waitFor();
   await page.getByRole("progressbar", { name: "Loading" }).first().waitFor({ state: "hidden" });
+}
+
+/** Starts the app at the URL of a screen. */
+export async function openScreen(page, path) {
+  await page.goto(`/${path}`);
+  await waitUntilLoaded(page);
+}
+
+/** Moves the running app to the URL of a screen, as the browser's history does. */
+export async function switchScreen(page, path) {
+  await page.evaluate(async (url) => {
+    history.pushState(null, "", url);
+    dispatchEvent(new PopStateEvent("popstate"));
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+  }, `/${path}`);
+  await waitUntilLoaded(page);
 }
