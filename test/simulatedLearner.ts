@@ -4,7 +4,7 @@ import { PROMPT_COUNT } from "@/lib/trainer/drills";
 import { DEFAULT_NECK_VIEW } from "@/lib/trainer/neckView";
 import { addAnswerToTotals, getTotalsKey, type TotalsByKey } from "@/lib/trainer/positionTotals";
 import { createPrompt, type DrillSetup } from "@/lib/trainer/prompts/createPrompt";
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { NeckPosition } from "@/lib/instrument/geometry";
 import { createRandom } from "./createRandom";
 
 interface Skill {
@@ -43,7 +43,7 @@ export function measureWeakSpotRatio(weakSkill: Skill, seed: number): number {
   );
 
   const totalsByKey: TotalsByKey = {};
-  const targets: FretPosition[] = [];
+  const targets: NeckPosition[] = [];
   while (targets.length < DRILL_COUNT * PROMPT_COUNT) {
     const { target } = createPrompt(SETUP, totalsByKey, targets.at(-1) ?? null, getRandom);
     if (!target) throw new Error(`Drill "${SETUP.drillId}" created a prompt without a target`);

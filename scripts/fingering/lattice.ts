@@ -1,6 +1,6 @@
 // Every way to finger a clip, with the cost table entries that each choice uses.
 import { computeSum, createRange } from "@/lib/common/math";
-import { type FretPosition, isSamePosition, MAX_FRET } from "@/lib/instrument/geometry";
+import { type NeckPosition, isSamePosition, MAX_FRET } from "@/lib/instrument/geometry";
 import { listCandidatesByChord } from "@/lib/instrument/stringChooser";
 import { createInstrument, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { listChordPitches } from "@/lib/transcription/chords";
@@ -17,7 +17,7 @@ const TABLE_LENGTHS = Object.values(COST_TABLE_SIZES).map(([rows, columns]) => r
 const TABLE_OFFSETS = TABLE_LENGTHS.map((_, index) => computeSum(TABLE_LENGTHS.slice(0, index)));
 export const ENTRY_COUNT = computeSum(TABLE_LENGTHS);
 
-export type LabelledChord = DetectedChord<DetectedNote & FretPosition>;
+export type LabelledChord = DetectedChord<DetectedNote & NeckPosition>;
 
 /** Indices into the cost tables laid end to end. */
 export type Entries = number[];
@@ -46,7 +46,7 @@ export function getEntryIndex(tableName: CostTableName, row: number, column: num
 /** Counts the notes of `chord` whose labelled position is among `positions`. */
 export function countMatches(
   chord: LabelledChord,
-  positions: readonly (FretPosition | null)[],
+  positions: readonly (NeckPosition | null)[],
 ): number {
   return chord.notes.filter((note) =>
     positions.some((position) => position && isSamePosition(position, note)),

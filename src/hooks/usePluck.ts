@@ -1,12 +1,12 @@
 import { useCallback } from "react";
-import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import type { NeckPosition, Instrument } from "@/lib/instrument/geometry";
 import { createPluckEvents, getInstrumentSound } from "@/lib/playback/pluck";
 import { usePreloadSounds } from "./usePreloadSounds";
 import { useServices } from "./useServices";
 import { useSetting } from "./useSetting";
 import { useSoundErrorHandler } from "./useSoundErrorHandler";
 
-type PluckPositions = (positions: readonly FretPosition[], intervalSec?: number) => Promise<void>;
+type PluckPositions = (positions: readonly NeckPosition[], intervalSec?: number) => Promise<void>;
 
 /** Returns a function that sounds a note or a strum now, over whatever else is playing. */
 export function usePluck(instrument: Instrument): PluckPositions {

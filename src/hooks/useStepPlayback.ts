@@ -1,5 +1,5 @@
 import { useCallback, useState } from "react";
-import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import type { NeckPosition, Instrument } from "@/lib/instrument/geometry";
 import { getInstrumentSound } from "@/lib/playback/pluck";
 import {
   createStepSequence,
@@ -19,7 +19,7 @@ export interface StepPlayback {
   isPlaying: boolean;
   /** The step that is audible now, and its positions; undefined while stopped. */
   stepIndex: number | undefined;
-  litPositions: readonly FretPosition[] | undefined;
+  litPositions: readonly NeckPosition[] | undefined;
   /** The fret to keep in view while playing. */
   focusFret: number | undefined;
   playSteps: (steps: readonly PlaybackStep[]) => void;

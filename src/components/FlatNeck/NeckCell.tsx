@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { Text, View } from "react-native";
 import { shallowEqual } from "react-redux";
 import { Touchable } from "@/components/ui/Touchable";
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { NeckPosition } from "@/lib/instrument/geometry";
 import { createStyles, FONTS } from "@/themes";
 import { DotStack } from "./DotStack";
 import { getCellX, getRowTop, type NeckLayout } from "./layout";
@@ -12,13 +12,13 @@ import type { NeckDot } from "./types";
 const MAX_DOT_SIZE = 36;
 const HALO_WIDTH = 4;
 
-interface NeckCellProps extends FretPosition {
+interface NeckCellProps extends NeckPosition {
   layout: NeckLayout;
   dots: readonly NeckDot[];
   label: string | undefined;
   isLit: boolean;
   isDimmed: boolean;
-  onPress: ((position: FretPosition) => void) | undefined;
+  onPress: ((position: NeckPosition) => void) | undefined;
   /** Passed in, because `useTranslation` copies the i18next instance for each caller. */
   t: TFunction;
 }

@@ -5,7 +5,7 @@ import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useSetting } from "@/hooks/useSetting";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import { createRange } from "@/lib/common/math";
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { NeckPosition } from "@/lib/instrument/geometry";
 import { MIN_TARGET_SIZE } from "@/themes";
 import {
   FRAME_LETTER_HEIGHT,
@@ -30,18 +30,18 @@ interface FlatNeckProps {
   dots: readonly NeckDot[];
   frames?: readonly NeckFrame[];
   /** Returns the grey note or interval name of a cell. */
-  getCellLabel?: (position: FretPosition) => string | undefined;
-  onPressPosition?: (position: FretPosition) => void;
+  getCellLabel?: (position: NeckPosition) => string | undefined;
+  onPressPosition?: (position: NeckPosition) => void;
   /** The fret kept in view when the neck is wider than the screen; the first by default. */
   focusFret?: number;
   cellHeight?: number;
   /** The notes that are sounding now. */
-  litPositions?: readonly FretPosition[];
+  litPositions?: readonly NeckPosition[];
   /** Fades every other string and ignores taps on it. */
   activeString?: number;
 }
 
-function getCellKey({ string, fret }: FretPosition): string {
+function getCellKey({ string, fret }: NeckPosition): string {
   return `${string}:${fret}`;
 }
 
@@ -64,7 +64,7 @@ export function FlatNeck(props: FlatNeckProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
-  const handlePress = useStableCallback((position: FretPosition) => onPressPosition?.(position));
+  const handlePress = useStableCallback((position: NeckPosition) => onPressPosition?.(position));
 
   const minCellSize = onPressPosition ? TAPPABLE_CELL_SIZE : DISPLAY_CELL_SIZE;
   const cellWidth = Math.max(minCellSize.width, viewportWidth / (lastFret - firstFret + 1));
@@ -85,7 +85,7 @@ export function FlatNeck(props: FlatNeckProps): ReactElement {
     dotsByCell.set(getCellKey(dot), [...(dotsByCell.get(getCellKey(dot)) ?? []), dot]);
   const litCellKeys = new Set(litPositions.map(getCellKey));
 
-  function renderCell(position: FretPosition): ReactElement | null {
+  function renderCell(position: NeckPosition): ReactElement | null {
     const cellKey = getCellKey(position);
     const label = getCellLabel?.(position);
     if (!onPressPosition && !label && !dotsByCell.has(cellKey)) return null;

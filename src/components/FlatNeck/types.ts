@@ -1,7 +1,7 @@
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { NeckPosition } from "@/lib/instrument/geometry";
 
 /** A highlighted note. Later dots on the same position are drawn inside earlier ones. */
-export interface NeckDot extends FretPosition {
+export interface NeckDot extends NeckPosition {
   /** A six-digit hex colour: one of LAYER_COLORS, or a status fill for a verdict. */
   color: string;
   /** Replaces the cell's own label. */

@@ -2,14 +2,14 @@ import type { ReactElement, Ref } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import type { Emitter } from "@/lib/common/emitter";
 import type { Grip } from "@/lib/hand/grip";
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { NeckPosition } from "@/lib/instrument/geometry";
 import type { Matrix4 } from "@/lib/neck/linearAlgebra";
 import type { StageSize } from "@/lib/neck/view";
 import type { ViewStore } from "./viewStore";
 
 export interface Neck3DHandle {
   /** Vibrates the strings of `positions` in order from now; takes the arguments of `usePluck`. */
-  vibrateStrings: (positions: readonly FretPosition[], intervalSec?: number) => void;
+  vibrateStrings: (positions: readonly NeckPosition[], intervalSec?: number) => void;
 }
 
 export interface Neck3DProps {

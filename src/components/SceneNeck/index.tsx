@@ -4,7 +4,7 @@ import type { NeckDot, NeckFrame } from "@/components/FlatNeck/types";
 import { usePluck } from "@/hooks/usePluck";
 import { useSetting } from "@/hooks/useSetting";
 import type { StepPlayback } from "@/hooks/useStepPlayback";
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { NeckPosition } from "@/lib/instrument/geometry";
 import { getFretSpan, getPitchClassAt } from "@/lib/theory/positions";
 import { createDegreeLabels, createNoteLabels } from "@/lib/theory/spelling";
 import type { LabelStyle } from "@/lib/trainer/neckView";
@@ -19,9 +19,9 @@ export interface SceneNeckProps {
   /** Lights the sounding notes and scrolls to them. */
   playback?: StepPlayback;
   /** Lit while nothing is playing. */
-  selectedPosition?: FretPosition;
+  selectedPosition?: NeckPosition;
   /** Replaces the default action of a tap, which is to sound the note. */
-  onPressPosition?: (position: FretPosition) => void;
+  onPressPosition?: (position: NeckPosition) => void;
   /** Draws small cells that cannot be tapped. */
   isCompact?: boolean;
   cellHeight?: number;
@@ -54,9 +54,9 @@ export function SceneNeck(props: SceneNeckProps): ReactElement {
     [labelStyle, scene.key, accidentalStyle],
   );
 
-  const getCellLabel = (position: FretPosition): string =>
+  const getCellLabel = (position: NeckPosition): string =>
     keyLabels[getPitchClassAt(instrument, position)];
-  const soundPosition = (position: FretPosition): void => void pluckPositions([position]);
+  const soundPosition = (position: NeckPosition): void => void pluckPositions([position]);
   const dots = scene.marks.map(({ color, labels, ...mark }): NeckDot => ({
     ...mark,
     color: LAYER_COLORS[color],

@@ -1,5 +1,5 @@
 import {
-  type FretPosition,
+  type NeckPosition,
   getPitchAt,
   type Instrument,
   MAX_FRET,
@@ -20,7 +20,7 @@ export const NECK_REGIONS = {
 };
 
 /** Lists the sounding strings in the order of a downward strum, lowest string first. */
-export function getVoicingPositions({ frets }: Pick<Fingering, "frets">): FretPosition[] {
+export function getVoicingPositions({ frets }: Pick<Fingering, "frets">): NeckPosition[] {
   return frets
     .map((fret, index) => ({ string: frets.length - index, fret }))
     .filter(({ fret }) => fret !== MUTED_FRET);

@@ -1,4 +1,4 @@
-import { type FretPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
+import { type NeckPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
 import { type AccidentalStyle, getNotePitchClass } from "@/lib/instrument/pitch";
 import { createVoicing } from "./createVoicing";
 import { findChordsByPitches } from "./findChordsByPitches";
@@ -6,7 +6,7 @@ import { type ChordTone, findChordTone, getChordTones, type Inversion } from "./
 import type { Chord, ChordVoicing } from "./types";
 import { getVoicingPitches, getVoicingPositions } from "./voicing";
 
-interface VoicingNote extends FretPosition {
+interface VoicingNote extends NeckPosition {
   noteName: string;
   /** Null for a slash chord's bass that is not a chord tone. */
   degree: string | null;

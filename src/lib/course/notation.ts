@@ -1,5 +1,5 @@
 import { getVoicingPositions } from "@/lib/chords/voicing";
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { NeckPosition } from "@/lib/instrument/geometry";
 import { type Beat, DURATIONS, type Note, TRIPLET } from "@/lib/score/types";
 import { getShape } from "./shapes";
 
@@ -35,7 +35,7 @@ function parseNote(token: string): Note {
   };
 }
 
-export function parsePosition(token: string): FretPosition {
+export function parsePosition(token: string): NeckPosition {
   const { string, fret } = parseNote(token);
   return { string, fret };
 }

@@ -1,7 +1,7 @@
 import { formatChordName, parseChordName } from "@/lib/chords/chordName";
 import { findVoicings } from "@/lib/chords/findVoicings";
 import { getVoicingPositions } from "@/lib/chords/voicing";
-import { type FretPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
+import { type NeckPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
 import type { Tuning } from "@/lib/instrument/tuning";
 import { createScore } from "@/lib/score/create";
 import type { Beat, Score } from "@/lib/score/types";
@@ -23,7 +23,7 @@ interface RhythmOptions {
   measureCount: number;
 }
 
-export function getStepPositions(step: ExerciseStep): FretPosition[] {
+export function getStepPositions(step: ExerciseStep): NeckPosition[] {
   return isChordStep(step) ? getVoicingPositions(step) : [step];
 }
 
@@ -45,7 +45,7 @@ export function formatStoredChordName(chordName: string): string {
   return chord ? formatChordName(chord) : chordName;
 }
 
-function createBeat(notesPerBeat: NotesPerBeat, positions: readonly FretPosition[]): Beat {
+function createBeat(notesPerBeat: NotesPerBeat, positions: readonly NeckPosition[]): Beat {
   const notes = positions.map(({ string, fret }) => ({ string, fret, tieFromPrev: false }));
   return { ...RHYTHM_BY_NOTES_PER_BEAT[notesPerBeat], dotted: false, notes };
 }

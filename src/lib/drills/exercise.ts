@@ -1,5 +1,5 @@
 import type { Fingering } from "@/lib/chords/types";
-import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import type { NeckPosition, Instrument } from "@/lib/instrument/geometry";
 import type { MeasureRange } from "@/lib/score/ranges";
 import type { BeatAddress, Score } from "@/lib/score/types";
 
@@ -8,7 +8,7 @@ export interface ExerciseChord extends Fingering {
   name: string;
 }
 
-export type ExerciseStep = FretPosition | ExerciseChord;
+export type ExerciseStep = NeckPosition | ExerciseChord;
 
 /** Untimed notes or chords in order. Each gets one attempt. */
 export interface StepsExercise {

@@ -1,5 +1,5 @@
 // Commands that write or erase at the cursor.
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { NeckPosition } from "@/lib/instrument/geometry";
 import { deleteBeats, insertBeat, updateBeat, updateBeats } from "@/lib/score/edits/beats";
 import { deleteMeasures, isBarBlank } from "@/lib/score/edits/measures";
 import {
@@ -48,7 +48,7 @@ export function enterDigit(session: EditSession, digit: number, timeMs: number):
 }
 
 /** Adds the note at a neck position to the cursor's beat, or removes it if it is there. */
-export function togglePosition(session: EditSession, position: FretPosition): CommandResult {
+export function togglePosition(session: EditSession, position: NeckPosition): CommandResult {
   const cursor = { ...session.cursor, string: position.string };
   return getNote(session.score, cursor)?.fret === position.fret
     ? { score: removeNote(session.score, cursor), cursor }

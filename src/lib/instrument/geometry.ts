@@ -10,14 +10,14 @@ export interface Instrument {
   capo: number;
 }
 
-export interface FretPosition {
+export interface NeckPosition {
   /** String 1 is the highest. */
   string: number;
   /** Counted from the capo; 0 is the open string. */
   fret: number;
 }
 
-export function getPitchAt(instrument: Instrument, position: FretPosition): number {
+export function getPitchAt(instrument: Instrument, position: NeckPosition): number {
   return instrument.openPitches[position.string - 1] + instrument.capo + position.fret;
 }
 
@@ -26,8 +26,8 @@ export function findPositions(
   instrument: Instrument,
   pitch: number,
   maxFret: number = MAX_FRET,
-): FretPosition[] {
-  const positions: FretPosition[] = [];
+): NeckPosition[] {
+  const positions: NeckPosition[] = [];
   for (let index = 0; index < instrument.openPitches.length; index++) {
     const fret = pitch - instrument.openPitches[index] - instrument.capo;
     if (fret >= 0 && fret <= maxFret) positions.push({ string: index + 1, fret });
@@ -39,7 +39,7 @@ export function isSameInstrument(left: Instrument, right: Instrument): boolean {
   return left.capo === right.capo && left.openPitches.join() === right.openPitches.join();
 }
 
-export function isSamePosition(left: FretPosition, right: FretPosition): boolean {
+export function isSamePosition(left: NeckPosition, right: NeckPosition): boolean {
   return left.string === right.string && left.fret === right.fret;
 }
 

@@ -1,7 +1,7 @@
-import { findPositions, type FretPosition, type Instrument, MAX_FRET } from "./geometry";
+import { findPositions, type NeckPosition, type Instrument, MAX_FRET } from "./geometry";
 
 /** A position for each pitch of a chord, in the same order; null where no string is left. */
-export type Placement = (FretPosition | null)[];
+export type Placement = (NeckPosition | null)[];
 
 export interface HandState {
   /** The fret under the index finger. */
@@ -10,24 +10,24 @@ export interface HandState {
 }
 
 export interface StringChoiceCost {
-  getShapeCost: (positions: readonly FretPosition[]) => number;
+  getShapeCost: (positions: readonly NeckPosition[]) => number;
   /** A shape that costs this much more than the chord's cheapest is left out of the search. */
   shapeCostMargin?: number;
   /** The cost of moving to the chord at `chordIndex`. Without it, chords are placed independently. */
   getTransitionCost?: (
-    previousPositions: readonly FretPosition[],
-    positions: readonly FretPosition[],
+    previousPositions: readonly NeckPosition[],
+    positions: readonly NeckPosition[],
     chordIndex: number,
   ) => number;
   /** Lists at least one hand position that holds a shape. The path then runs over these too. */
-  listHandStates?: (positions: readonly FretPosition[]) => HandState[];
+  listHandStates?: (positions: readonly NeckPosition[]) => HandState[];
   /** The costs of shifting the hand before the chord at `chordIndex`, indexed by distance in frets. */
   getShiftCosts?: (chordIndex: number) => readonly number[];
 }
 
 interface Candidate {
   placement: Placement;
-  positions: FretPosition[];
+  positions: NeckPosition[];
   shapeCost: number;
   handStates: readonly HandState[];
 }
@@ -58,7 +58,7 @@ export const LOWEST_POSITION_COST: StringChoiceCost = {
 };
 
 /** Lists the placements with one note per string that omit exactly `omittedCount` pitches. */
-function listPlacements(options: readonly FretPosition[][], omittedCount: number): Placement[] {
+function listPlacements(options: readonly NeckPosition[][], omittedCount: number): Placement[] {
   const placements: Placement[] = [];
   const placement: Placement = [];
 
@@ -84,7 +84,7 @@ function listPlacements(options: readonly FretPosition[][], omittedCount: number
 }
 
 /** Lists each pitch's positions. Of more pitches than strings, the bass and the highest are kept. */
-function listPositionOptions(pitches: readonly number[], instrument: Instrument): FretPosition[][] {
+function listPositionOptions(pitches: readonly number[], instrument: Instrument): NeckPosition[][] {
   const options = pitches.map((pitch) => findPositions(instrument, pitch));
   const playableIndices = pitches
     .map((_, index) => index)

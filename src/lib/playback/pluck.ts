@@ -1,4 +1,4 @@
-import { type FretPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
+import { type NeckPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
 import type { GuitarSound, SoundName } from "@/lib/instrument/sounds";
 import { isBassInstrument } from "@/lib/instrument/tuning";
 import type { SoundEvent } from "./sequence";
@@ -12,7 +12,7 @@ export function getInstrumentSound(instrument: Instrument, guitarSound: GuitarSo
 
 /** Creates the events that pluck `positions` in order, `intervalSec` apart: a strum or a scale. */
 export function createPluckEvents(
-  positions: readonly FretPosition[],
+  positions: readonly NeckPosition[],
   instrument: Instrument,
   guitarSound: GuitarSound,
   intervalSec: number = STRUM_INTERVAL_SEC,

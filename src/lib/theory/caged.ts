@@ -1,5 +1,5 @@
 import cagedShapes from "@/data/cagedShapes.json";
-import { type FretPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
+import { type NeckPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
 import { formatNoteName, getNotePitchClass, getPitchClass } from "@/lib/instrument/pitch";
 import { includesPosition, shiftPositions } from "./positions";
 import { type KeyMode } from "./spelling";
@@ -9,7 +9,7 @@ interface CagedShape {
   name: string;
   description: string;
   /** Lowest string first. */
-  positions: FretPosition[];
+  positions: NeckPosition[];
   /** The anchor of the scale box around the shape. */
   scaleAnchorFret: number;
 }
@@ -65,6 +65,6 @@ export function listCagedShapes(instrument: Instrument, root: string, mode: KeyM
   return [...shapes, ...shapes.map((shape) => shiftShape(shape, 12))];
 }
 
-export function listSharedPositions(shape: CagedShape, nextShape: CagedShape): FretPosition[] {
+export function listSharedPositions(shape: CagedShape, nextShape: CagedShape): NeckPosition[] {
   return shape.positions.filter((position) => includesPosition(nextShape.positions, position));
 }

@@ -2,7 +2,7 @@
 import { computeSum, createRange } from "@/lib/common/math";
 import {
   findPositions,
-  type FretPosition,
+  type NeckPosition,
   getPitchAt,
   type Instrument,
 } from "@/lib/instrument/geometry";
@@ -28,7 +28,7 @@ const NOTES_PER_STRING = 3;
 const BOX_ANCHOR_SEMITONES = { major: [0, 2, 4, 7, 9], minor: [0, 3, 5, 7, 10] };
 
 /** Moves `positions` by whole octaves to the lowest frets that hold them. */
-function shiftTowardsNut(positions: readonly FretPosition[]): FretPosition[] {
+function shiftTowardsNut(positions: readonly NeckPosition[]): NeckPosition[] {
   const octaveCount = Math.floor(getFretSpan(positions).firstFret / OCTAVE_FRETS);
   return shiftPositions(positions, -octaveCount * OCTAVE_FRETS).filter((position) =>
     isInWindow(position, WHOLE_NECK),
@@ -43,7 +43,7 @@ export function createBoxAt(
   instrument: Instrument,
   noteSet: NoteSet,
   anchorFret: number,
-): FretPosition[] {
+): NeckPosition[] {
   const boxWindow = { firstFret: Math.max(0, anchorFret - 1), lastFret: anchorFret + 3 };
   const positions = listNoteSetPositions(instrument, noteSet, boxWindow);
   const pitches = positions.map((position) => getPitchAt(instrument, position));
@@ -55,7 +55,7 @@ export function createBoxAt(
 }
 
 /** Lists the five boxes of a scale or arpeggio. Box 1 is anchored on the root. */
-export function listBoxes(instrument: Instrument, noteSet: NoteSet): FretPosition[][] {
+export function listBoxes(instrument: Instrument, noteSet: NoteSet): NeckPosition[][] {
   // The E string of a bass, or the top E of a guitar, which drop tunings leave unchanged.
   const anchorString = instrument.openPitches.length < 6 ? 4 : 1;
   const openPitch = getPitchAt(instrument, { string: anchorString, fret: 0 });
@@ -70,7 +70,7 @@ export function listBoxes(instrument: Instrument, noteSet: NoteSet): FretPositio
 export function listThreeNoteFingerings(
   instrument: Instrument,
   noteSet: NoteSet,
-): FretPosition[][] {
+): NeckPosition[][] {
   const stringCount = instrument.openPitches.length;
   const noteCount = stringCount * NOTES_PER_STRING;
   const lowestOpenPitch = getPitchAt(instrument, { string: stringCount, fret: 0 });
@@ -93,8 +93,8 @@ export function listThreeNoteFingerings(
 /** Sorts `positions` by pitch, keeping the first position of each pitch. */
 export function sortByPitch(
   instrument: Instrument,
-  positions: readonly FretPosition[],
-): FretPosition[] {
+  positions: readonly NeckPosition[],
+): NeckPosition[] {
   const pitches = positions.map((position) => getPitchAt(instrument, position));
   return [...new Set(pitches)]
     .sort((left, right) => left - right)
@@ -104,9 +104,9 @@ export function sortByPitch(
 /** Starts `fingering` on its lowest root, and ends it on its highest if it has two or more. */
 function trimToRoots(
   instrument: Instrument,
-  fingering: readonly FretPosition[],
+  fingering: readonly NeckPosition[],
   root: string,
-): FretPosition[] {
+): NeckPosition[] {
   const pitchClasses = fingering.map((position) => getPitchClassAt(instrument, position));
   const firstRootIndex = pitchClasses.indexOf(getNotePitchClass(root));
   const lastRootIndex = pitchClasses.lastIndexOf(getNotePitchClass(root));
@@ -119,7 +119,7 @@ export function createAscendingRun(
   instrument: Instrument,
   noteSet: NoteSet,
   fretWindow: FretWindow = WHOLE_NECK,
-): FretPosition[] {
+): NeckPosition[] {
   const boxRun = listBoxes(instrument, noteSet)
     .map((box) => trimToRoots(instrument, box, noteSet.root))
     .find((run) => run.length > noteSet.intervals.length && isShapeInWindow(run, fretWindow));
@@ -137,7 +137,7 @@ export function createIntervalPair(
   instrument: Instrument,
   interval: NoteSet,
   fretWindow: FretWindow,
-): FretPosition[] {
+): NeckPosition[] {
   const semitoneCount = getSemitoneCount(interval.intervals[1]);
   const roots = listPitchClassPositions(instrument, [getNotePitchClass(interval.root)], fretWindow);
   const pairs = sortByPitch(instrument, roots).flatMap((root) =>

@@ -1,6 +1,6 @@
 import { createRange } from "@/lib/common/math";
 import {
-  type FretPosition,
+  type NeckPosition,
   getPitchAt,
   type Instrument,
   isSamePosition,
@@ -19,27 +19,27 @@ export const WHOLE_NECK: FretWindow = { firstFret: 0, lastFret: MAX_FRET };
 export const FIRST_OCTAVE: FretWindow = { firstFret: 0, lastFret: 12 };
 export const SECOND_OCTAVE: FretWindow = { firstFret: 12, lastFret: MAX_FRET };
 
-export function isInWindow({ fret }: FretPosition, fretWindow: FretWindow): boolean {
+export function isInWindow({ fret }: NeckPosition, fretWindow: FretWindow): boolean {
   return fret >= fretWindow.firstFret && fret <= fretWindow.lastFret;
 }
 
 export function isShapeInWindow(
-  positions: readonly FretPosition[],
+  positions: readonly NeckPosition[],
   fretWindow: FretWindow,
 ): boolean {
   return positions.every((position) => isInWindow(position, fretWindow));
 }
 
 export function includesPosition(
-  positions: readonly FretPosition[],
-  position: FretPosition,
+  positions: readonly NeckPosition[],
+  position: NeckPosition,
 ): boolean {
   return positions.some((candidate) => isSamePosition(candidate, position));
 }
 
-export function excludePositions<Position extends FretPosition>(
+export function excludePositions<Position extends NeckPosition>(
   positions: readonly Position[],
-  excludedPositions: readonly FretPosition[],
+  excludedPositions: readonly NeckPosition[],
 ): Position[] {
   return positions.filter((position) => !includesPosition(excludedPositions, position));
 }
@@ -49,12 +49,12 @@ export function getCenterFret({ firstFret, lastFret }: FretWindow): number {
 }
 
 /** Returns the smallest window that holds `positions`, which must not be empty. */
-export function getFretSpan(positions: readonly FretPosition[]): FretWindow {
+export function getFretSpan(positions: readonly NeckPosition[]): FretWindow {
   const frets = positions.map((position) => position.fret);
   return { firstFret: Math.min(...frets), lastFret: Math.max(...frets) };
 }
 
-export function getPitchClassAt(instrument: Instrument, position: FretPosition): number {
+export function getPitchClassAt(instrument: Instrument, position: NeckPosition): number {
   return getPitchClass(getPitchAt(instrument, position));
 }
 
@@ -62,7 +62,7 @@ export function getPitchClassAt(instrument: Instrument, position: FretPosition):
 export function listWindowPositions(
   instrument: Instrument,
   { firstFret, lastFret }: FretWindow,
-): FretPosition[] {
+): NeckPosition[] {
   const frets = createRange(firstFret, lastFret);
   return createRange(1, instrument.openPitches.length)
     .reverse()
@@ -73,7 +73,7 @@ export function listPitchClassPositions(
   instrument: Instrument,
   pitchClasses: readonly number[],
   fretWindow: FretWindow,
-): FretPosition[] {
+): NeckPosition[] {
   return listWindowPositions(instrument, fretWindow).filter((position) =>
     pitchClasses.includes(getPitchClassAt(instrument, position)),
   );
@@ -84,22 +84,22 @@ export function listNoteSetPositions(
   instrument: Instrument,
   noteSet: NoteSet,
   fretWindow: FretWindow,
-): FretPosition[] {
+): NeckPosition[] {
   return listPitchClassPositions(instrument, listPitchClasses(noteSet), fretWindow);
 }
 
 export function shiftPositions(
-  positions: readonly FretPosition[],
+  positions: readonly NeckPosition[],
   fretOffset: number,
-): FretPosition[] {
+): NeckPosition[] {
   return positions.map(({ string, fret }) => ({ string, fret: fret + fretOffset }));
 }
 
 /** Returns the first of `positions`, which must not be empty, that is closest to `fret`. */
 export function findNearestPosition(
-  positions: readonly FretPosition[],
+  positions: readonly NeckPosition[],
   fret: number,
-): FretPosition {
+): NeckPosition {
   return positions.reduce((nearest, position) =>
     Math.abs(position.fret - fret) < Math.abs(nearest.fret - fret) ? position : nearest,
   );

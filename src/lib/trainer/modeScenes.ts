@@ -1,4 +1,4 @@
-import { type FretPosition, type Instrument, isSamePosition } from "@/lib/instrument/geometry";
+import { type NeckPosition, type Instrument, isSamePosition } from "@/lib/instrument/geometry";
 import {
   isCagedTuning,
   listCagedShapes,
@@ -63,7 +63,7 @@ export interface ModeScene extends NeckScene {
   steps: PlaybackStep[];
   series?: ShapeSeries;
   /** Sounded before each tapped note. */
-  reference?: FretPosition;
+  reference?: NeckPosition;
 }
 
 /** Three notes per string needs a seven-note scale. */

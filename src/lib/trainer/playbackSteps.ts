@@ -1,4 +1,4 @@
-import { type FretPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
+import { type NeckPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
 import type { SoundName } from "@/lib/instrument/sounds";
 import { createSequence, type Sequence, type SoundEvent } from "@/lib/playback/sequence";
 import { getCenterFret, getFretSpan } from "@/lib/theory/positions";
@@ -6,7 +6,7 @@ import { getCenterFret, getFretSpan } from "@/lib/theory/positions";
 /** A note or a rolled chord, and the positions that are lit while it sounds. */
 export interface PlaybackStep {
   pitches: readonly number[];
-  positions: readonly FretPosition[];
+  positions: readonly NeckPosition[];
   durationSec: number;
 }
 
@@ -22,7 +22,7 @@ export const VISIBLE_FRET_COUNT = 6;
 
 export function createChordStep(
   instrument: Instrument,
-  positions: readonly FretPosition[],
+  positions: readonly NeckPosition[],
   durationSec: number = CHORD_SEC,
 ): PlaybackStep {
   const pitches = positions.map((position) => getPitchAt(instrument, position));
@@ -31,7 +31,7 @@ export function createChordStep(
 
 export function createNoteSteps(
   instrument: Instrument,
-  positions: readonly FretPosition[],
+  positions: readonly NeckPosition[],
   noteSec: number,
 ): PlaybackStep[] {
   return positions.map((position) => createChordStep(instrument, [position], noteSec));
@@ -74,7 +74,7 @@ export function findFocusFret(
   steps: readonly PlaybackStep[],
   stepIndex: number,
 ): number | undefined {
-  let groupPositions: readonly FretPosition[] = [];
+  let groupPositions: readonly NeckPosition[] = [];
   for (const [index, { positions }] of steps.entries()) {
     const extendedGroup = [...groupPositions, ...positions];
     const { firstFret, lastFret } = getFretSpan(extendedGroup);

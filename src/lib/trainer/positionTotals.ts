@@ -1,5 +1,5 @@
 import { z } from "zod";
-import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import type { NeckPosition, Instrument } from "@/lib/instrument/geometry";
 import type { TimedAnswer } from "./drills";
 import type { TrainerMode } from "./neckView";
 
@@ -26,7 +26,7 @@ export type TotalsByKey = Partial<Record<string, PositionTotals>>;
 export function getTotalsKey(
   instrument: Instrument,
   mode: TrainerMode,
-  { string, fret }: FretPosition,
+  { string, fret }: NeckPosition,
 ): string {
   return `${instrument.openPitches.join(",")}/${mode}/${string}/${fret}`;
 }

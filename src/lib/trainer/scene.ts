@@ -1,11 +1,11 @@
 import { formatDegree } from "@/lib/instrument/degree";
-import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import type { NeckPosition, Instrument } from "@/lib/instrument/geometry";
 import { formatNoteName } from "@/lib/instrument/pitch";
 import { type FretWindow, getPitchClassAt } from "@/lib/theory/positions";
 import { listPitchClasses, type NoteSet, spellNotes } from "@/lib/theory/spelling";
 import type { ColorName, LabelStyle } from "./neckView";
 
-export interface NeckMark extends FretPosition {
+export interface NeckMark extends NeckPosition {
   color: ColorName;
   shape: "note" | "root" | "ghost" | "ring";
   /** Absent takes the labels of the scene's key. */
@@ -13,7 +13,7 @@ export interface NeckMark extends FretPosition {
 }
 
 export interface ShapeOutline {
-  positions: readonly FretPosition[];
+  positions: readonly NeckPosition[];
   color: ColorName;
   letter?: string;
 }
@@ -34,7 +34,7 @@ export interface NeckScene {
 export function createMarks(
   instrument: Instrument,
   noteSet: NoteSet,
-  positions: readonly FretPosition[],
+  positions: readonly NeckPosition[],
   color: ColorName,
   shape?: NeckMark["shape"],
 ): NeckMark[] {

@@ -1,4 +1,4 @@
-import { findPositions, type FretPosition, type Instrument } from "@/lib/instrument/geometry";
+import { findPositions, type NeckPosition, type Instrument } from "@/lib/instrument/geometry";
 import { getPitchClass } from "@/lib/instrument/pitch";
 import { getPitchClassAt, includesPosition } from "@/lib/theory/positions";
 import type { TimedAnswer } from "./drills";
@@ -6,7 +6,7 @@ import { createNoteSteps, type PlaybackStep, SLOW_NOTE_SEC } from "./playbackSte
 import type { DrillPrompt } from "./prompts/types";
 
 export type DrillResponse =
-  | { kind: "position"; position: FretPosition }
+  | { kind: "position"; position: NeckPosition }
   | { kind: "option"; option: string }
   | { kind: "pitch"; pitch: number };
 
@@ -17,7 +17,7 @@ export interface Verdict extends TimedAnswer {
 export interface DrillSession {
   prompt: DrillPrompt;
   /** The correct taps so far; only a phrase takes more than one. */
-  foundPositions: readonly FretPosition[];
+  foundPositions: readonly NeckPosition[];
   /** Null until the prompt is answered. */
   verdict: Verdict | null;
   answers: readonly TimedAnswer[];

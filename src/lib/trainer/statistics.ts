@@ -1,5 +1,5 @@
 import { computeSum } from "@/lib/common/math";
-import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import type { NeckPosition, Instrument } from "@/lib/instrument/geometry";
 import {
   FIRST_OCTAVE,
   isShapeInWindow,
@@ -10,7 +10,7 @@ import { compareLevels, type DrillLevel } from "./drills";
 import type { NeckView, TrainerMode } from "./neckView";
 import { getTotalsKey, type PositionTotals, type TotalsByKey } from "./positionTotals";
 
-export interface AskedPosition extends FretPosition, PositionTotals {}
+export interface AskedPosition extends NeckPosition, PositionTotals {}
 
 export interface RankedGroup extends DrillLevel {
   label: string;
@@ -53,7 +53,7 @@ export function summarizeTotals(totals: readonly PositionTotals[]): Omit<RankedG
 /** Groups `askedPositions` by their label, the weakest group first. */
 export function rankGroups(
   askedPositions: readonly AskedPosition[],
-  getLabel: (position: FretPosition) => string,
+  getLabel: (position: NeckPosition) => string,
 ): RankedGroup[] {
   const positionsByLabel = new Map<string, AskedPosition[]>();
   for (const position of askedPositions) {

@@ -1,5 +1,5 @@
 import { clampToRange, computePercentile, computeSum } from "@/lib/common/math";
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { NeckPosition } from "@/lib/instrument/geometry";
 import { type PositionTotals, PRIOR_MISS_RATE } from "./positionTotals";
 
 /** Returns a number from 0 up to, but not including, 1. */
@@ -23,7 +23,7 @@ function computeWeight(totals: PositionTotals | undefined, medianMs: number): nu
 }
 
 interface SelectionOptions {
-  getTotals: (position: FretPosition) => PositionTotals | undefined;
+  getTotals: (position: NeckPosition) => PositionTotals | undefined;
   /** Draws only from the weakest of the positions that have been asked before. */
   weakSpotsOnly: boolean;
   getRandom: RandomSource;
@@ -31,9 +31,9 @@ interface SelectionOptions {
 
 /** Draws one of `positions`, favouring those that were recently missed or slow. */
 export function pickWeightedPosition(
-  positions: readonly FretPosition[],
+  positions: readonly NeckPosition[],
   { getTotals, weakSpotsOnly, getRandom }: SelectionOptions,
-): FretPosition {
+): NeckPosition {
   const entries = positions.map((position) => ({ position, totals: getTotals(position) }));
   const recentTimesMs = entries.flatMap(({ totals }) => (totals ? [totals.recentMs] : []));
   const medianMs = computePercentile(recentTimesMs, 0.5);

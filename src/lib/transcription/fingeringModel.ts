@@ -1,7 +1,7 @@
 // The cost of a fingering is a sum of table entries, which scripts/fitFingeringCosts.ts fits.
 import { clampToRange, createRange } from "@/lib/common/math";
 import {
-  type FretPosition,
+  type NeckPosition,
   getPitchAt,
   type Instrument,
   MAX_FRET,
@@ -46,7 +46,7 @@ export type CostTableName = keyof typeof COST_TABLE_SIZES;
 type CostLookup = (tableName: CostTableName, row: number, column: number) => number;
 
 interface FingeringModel extends Required<StringChoiceCost> {
-  getHandCost: (positions: readonly FretPosition[], handFret: number) => number;
+  getHandCost: (positions: readonly NeckPosition[], handFret: number) => number;
   getShiftCost: (chordIndex: number, distance: number) => number;
 }
 
@@ -67,7 +67,7 @@ const SPEED_LIMITS_SEC = [0.2, 0.6];
 /** A note that lasts this long past the next onset was left ringing. */
 const MIN_RINGING_SEC = 0.08;
 
-function getTexture(positions: readonly FretPosition[]): number {
+function getTexture(positions: readonly NeckPosition[]): number {
   return positions.length > 1 ? 1 : 0;
 }
 
@@ -77,7 +77,7 @@ function getPairIndex(smaller: number, larger: number): number {
 }
 
 /** Lists the hand frets from which every fretted note of `positions` is in reach. */
-function listHandFrets(positions: readonly FretPosition[]): number[] {
+function listHandFrets(positions: readonly NeckPosition[]): number[] {
   const frets = positions.map(({ fret }) => fret).filter((fret) => fret > 0);
   if (frets.length === 0) return createRange(1, COST_TABLE_SIZES.handFret[1]);
   const lastHandFret = Math.min(...frets) - MIN_REACH;
@@ -104,7 +104,7 @@ export function createFingeringModel(
     return lookUpCost(tableName, Math.min(row, size[0] - 1), clampToRange(column, 0, size[1] - 1));
   }
 
-  function getShapeCost(positions: readonly FretPosition[]): number {
+  function getShapeCost(positions: readonly NeckPosition[]): number {
     let cost = 0;
     const strings = positions.map(({ string }) => string);
     for (const string of strings) {
@@ -128,7 +128,7 @@ export function createFingeringModel(
     return cost + OVERSTRETCH_COST * Math.max(0, span - MAX_CHORD_SPAN);
   }
 
-  function getHandCost(positions: readonly FretPosition[], handFret: number): number {
+  function getHandCost(positions: readonly NeckPosition[], handFret: number): number {
     const texture = getTexture(positions);
     const scaleDegree = (getPitchAt(instrument, { string: 1, fret: handFret }) - tonic) % 12;
     let cost =
@@ -142,14 +142,14 @@ export function createFingeringModel(
     return cost;
   }
 
-  function listHandStates(positions: readonly FretPosition[]): HandState[] {
+  function listHandStates(positions: readonly NeckPosition[]): HandState[] {
     return listHandFrets(positions).map((handFret) => ({
       handFret,
       cost: getHandCost(positions, handFret),
     }));
   }
 
-  function getMelodyCost(from: FretPosition, to: FretPosition): number {
+  function getMelodyCost(from: NeckPosition, to: NeckPosition): number {
     if (from.fret === 0 || to.fret === 0) return 0;
     // A step and its reverse share one entry.
     const direction = Math.sign(to.string - from.string || to.fret - from.fret);
@@ -157,7 +157,7 @@ export function createFingeringModel(
     return getCost("melodyStep", Math.abs(to.string - from.string), fretStep + MAX_MELODY_STEP);
   }
 
-  function getVoiceLeadingCost(from: readonly FretPosition[], to: readonly FretPosition[]): number {
+  function getVoiceLeadingCost(from: readonly NeckPosition[], to: readonly NeckPosition[]): number {
     if (from.length === 0 || to.length === 0) return 0;
     const topStep = from[from.length - 1].string - to[to.length - 1].string;
     return (
@@ -173,8 +173,8 @@ export function createFingeringModel(
   }
 
   function getTransitionCost(
-    previousPositions: readonly FretPosition[],
-    positions: readonly FretPosition[],
+    previousPositions: readonly NeckPosition[],
+    positions: readonly NeckPosition[],
     chordIndex: number,
   ): number {
     const isMelody = previousPositions.length === 1 && positions.length === 1;

@@ -1,5 +1,5 @@
 import fittedCosts from "@/data/generated/fingeringCosts.json";
-import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import type { NeckPosition, Instrument } from "@/lib/instrument/geometry";
 import { chooseStrings, type HandState, type Placement } from "@/lib/instrument/stringChooser";
 import { listChordPitches } from "./chords";
 import { createFingeringModel } from "./fingeringModel";
@@ -10,7 +10,7 @@ const PREFERRED_FRET_TOLERANCE = 2;
 /** For each further fret; high enough to outweigh the fitted costs. */
 const PREFERRED_FRET_COST = 3;
 
-function getDistanceCost(positions: readonly FretPosition[], preferredFret: number): number {
+function getDistanceCost(positions: readonly NeckPosition[], preferredFret: number): number {
   let cost = 0;
   for (const { fret } of positions) {
     const distance = Math.max(0, Math.abs(fret - preferredFret) - PREFERRED_FRET_TOLERANCE);
@@ -32,7 +32,7 @@ export function placeChords(
     (tableName, row, column) => fittedCosts[tableName][row][column],
   );
 
-  function listHandStates(positions: readonly FretPosition[]): HandState[] {
+  function listHandStates(positions: readonly NeckPosition[]): HandState[] {
     const distanceCost = preferredFret === null ? 0 : getDistanceCost(positions, preferredFret);
     return model
       .listHandStates(positions)

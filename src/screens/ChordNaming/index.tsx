@@ -16,7 +16,7 @@ import { findChordsByPitches } from "@/lib/chords/findChordsByPitches";
 import type { ChordVoicing } from "@/lib/chords/types";
 import { getVoicingPitches, getVoicingPositions, MUTED_FRET } from "@/lib/chords/voicing";
 import { getVoicingNotes } from "@/lib/chords/voicingNotes";
-import { type FretPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
+import { type NeckPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
 import { formatNoteName, formatPitchClass, getPitchClass } from "@/lib/instrument/pitch";
 import { selectChordInstrument } from "@/store/chords/selectors";
 import { useAppSelector } from "@/store/hooks";
@@ -62,7 +62,7 @@ export default function ChordNamingScreen(): ReactElement {
       ? createNamedDots(namedVoicings[0], instrument)
       : positions.map((position) => ({ ...position, color: LAYER_COLORS.turquoise }));
 
-  function togglePosition(position: FretPosition): void {
+  function togglePosition(position: NeckPosition): void {
     const stringIndex = frets.length - position.string;
     const nextFret = frets[stringIndex] === position.fret ? MUTED_FRET : position.fret;
     if (nextFret !== MUTED_FRET) void pluckPositions([position]);

@@ -6,7 +6,7 @@ import { useLayout } from "@/hooks/useLayout";
 import type { ScorePlayer } from "@/hooks/useScorePlayer";
 import { useSetting } from "@/hooks/useSetting";
 import { togglePosition } from "@/lib/editor/entry";
-import { type FretPosition, getPitchAt, MAX_FRET } from "@/lib/instrument/geometry";
+import { type NeckPosition, getPitchAt, MAX_FRET } from "@/lib/instrument/geometry";
 import { formatPitchClass } from "@/lib/instrument/pitch";
 import { listSoundingNotes } from "@/lib/playback/score/timedBeats";
 import type { Note } from "@/lib/score/types";
@@ -54,7 +54,7 @@ export function SoundingNeck({
     if (!shallowEqual(next, soundingNotes)) setSoundingNotes(next);
   });
 
-  function writePosition(position: FretPosition): void {
+  function writePosition(position: NeckPosition): void {
     void runCommand((session) => togglePosition(session, position));
   }
 

@@ -6,15 +6,15 @@ import { Card } from "@/components/ui/Card";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { useNeckView } from "@/hooks/useNeckView";
 import { useSetting } from "@/hooks/useSetting";
-import { type FretPosition, getPitchAt } from "@/lib/instrument/geometry";
+import { type NeckPosition, getPitchAt } from "@/lib/instrument/geometry";
 import { getPitchClass } from "@/lib/instrument/pitch";
 import { splitCompoundInterval } from "@/lib/theory/patterns";
 import { createNoteLabels, type NoteSet } from "@/lib/theory/spelling";
 
 interface EarPanelProps {
   sceneKey: NoteSet;
-  reference: FretPosition;
-  tappedPosition: FretPosition | undefined;
+  reference: NeckPosition;
+  tappedPosition: NeckPosition | undefined;
 }
 
 export function EarPanel({ sceneKey, reference, tappedPosition }: EarPanelProps): ReactElement {

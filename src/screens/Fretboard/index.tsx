@@ -13,7 +13,7 @@ import { useLayout } from "@/hooks/useLayout";
 import { useModeScene } from "@/hooks/useModeScene";
 import { useNeckView } from "@/hooks/useNeckView";
 import { usePluck } from "@/hooks/usePluck";
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { NeckPosition } from "@/lib/instrument/geometry";
 import type { ModeScene } from "@/lib/trainer/modeScenes";
 import { SLOW_NOTE_SEC } from "@/lib/trainer/playbackSteps";
 import { CagedPanel } from "./CagedPanel";
@@ -33,10 +33,10 @@ export default function FretboardScreen(): ReactElement {
   const { view, instrument } = useNeckView();
   const { scene, playback } = useModeScene("fretboard");
   const pluckPositions = usePluck(instrument);
-  const [lastTap, setLastTap] = useState<{ scene: ModeScene; position: FretPosition }>();
+  const [lastTap, setLastTap] = useState<{ scene: ModeScene; position: NeckPosition }>();
   const tappedPosition = lastTap?.scene === scene ? lastTap.position : undefined;
 
-  function soundPosition(position: FretPosition): void {
+  function soundPosition(position: NeckPosition): void {
     const positions = scene.reference ? [scene.reference, position] : [position];
     void pluckPositions(positions, SLOW_NOTE_SEC);
     setLastTap({ scene, position });

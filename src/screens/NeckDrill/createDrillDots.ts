@@ -1,11 +1,11 @@
 import type { NeckDot } from "@/components/FlatNeck/types";
-import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import type { NeckPosition, Instrument } from "@/lib/instrument/geometry";
 import { excludePositions, getPitchClassAt } from "@/lib/theory/positions";
 import type { PromptClue } from "@/lib/trainer/prompts/types";
 import type { DrillSession } from "@/lib/trainer/session";
 import { type Colors, LAYER_COLORS } from "@/themes";
 
-const CLUE_APPEARANCES: Record<PromptClue["role"], Omit<NeckDot, keyof FretPosition>> = {
+const CLUE_APPEARANCES: Record<PromptClue["role"], Omit<NeckDot, keyof NeckPosition>> = {
   question: { color: LAYER_COLORS.pink, label: "?", isPulsing: true },
   root: { color: LAYER_COLORS.gold, shape: "root" },
   note: { color: LAYER_COLORS.turquoise },
@@ -18,7 +18,7 @@ export function createDrillDots(
   instrument: Instrument,
   colors: Colors,
 ): NeckDot[] {
-  const createVerdictDot = (position: FretPosition, isCorrect: boolean): NeckDot => ({
+  const createVerdictDot = (position: NeckPosition, isCorrect: boolean): NeckDot => ({
     ...position,
     color: isCorrect ? colors.successFill : colors.dangerFill,
     label: prompt.noteLabels[getPitchClassAt(instrument, position)],

@@ -4,7 +4,7 @@ import { useIsAppInForeground } from "@/hooks/useIsAppInForeground";
 import { useNeckView } from "@/hooks/useNeckView";
 import { useSetting } from "@/hooks/useSetting";
 import { useStepPlayback } from "@/hooks/useStepPlayback";
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { NeckPosition } from "@/lib/instrument/geometry";
 import { DRILL_MODES, type DrillId, PROMPT_COUNT } from "@/lib/trainer/drills";
 import { createNoteSteps, SLOW_NOTE_SEC } from "@/lib/trainer/playbackSteps";
 import { createPrompt, type DrillSetup } from "@/lib/trainer/prompts/createPrompt";
@@ -36,7 +36,7 @@ interface DrillControls {
   setup: DrillSetup;
   session: DrillSession;
   /** Follows the solution of a miss; never the cue, which would reveal the answer. */
-  litPositions: readonly FretPosition[] | undefined;
+  litPositions: readonly NeckPosition[] | undefined;
   submitResponse: (response: DrillResponse) => void;
   showNextPrompt: () => void;
   replaySound: () => void;

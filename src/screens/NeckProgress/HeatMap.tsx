@@ -4,7 +4,7 @@ import { Text, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { useSetting } from "@/hooks/useSetting";
 import { createRange } from "@/lib/common/math";
-import { type FretPosition, isSamePosition } from "@/lib/instrument/geometry";
+import { type NeckPosition, isSamePosition } from "@/lib/instrument/geometry";
 import {
   FIRST_OCTAVE,
   type FretWindow,
@@ -23,7 +23,7 @@ interface HeatMapProps {
   askedPositions: readonly AskedPosition[];
   stringCount: number;
   metric: HeatMetric;
-  getNoteLabel: (position: FretPosition) => string;
+  getNoteLabel: (position: NeckPosition) => string;
 }
 
 export function HeatMap({
@@ -36,7 +36,7 @@ export function HeatMap({
   const styles = useStyles();
   const rowStyle = [styles.row, useSetting("leftHanded") && styles.mirrored];
 
-  function renderCell(position: FretPosition): ReactElement {
+  function renderCell(position: NeckPosition): ReactElement {
     const totals = askedPositions.find((asked) => isSamePosition(asked, position));
     if (!totals) return <View key={position.fret} style={styles.cell} />;
 

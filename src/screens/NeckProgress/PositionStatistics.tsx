@@ -6,7 +6,7 @@ import { ControlRow } from "@/components/ui/ControlRow";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useSetting } from "@/hooks/useSetting";
-import { type FretPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
+import { type NeckPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
 import { formatPitchClass } from "@/lib/instrument/pitch";
 import { type AskedPosition, rankGroups, summarizeTotals } from "@/lib/trainer/statistics";
 import { HEAT_METRICS, type HeatMetric } from "./heatColors";
@@ -28,7 +28,7 @@ export function PositionStatistics({
   const [metric, setMetric] = useState<HeatMetric>("accuracy");
   const { answerCount, accuracy, avgMs } = summarizeTotals(askedPositions);
 
-  const getNoteLabel = (position: FretPosition): string =>
+  const getNoteLabel = (position: NeckPosition): string =>
     formatPitchClass(getPitchAt(instrument, position), accidentalStyle);
   const renderRanking = (title: string, getLabel: typeof getNoteLabel): ReactElement => (
     <RankingCard title={title} groups={rankGroups(askedPositions, getLabel)} />

@@ -10,7 +10,7 @@ import { usePluck } from "@/hooks/usePluck";
 import { useSetting } from "@/hooks/useSetting";
 import { findChordsByPitches } from "@/lib/chords/findChordsByPitches";
 import { toggleItem } from "@/lib/common/toggleItem";
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { NeckPosition } from "@/lib/instrument/geometry";
 import { FIRST_OCTAVE, getPitchClassAt, listPitchClassPositions } from "@/lib/theory/positions";
 import { listScalesForNotes } from "@/lib/theory/scaleMatching";
 import { getViewKey } from "@/lib/trainer/neckView";
@@ -34,7 +34,7 @@ export function NoteSearch({ pitchClasses, onChange }: NoteSearchProps): ReactEl
   const pluckPositions = usePluck(instrument);
   const hasEnoughNotes = pitchClasses.length >= MIN_NOTE_COUNT;
 
-  function togglePosition(position: FretPosition): void {
+  function togglePosition(position: NeckPosition): void {
     void pluckPositions([position]);
     onChange(toggleItem(pitchClasses, getPitchClassAt(instrument, position)));
   }

@@ -1,4 +1,4 @@
-import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import type { NeckPosition, Instrument } from "@/lib/instrument/geometry";
 import {
   chooseStrings,
   LOWEST_POSITION_COST,
@@ -21,7 +21,7 @@ export interface SourceNote {
 type SourceChord = TimedChord<SourceNote>;
 
 /** The last note that a string played. */
-interface StringState extends FretPosition {
+interface StringState extends NeckPosition {
   pitch: number;
   endTick: number;
 }
@@ -44,7 +44,7 @@ function countOmissions(placement: Placement): number {
   return placement.filter((position) => position === null).length;
 }
 
-function setPosition(note: Note, { string, fret }: FretPosition): void {
+function setPosition(note: Note, { string, fret }: NeckPosition): void {
   note.string = string;
   note.fret = fret;
 }

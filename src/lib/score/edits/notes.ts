@@ -1,5 +1,5 @@
 import {
-  type FretPosition,
+  type NeckPosition,
   getPitchAt,
   type Instrument,
   isSamePosition,
@@ -19,7 +19,7 @@ export function getNote(score: Score, address: NoteAddress): Note | undefined {
   return getBeat(score, address)?.notes.find((note) => note.string === address.string);
 }
 
-function assertPosition(score: Score, trackIndex: number, { string, fret }: FretPosition): void {
+function assertPosition(score: Score, trackIndex: number, { string, fret }: NeckPosition): void {
   const { instrument, stringCount } = score.tracks[trackIndex];
   if (instrument === "drums") throw new EditRejectedError("drumTrack");
   if (!Number.isInteger(fret) || fret < 0 || fret > MAX_FRET) {
@@ -46,7 +46,7 @@ function isTiedToPrecedingBeat(score: Score, address: NoteAddress): boolean {
 }
 
 /** Moves the note at `address`, and the notes that are tied to it, to `position`. */
-function moveTiedNotes(score: Score, address: NoteAddress, { string, fret }: FretPosition): Score {
+function moveTiedNotes(score: Score, address: NoteAddress, { string, fret }: NeckPosition): Score {
   let editedScore = score;
   let tiedAddress = address;
   do {
@@ -69,7 +69,7 @@ export function setFret(score: Score, address: NoteAddress, fret: number): Score
 }
 
 export interface NamedChord {
-  positions: readonly FretPosition[];
+  positions: readonly NeckPosition[];
   chordName: string;
 }
 
@@ -90,7 +90,7 @@ export function removeNote(score: Score, address: NoteAddress): Score {
   }));
 }
 
-function findSamePitchPosition(note: Note, string: number, instrument: Instrument): FretPosition {
+function findSamePitchPosition(note: Note, string: number, instrument: Instrument): NeckPosition {
   const stringCount = instrument.openPitches.length;
   if (note.drumPitch !== undefined) throw new EditRejectedError("drumTrack");
   if (string < 1 || string > stringCount) {

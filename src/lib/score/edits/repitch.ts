@@ -1,5 +1,5 @@
 import {
-  type FretPosition,
+  type NeckPosition,
   getPitchAt,
   type Instrument,
   isSamePosition,
@@ -31,7 +31,7 @@ interface NoteRequest {
   note: Note;
   /** The fretted pitch to place on the target instrument. */
   pitch: number;
-  preferredPosition: FretPosition | null;
+  preferredPosition: NeckPosition | null;
 }
 
 function createRequest(
@@ -66,14 +66,14 @@ function placeRequests(requests: readonly NoteRequest[], target: Instrument): Pl
   if (strings.size === requests.length && !strings.has(undefined)) return preferredPositions;
 
   const handFret = Math.max(...requests.map(({ note }) => note.fret));
-  function getPositionCost(position: FretPosition): number {
+  function getPositionCost(position: NeckPosition): number {
     const request = requests.find(
       ({ preferredPosition }) => preferredPosition && isSamePosition(preferredPosition, position),
     );
     if (!request) return MOVED_NOTE_COST + Math.abs(position.fret - handFret);
     return request.note.tieFromPrev ? KEPT_TIE_COST : 0;
   }
-  const getShapeCost = (positions: readonly FretPosition[]): number =>
+  const getShapeCost = (positions: readonly NeckPosition[]): number =>
     positions.reduce((cost, position) => cost + getPositionCost(position), 0);
   return chooseStrings([requests.map(({ pitch }) => pitch)], target, { getShapeCost })[0];
 }

@@ -1,4 +1,4 @@
-import type { FretPosition } from "@/lib/instrument/geometry";
+import type { NeckPosition } from "@/lib/instrument/geometry";
 import {
   formatTriadName,
   listCagedShapeNames,
@@ -27,8 +27,8 @@ interface ShapeDraft {
   shapeName: string;
   chordName: string;
   /** Returns the index in TRIAD_INTERVALS of the note at `position`. */
-  getToneIndex: (position: FretPosition) => number;
-  target: FretPosition;
+  getToneIndex: (position: NeckPosition) => number;
+  target: NeckPosition;
 }
 
 /** Draws from all twelve roots, because a narrow window holds only one shape of any one chord. */
@@ -42,7 +42,7 @@ function createShapeDraft(context: PromptContext): ShapeDraft {
       )
       .map(({ positions }) => ({ root, positions })),
   );
-  const listShapesAt = (position: FretPosition): typeof shapes =>
+  const listShapesAt = (position: NeckPosition): typeof shapes =>
     shapes.filter((shape) => includesPosition(shape.positions, position));
 
   const target = pickTarget(

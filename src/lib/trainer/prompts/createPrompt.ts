@@ -1,4 +1,4 @@
-import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import type { NeckPosition, Instrument } from "@/lib/instrument/geometry";
 import type { AccidentalStyle } from "@/lib/instrument/pitch";
 import { excludePositions } from "@/lib/theory/positions";
 import { DRILL_MODES, type DrillId } from "../drills";
@@ -44,10 +44,10 @@ const PROMPT_FACTORIES: Record<DrillId, (context: PromptContext) => DrillPrompt>
 export function createPrompt(
   { drillId, instrument, view, accidentalStyle, weakSpotsOnly }: DrillSetup,
   totalsByKey: TotalsByKey,
-  previousTarget: FretPosition | null,
+  previousTarget: NeckPosition | null,
   getRandom: RandomSource = Math.random,
 ): DrillPrompt {
-  function pickTarget(candidates: readonly FretPosition[]): FretPosition {
+  function pickTarget(candidates: readonly NeckPosition[]): NeckPosition {
     const newCandidates = excludePositions(candidates, previousTarget ? [previousTarget] : []);
     return pickWeightedPosition(newCandidates.length > 0 ? newCandidates : candidates, {
       getTotals: (position) =>

@@ -1,4 +1,4 @@
-import { type FretPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
+import { type NeckPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
 import { getNotePitchClass } from "@/lib/instrument/pitch";
 import { sortByPitch } from "@/lib/theory/fingerings";
 import { findArpeggio } from "@/lib/theory/patterns";
@@ -21,10 +21,10 @@ const LOWEST_CHORD_ROOT_PITCH = 48;
 /** Lists one position for each other pitch of `positions`, the closest to `origin` first. */
 function sortByPitchDistance(
   instrument: Instrument,
-  positions: readonly FretPosition[],
-  origin: FretPosition,
-): FretPosition[] {
-  const getDistance = (position: FretPosition): number =>
+  positions: readonly NeckPosition[],
+  origin: NeckPosition,
+): NeckPosition[] {
+  const getDistance = (position: NeckPosition): number =>
     Math.abs(getPitchAt(instrument, position) - getPitchAt(instrument, origin));
   return sortByPitch(instrument, positions)
     .filter((position) => getDistance(position) > 0)
@@ -55,7 +55,7 @@ function createMelodyPrompt(context: PromptContext, noteCount: number): DrillPro
       target,
     ),
   );
-  const getNoteLabel = (position: FretPosition): string =>
+  const getNoteLabel = (position: NeckPosition): string =>
     prompt.noteLabels[getPitchClassAt(instrument, position)];
   const cue = [
     ...createNoteSteps(instrument, [reference], REFERENCE_NOTE_SEC),

@@ -1,4 +1,4 @@
-import { type FretPosition, getPitchAt } from "@/lib/instrument/geometry";
+import { type NeckPosition, getPitchAt } from "@/lib/instrument/geometry";
 import { INTERVALS } from "@/lib/theory/patterns";
 import { type FretWindow, getPitchClassAt, listWindowPositions } from "@/lib/theory/positions";
 import { createNoteLabels, createNoteSet, TONICS } from "@/lib/theory/spelling";
@@ -12,20 +12,20 @@ const OCTAVE_SEMITONES = 12;
 
 interface IntervalDraft {
   prompt: DrillPrompt;
-  lower: FretPosition;
-  upper: FretPosition;
+  lower: NeckPosition;
+  upper: NeckPosition;
   interval: (typeof INTERVALS)[number];
-  getNoteLabel: (position: FretPosition) => string;
+  getNoteLabel: (position: NeckPosition) => string;
 }
 
 /** Pairs `target` with a lower note, or with a higher one if nothing in `visibleFrets` is lower. */
 function pickPair(
   { instrument, getRandom }: PromptContext,
-  target: FretPosition,
+  target: NeckPosition,
   visibleFrets: FretWindow,
   maxSemitones: number,
-): [lower: FretPosition, upper: FretPosition] {
-  const listPartners = (direction: number): FretPosition[] =>
+): [lower: NeckPosition, upper: NeckPosition] {
+  const listPartners = (direction: number): NeckPosition[] =>
     listWindowPositions(instrument, visibleFrets).filter((position) => {
       const semitones =
         direction * (getPitchAt(instrument, position) - getPitchAt(instrument, target));

@@ -1,5 +1,5 @@
 import { createRange } from "@/lib/common/math";
-import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import type { NeckPosition, Instrument } from "@/lib/instrument/geometry";
 import { PITCH_CLASSES } from "@/lib/instrument/pitch";
 import { listPitchClassPositions } from "@/lib/theory/positions";
 import { KEY_INTERVALS, listPitchClasses } from "@/lib/theory/spelling";
@@ -16,7 +16,7 @@ export function listAskedStrings(instrument: Instrument, view: NeckView): number
   return askedStrings.length > 0 ? askedStrings : strings;
 }
 
-function pickNoteTarget({ instrument, view, pickTarget }: PromptContext): FretPosition {
+function pickNoteTarget({ instrument, view, pickTarget }: PromptContext): NeckPosition {
   const pitchClasses = view.naturalNotesOnly ? NATURAL_PITCH_CLASSES : PITCH_CLASSES;
   const askedStrings = listAskedStrings(instrument, view);
   const positions = listPitchClassPositions(instrument, pitchClasses, view.fretWindow);

@@ -1,5 +1,5 @@
 import { createRange } from "@/lib/common/math";
-import { findPositions, type FretPosition, getPitchAt } from "@/lib/instrument/geometry";
+import { findPositions, type NeckPosition, getPitchAt } from "@/lib/instrument/geometry";
 import {
   type FretWindow,
   getPitchClassAt,
@@ -12,7 +12,7 @@ import { pickRandomItem } from "../targetSelection";
 import type { DrillPrompt, PromptContext } from "./types";
 
 /** Places `target` at a random offset, so that the scroll position does not reveal it. */
-function pickVisibleFrets({ view, getRandom }: PromptContext, target: FretPosition): FretWindow {
+function pickVisibleFrets({ view, getRandom }: PromptContext, target: NeckPosition): FretWindow {
   const { firstFret, lastFret } = view.fretWindow;
   const fretDistance = Math.min(VISIBLE_FRET_COUNT - 1, lastFret - firstFret);
   const startFrets = createRange(
@@ -26,8 +26,8 @@ function pickVisibleFrets({ view, getRandom }: PromptContext, target: FretPositi
 /** Lists the positions of the drill's window that have the note name of `position`. */
 export function listOctavePositions(
   { instrument, view }: PromptContext,
-  position: FretPosition,
-): FretPosition[] {
+  position: NeckPosition,
+): NeckPosition[] {
   const pitchClass = getPitchClassAt(instrument, position);
   return listPitchClassPositions(instrument, [pitchClass], view.fretWindow);
 }
@@ -35,8 +35,8 @@ export function listOctavePositions(
 /** Lists the positions of the drill's window that have the exact pitch of `position`. */
 export function listUnisonPositions(
   { instrument, view }: PromptContext,
-  position: FretPosition,
-): FretPosition[] {
+  position: NeckPosition,
+): NeckPosition[] {
   return findPositions(instrument, getPitchAt(instrument, position)).filter((unison) =>
     isInWindow(unison, view.fretWindow),
   );
@@ -45,7 +45,7 @@ export function listUnisonPositions(
 /** Creates a prompt whose answer is the note of `target` in any octave, spelled for `key`. */
 export function createBasePrompt(
   context: PromptContext,
-  target: FretPosition,
+  target: NeckPosition,
   key: NoteSet,
 ): DrillPrompt {
   const { instrument, accidentalStyle } = context;

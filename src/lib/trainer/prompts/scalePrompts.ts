@@ -1,5 +1,5 @@
 import { formatDegree } from "@/lib/instrument/degree";
-import { type FretPosition, isSamePosition } from "@/lib/instrument/geometry";
+import { type NeckPosition, isSamePosition } from "@/lib/instrument/geometry";
 import { findPattern, formatPatternName } from "@/lib/theory/patterns";
 import { excludePositions, getPitchClassAt, listNoteSetPositions } from "@/lib/theory/positions";
 import { createDegreeLabels, createNoteSet } from "@/lib/theory/spelling";
@@ -9,7 +9,7 @@ import type { DrillPrompt, PromptClue, PromptContext } from "./types";
 interface ScaleDraft {
   /** Shows the whole scale, with only its roots labelled. */
   prompt: DrillPrompt;
-  target: FretPosition;
+  target: NeckPosition;
   targetDegree: string;
   degrees: string[];
 }

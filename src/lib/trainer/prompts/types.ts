@@ -1,4 +1,4 @@
-import type { FretPosition, Instrument } from "@/lib/instrument/geometry";
+import type { NeckPosition, Instrument } from "@/lib/instrument/geometry";
 import type { AccidentalStyle } from "@/lib/instrument/pitch";
 import type { FretWindow } from "@/lib/theory/positions";
 import type { NeckView } from "../neckView";
@@ -6,14 +6,14 @@ import type { PlaybackStep } from "../playbackSteps";
 import type { RandomSource } from "../targetSelection";
 
 /** A dot that is shown with the question. */
-export interface PromptClue extends FretPosition {
+export interface PromptClue extends NeckPosition {
   role: "question" | "root" | "note";
   label?: string;
 }
 
 export interface DrillPrompt {
   /** The position whose totals receive the answer; null if the prompt is not about a position. */
-  target: FretPosition | null;
+  target: NeckPosition | null;
   /** Scrolled into view. It is narrow enough for a small phone and holds an answer. */
   visibleFrets: FretWindow;
   /** Interpolated into the drill's question. */
@@ -23,7 +23,7 @@ export interface DrillPrompt {
   /** Present if the prompt is answered by name, not on the neck. */
   choice?: { options: readonly string[]; correctOption: string };
   /** For each note of the answer in order, every position that counts as correct. */
-  answerPositions: FretPosition[][];
+  answerPositions: NeckPosition[][];
   answerLabel: string;
   /** Display names indexed by pitch class. */
   noteLabels: readonly string[];
@@ -38,5 +38,5 @@ export interface PromptContext {
   accidentalStyle: AccidentalStyle;
   getRandom: RandomSource;
   /** Chooses the position to ask about, favouring weak spots. */
-  pickTarget: (candidates: readonly FretPosition[]) => FretPosition;
+  pickTarget: (candidates: readonly NeckPosition[]) => NeckPosition;
 }

@@ -8,13 +8,13 @@ import { useStepPlayback } from "@/hooks/useStepPlayback";
 import { COURSE_INSTRUMENT } from "@/lib/course/instrument";
 import { parsePosition } from "@/lib/course/notation";
 import type { PictureOfKind } from "@/lib/course/types";
-import { type FretPosition, getPitchAt } from "@/lib/instrument/geometry";
+import { type NeckPosition, getPitchAt } from "@/lib/instrument/geometry";
 import { formatPitchClass } from "@/lib/instrument/pitch";
 import { getFretSpan } from "@/lib/theory/positions";
 import { createNoteSteps, SLOW_NOTE_SEC, VISIBLE_FRET_COUNT } from "@/lib/trainer/playbackSteps";
 import { LAYER_COLORS } from "@/themes";
 
-function createDot(position: FretPosition, root: string | undefined): NeckDot {
+function createDot(position: NeckPosition, root: string | undefined): NeckDot {
   // The only accidental in any neck picture is the B♭ of G minor.
   const label = formatPitchClass(getPitchAt(COURSE_INSTRUMENT, position), "flats");
   return label === root
