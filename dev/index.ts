@@ -1,3 +1,4 @@
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
 import { App } from "@/App";
@@ -6,7 +7,6 @@ import { createDeviceServices } from "@/services/createDeviceServices";
 import { checkIsOnline } from "@/services/purchase/checkIsOnline";
 import { createPurchaseService } from "@/services/purchase/createPurchaseService";
 import type { Services } from "@/services/types";
-import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import { StandInBilling } from "./standInBilling";
 
 // The store account is kept apart from the app's data, as a real one is.

@@ -1,6 +1,6 @@
 import { createPcmAudio, renderPlucks } from "../test/syntheticAudio";
-import { getButton, tapButtons } from "./support/interactions";
 import { expect, test } from "./support/fixtures";
+import { getButton, tapButtons } from "./support/interactions";
 import { getScheduledPitches } from "./support/soundLog";
 
 const A4_PITCH = 69;

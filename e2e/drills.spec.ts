@@ -1,12 +1,12 @@
+import { STANDARD_TUNING } from "@/lib/instrument/tuning";
+import { createTrack } from "@/lib/score/create";
 import { saveCustomDrill, setBuiltInSetup } from "@/store/drills/drillsSlice";
 import { recordToolOpen } from "@/store/pro/proSlice";
-import { createTrack } from "@/lib/score/create";
-import { STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { buildBeat, buildScore } from "../test/scoreBuilders";
 import { createPcmAudio, renderPlucks } from "../test/syntheticAudio";
+import { expect, test } from "./support/fixtures";
 import { getButton, tapButtons } from "./support/interactions";
 import { seedScores } from "./support/scores";
-import { expect, test } from "./support/fixtures";
 import { getScheduledNotes } from "./support/soundLog";
 import { installSpeakerLoopback } from "./support/speakerLoopback";
 import { seedStorage } from "./support/storage";

@@ -1,9 +1,9 @@
 import { BUILT_IN_TUNINGS } from "@/lib/instrument/tuning";
 import { addTrack } from "@/lib/score/edits/tracks";
 import { buildBeat, buildScore } from "../test/scoreBuilders";
+import { expect, test } from "./support/fixtures";
 import { dragBy, getButton, tapButtons } from "./support/interactions";
 import { seedScores } from "./support/scores";
-import { expect, test } from "./support/fixtures";
 import { getScheduledNotes, getScheduledPitches } from "./support/soundLog";
 
 const getCursorDescription = (page) => page.getByTestId("staff-description");

@@ -1,9 +1,9 @@
 import { readFileSync } from "node:fs";
 import { importContent } from "../test/formats/importHelpers";
 import { buildBeat, buildScore } from "../test/scoreBuilders";
+import { expect, test } from "./support/fixtures";
 import { getButton, tapButtons } from "./support/interactions";
 import { seedScores } from "./support/scores";
-import { expect, test } from "./support/fixtures";
 
 const TITLE = "Кино / <A&B> F♯";
 const TRIPLET = { tuplet: { actual: 3, normal: 2 } };

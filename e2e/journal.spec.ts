@@ -2,8 +2,8 @@ import { getTimestampDay } from "@/lib/journal/days";
 import { saveSession } from "@/store/journal/journalSlice";
 import { mergeStoredStates } from "@/store/persistence/actions";
 import { createPracticeHistory } from "../test/practiceHistory";
-import { getButton, tapButtons } from "./support/interactions";
 import { expect, test } from "./support/fixtures";
+import { getButton, tapButtons } from "./support/interactions";
 import { seedStorage } from "./support/storage";
 
 const SESSION = {

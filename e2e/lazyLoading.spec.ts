@@ -1,5 +1,5 @@
-import { tapButtons } from "./support/interactions";
 import { expect, test } from "./support/fixtures";
+import { tapButtons } from "./support/interactions";
 
 /** `marker` is a string that only that library's code contains. */
 const LIBRARIES = [

@@ -1,7 +1,7 @@
 import { buildScore } from "../test/scoreBuilders";
+import { expect, test } from "./support/fixtures";
 import { dragBy, getButton, tapButtons } from "./support/interactions";
 import { seedScores } from "./support/scores";
-import { expect, test } from "./support/fixtures";
 
 const getCards = (page) => page.getByRole("button", { name: /Edited/ });
 

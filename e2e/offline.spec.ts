@@ -1,8 +1,8 @@
 import { encodeWav } from "@/lib/audio/wav";
 import { SCREEN_PATHS } from "../test/screenPaths";
 import { createPcmAudio, renderPlucks } from "../test/syntheticAudio";
-import { getButton, tapButtons } from "./support/interactions";
 import { expect, test } from "./support/fixtures";
+import { getButton, tapButtons } from "./support/interactions";
 import { openScreen, seedSampleData, switchScreen } from "./support/sampleData";
 import { getScheduledNotes } from "./support/soundLog";
 

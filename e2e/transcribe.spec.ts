@@ -1,7 +1,7 @@
 import { encodeWav } from "@/lib/audio/wav";
 import { createNoise, createPcmAudio, createSilence, renderPlucks } from "../test/syntheticAudio";
-import { getButton, tapButtons } from "./support/interactions";
 import { expect, test } from "./support/fixtures";
+import { getButton, tapButtons } from "./support/interactions";
 import { getScheduledNotes } from "./support/soundLog";
 import { installSpeakerLoopback } from "./support/speakerLoopback";
 

@@ -2,8 +2,8 @@
 import type { MicrophoneFrame } from "@/lib/audio/types";
 import { createRange } from "@/lib/common/math";
 import { getStepPitches } from "@/lib/drills/builders";
-import type { ChangesExercise, Exercise, TimedExercise } from "@/lib/drills/exercise";
 import { CHANGES_COUNT_IN_SEC } from "@/lib/drills/evaluators/changesEvaluator";
+import type { ChangesExercise, Exercise, TimedExercise } from "@/lib/drills/exercise";
 import { createTimedPlan, listTargets } from "@/lib/drills/timedPlan";
 import { BUILT_IN_TUNINGS } from "@/lib/instrument/tuning";
 import { renderPlucks, splitIntoFrames, type TimedPluck } from "./syntheticAudio";

@@ -1,10 +1,10 @@
+import type { NeckPosition } from "@/lib/instrument/geometry";
 import { createInstrument, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { includesPosition, listWindowPositions } from "@/lib/theory/positions";
 import { PROMPT_COUNT } from "@/lib/trainer/drills";
 import { DEFAULT_NECK_VIEW } from "@/lib/trainer/neckView";
 import { addAnswerToTotals, getTotalsKey, type TotalsByKey } from "@/lib/trainer/positionTotals";
 import { createPrompt, type DrillSetup } from "@/lib/trainer/prompts/createPrompt";
-import type { NeckPosition } from "@/lib/instrument/geometry";
 import { createRandom } from "./createRandom";
 
 interface Skill {

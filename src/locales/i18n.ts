@@ -1,6 +1,6 @@
 import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
-import english from "./en";
+import english from "./en.json";
 
 declare module "i18next" {
   interface CustomTypeOptions {

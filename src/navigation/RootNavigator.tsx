@@ -8,9 +8,9 @@ import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { track } from "@/store/analytics/track";
 import { useAppDispatch } from "@/store/hooks";
 import { createRouteScreen } from "./createRouteScreen";
+import { FloatingTabBar } from "./FloatingTabBar";
 import type { RouteDefinition } from "./routeDefinition";
 import { STACK_ROUTES, TAB_ROUTES } from "./routes";
-import { TabBar } from "./TabBar";
 import type { HomeTabParamList, RootStackParamList } from "./types";
 
 const ESTIMATED_TAB_BAR_HEIGHT = 70;
@@ -39,7 +39,7 @@ function HomeTabs(): ReactElement {
         screenListeners={({ route }) => ({
           focus: () => dispatch(track("tab_viewed", { tab: route.name })),
         })}
-        tabBar={(props) => <TabBar {...props} onHeightChange={setTabBarHeight} />}
+        tabBar={(props) => <FloatingTabBar {...props} onHeightChange={setTabBarHeight} />}
       >
         {TAB_SCREENS.map(({ name, component }) => (
           <Tabs.Screen key={name} name={name} component={component} />

@@ -1,10 +1,10 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ComponentType, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorBoundary } from "@/components/ui/ErrorBoundary";
 import { LoadingView } from "@/components/ui/LoadingView";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { createLazyModuleHook } from "@/hooks/createLazyModuleHook";
 import { ProGate } from "./ProGate";
@@ -19,7 +19,7 @@ function ErrorScreen({ onRetry }: { onRetry: () => void }): ReactElement {
         title={t("common.screenErrorTitle")}
         message={t("common.screenErrorMessage")}
       >
-        <PillButton variant="primary" label={t("common.tryAgain")} onPress={onRetry} />
+        <CapsuleButton variant="primary" label={t("common.tryAgain")} onPress={onRetry} />
       </EmptyState>
     </Screen>
   );

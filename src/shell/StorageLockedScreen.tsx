@@ -2,8 +2,8 @@ import AppWindow from "lucide-react-native/icons/app-window";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { PillButton } from "@/components/ui/PillButton";
 import { createStyles } from "@/themes";
 
 interface StorageLockedScreenProps {
@@ -21,7 +21,7 @@ export function StorageLockedScreen({
   return (
     <View style={styles.screen}>
       <EmptyState icon={AppWindow} title={t("storage.otherTabTitle")} message={message}>
-        <PillButton variant="primary" label={t("storage.useHere")} onPress={onTakeOver} />
+        <CapsuleButton variant="primary" label={t("storage.useHere")} onPress={onTakeOver} />
       </EmptyState>
     </View>
   );

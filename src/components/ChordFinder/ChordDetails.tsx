@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { useSetting } from "@/hooks/useSetting";
 import { formatChordName } from "@/lib/chords/chordName";
 import { getChordQuality } from "@/lib/chords/qualities";

@@ -2,9 +2,9 @@ import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Chip } from "@/components/ui/Chip";
 import { Notice } from "@/components/ui/Notice";
-import { PillButton } from "@/components/ui/PillButton";
 import { SearchField } from "@/components/ui/SearchField";
 import { formatChordName, MAX_CHORD_NAME_LENGTH } from "@/lib/chords/chordName";
 import type { Chord } from "@/lib/chords/types";
@@ -41,7 +41,7 @@ export const ChordSearch = memo(function ChordSearch({
             onSubmitEditing={() => matches.length > 0 && selectSuggestion(matches[0])}
           />
         </View>
-        <PillButton
+        <CapsuleButton
           icon={LayoutGrid}
           label={t("chords.browse.open")}
           onPress={() => setIsBrowsing(true)}

@@ -7,9 +7,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { BottomSheet } from "@/components/ui/BottomSheet";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
-import { PillButton } from "@/components/ui/PillButton";
 import { Touchable } from "@/components/ui/Touchable";
 import { formatChordName, getChordName } from "@/lib/chords/chordName";
 import { getChordTones } from "@/lib/chords/tones";
@@ -68,7 +68,7 @@ export function ChordSummary({ onPlay, ...voicingProps }: ChordSummaryProps): Re
           disabled={!voicing}
           onPress={() => onPlay(SLOW_PICK_INTERVAL_SEC)}
         />
-        <PillButton
+        <CapsuleButton
           large
           variant="primary"
           icon={Play}

@@ -2,9 +2,9 @@ import ListFilter from "lucide-react-native/icons/list-filter";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/BottomSheet";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { IconButton } from "@/components/ui/IconButton";
-import { PillButton } from "@/components/ui/PillButton";
 import {
   hasActiveFilters,
   DEFAULT_FILTERS,
@@ -38,12 +38,12 @@ export function FilterButton({ finder }: { finder: ChordFinderState }): ReactEle
         onClose={closeSheet}
         footer={
           <ControlRow>
-            <PillButton
+            <CapsuleButton
               label={t("chords.filters.clear")}
               disabled={!isFiltering}
               onPress={() => setFilters(DEFAULT_FILTERS)}
             />
-            <PillButton
+            <CapsuleButton
               variant="primary"
               label={t("chords.filters.show", { count: voicings.length })}
               onPress={closeSheet}

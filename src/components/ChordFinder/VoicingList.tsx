@@ -2,8 +2,8 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { memo, type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Notice } from "@/components/ui/Notice";
-import { PillButton } from "@/components/ui/PillButton";
 import { RecyclerList } from "@/components/ui/RecyclerList";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useStableCallback } from "@/hooks/useStableCallback";
@@ -32,7 +32,7 @@ function EmptyListNotice({ finder }: { finder: ChordFinderState }): ReactElement
     return <Notice message={t("chords.voicings.unplayable")} />;
   return (
     <Notice message={t("chords.voicings.allFiltered")}>
-      <PillButton
+      <CapsuleButton
         label={t("chords.filters.clear")}
         onPress={() => finder.setFilters(DEFAULT_FILTERS)}
       />

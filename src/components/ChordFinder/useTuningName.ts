@@ -1,5 +1,5 @@
-import { formatPitchClass } from "@/lib/instrument/pitch";
 import { useSetting } from "@/hooks/useSetting";
+import { formatPitchClass } from "@/lib/instrument/pitch";
 import { findTuningByPitches } from "@/lib/instrument/tuning";
 import { useAppSelector } from "@/store/hooks";
 import { selectTunings } from "@/store/tunings/selectors";

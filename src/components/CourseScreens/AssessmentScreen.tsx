@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ExerciseRunner } from "@/components/ExerciseRunner";
 import { AppText } from "@/components/ui/AppText";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useFeedback } from "@/hooks/useFeedback";
 import { isPassingAttempt } from "@/lib/course/courseProgress";
 import { createCourseExercise } from "@/lib/course/createCourseExercise";
@@ -47,7 +47,7 @@ export function AssessmentScreen(props: AssessmentScreenProps): ReactElement {
 
   function renderResultActions(result: ExerciseResult): ReactElement {
     if (!isPassingAttempt(assessment, createScoredAttempt(result))) return selfAssessmentButton;
-    return <PillButton large variant="primary" {...continueAction} />;
+    return <CapsuleButton large variant="primary" {...continueAction} />;
   }
 
   return (

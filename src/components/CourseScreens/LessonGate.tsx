@@ -1,8 +1,8 @@
 import Lock from "lucide-react-native/icons/lock";
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { findLesson, getLessonNumber, getLessonUnit } from "@/lib/course/catalogue";
@@ -23,13 +23,13 @@ function LockedLessonScreen({ lesson }: { lesson: Lesson }): ReactElement {
         message={t("course.lesson.lockedMessage")}
       >
         {nextLesson && (
-          <PillButton
+          <CapsuleButton
             variant="primary"
             label={t("course.openLesson", { number: getLessonNumber(nextLesson) })}
             onPress={() => navigation.popTo("Lesson", { lessonId: nextLesson.id })}
           />
         )}
-        <PillButton
+        <CapsuleButton
           label={t("course.test.open")}
           onPress={() => navigation.navigate("UnitTest", { unitId: getLessonUnit(lesson).id })}
         />

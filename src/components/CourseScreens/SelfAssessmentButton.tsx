@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { BottomSheet } from "@/components/ui/BottomSheet";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { toggleItem } from "@/lib/common/toggleItem";
@@ -29,7 +29,7 @@ export function SelfAssessmentButton({
 
   return (
     <>
-      <PillButton
+      <CapsuleButton
         icon={ListChecks}
         label={t("course.selfAssessment.open")}
         onPress={() => setIsSheetOpen(true)}
@@ -40,7 +40,7 @@ export function SelfAssessmentButton({
         title={t("course.selfAssessment.title")}
         onClose={() => setIsSheetOpen(false)}
         footer={
-          <PillButton
+          <CapsuleButton
             large
             variant="primary"
             label={t("course.selfAssessment.confirm")}

@@ -1,8 +1,8 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
@@ -13,7 +13,7 @@ export function UnknownItemScreen(): ReactElement {
   return (
     <Screen title={t("course.title")}>
       <EmptyState icon={SearchX} title={t("course.unknownTitle")}>
-        <PillButton
+        <CapsuleButton
           variant="primary"
           label={t("course.openCourse")}
           onPress={() => navigation.popTo("Course")}

@@ -1,7 +1,9 @@
+import { FlashList } from "@shopify/flash-list";
 import { format } from "date-fns/format";
 import History from "lucide-react-native/icons/history";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -10,8 +12,6 @@ import { TrendChart } from "@/components/ui/TrendChart";
 import { useDrillText } from "@/hooks/useDrillText";
 import { findBestRecord } from "@/lib/drills/records";
 import type { DrillRecord } from "@/lib/drills/setup";
-import { FlashList } from "@shopify/flash-list";
-import { StyleSheet } from "react-native";
 import { SPACING } from "@/themes";
 
 const TREND_RECORD_COUNT = 8;

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { MeasureRangeRows } from "./MeasureRangeRows";
 import { Notice } from "@/components/ui/Notice";
+import { OptionRow } from "@/components/ui/OptionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useFeedback } from "@/hooks/useFeedback";
 import { createScoreSetup } from "@/lib/drills/createDrillExercise";
@@ -10,7 +10,7 @@ import type { Score } from "@/lib/score/types";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectSortedEntries } from "@/store/library/selectors";
 import { loadLibrary, readScore } from "@/store/library/thunks";
-import { OptionRow } from "@/components/ui/OptionRow";
+import { MeasureRangeRows } from "./MeasureRangeRows";
 
 interface ScoreFieldsProps {
   setup: SetupOfKind<"score">;

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { OptionRow } from "@/components/ui/OptionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { StepperRow } from "@/components/ui/StepperRow";
 import { formatClockTime } from "@/lib/common/formatClockTime";
@@ -18,7 +19,6 @@ import {
 } from "@/lib/drills/setup";
 import type { Score } from "@/lib/score/types";
 import { ChordFields } from "./ChordFields";
-import { OptionRow } from "@/components/ui/OptionRow";
 import { PatternSlots } from "./PatternSlots";
 import { ScoreFields } from "./ScoreFields";
 

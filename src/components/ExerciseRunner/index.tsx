@@ -6,8 +6,8 @@ import { type ComponentProps, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { MicrophoneNotice } from "@/components/MicrophoneNotice";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
@@ -17,7 +17,7 @@ import { Stage } from "./Stage";
 import type { ExerciseRunnerProps } from "./types";
 import { EMPTY_RESULT, useExerciseRun } from "./useExerciseRun";
 
-type ButtonProps = Pick<ComponentProps<typeof PillButton>, "label" | "icon" | "onPress">;
+type ButtonProps = Pick<ComponentProps<typeof CapsuleButton>, "label" | "icon" | "onPress">;
 
 /** A whole screen that sets up, runs and scores any exercise. */
 export function ExerciseRunner(props: ExerciseRunnerProps): ReactElement {
@@ -88,8 +88,8 @@ export function ExerciseRunner(props: ExerciseRunnerProps): ReactElement {
       wide={!activeRun}
       footer={
         <ControlRow>
-          {!activeRun && <PillButton large {...getSideButton()} />}
-          <PillButton large variant="primary" style={styles.mainButton} {...getMainButton()} />
+          {!activeRun && <CapsuleButton large {...getSideButton()} />}
+          <CapsuleButton large variant="primary" style={styles.mainButton} {...getMainButton()} />
         </ControlRow>
       }
     >

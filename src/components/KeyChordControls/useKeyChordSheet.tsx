@@ -6,8 +6,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PatternSummary } from "@/components/NeckControls/PatternSummary";
 import { BottomSheet } from "@/components/ui/BottomSheet";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ListRow } from "@/components/ui/ListRow";
-import { PillButton } from "@/components/ui/PillButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { usePlayChord } from "@/hooks/usePlayChord";
@@ -67,7 +67,7 @@ export function useKeyChordSheet(): KeyChordSheet {
           onPress={() => navigation.navigate("ScaleSearch", { chord: chord.name })}
         />
       </RowGroup>
-      <PillButton
+      <CapsuleButton
         variant="primary"
         icon={Play}
         label={t("common.play")}

@@ -3,7 +3,7 @@ import Square from "lucide-react-native/icons/square";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 import { useMetronome } from "@/hooks/useMetronome";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
@@ -20,7 +20,7 @@ export function StartButton(): ReactElement {
 
   const startLabel = t(isPaused ? "metronome.resume" : "metronome.start");
   return (
-    <PillButton
+    <CapsuleButton
       large
       variant="primary"
       icon={isPlaying ? Square : Play}

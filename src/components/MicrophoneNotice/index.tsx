@@ -2,8 +2,8 @@ import MicOff from "lucide-react-native/icons/mic-off";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Linking, Platform } from "react-native";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { PillButton } from "@/components/ui/PillButton";
 import { useFeedback } from "@/hooks/useFeedback";
 import type { MicrophoneState } from "@/hooks/useMicrophone";
 
@@ -40,9 +40,13 @@ export function MicrophoneNotice({
       message={t(`microphone.${status}Message`)}
     >
       {status === "denied" && (
-        <PillButton variant="primary" label={t("microphone.openSettings")} onPress={openSettings} />
+        <CapsuleButton
+          variant="primary"
+          label={t("microphone.openSettings")}
+          onPress={openSettings}
+        />
       )}
-      <PillButton label={t("common.tryAgain")} onPress={retryCapture} />
+      <CapsuleButton label={t("common.tryAgain")} onPress={retryCapture} />
       {children}
     </EmptyState>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Notice } from "@/components/ui/Notice";
-import { PillButton } from "@/components/ui/PillButton";
 import { STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { updateSettings } from "@/store/settings/settingsSlice";
@@ -14,7 +14,7 @@ export function CagedTuningNotice(): ReactElement {
   const tuning = useAppSelector(selectDefaultTuning);
   return (
     <Notice message={t("fretboard.caged.unsupported", { tuning: tuning.name })}>
-      <PillButton
+      <CapsuleButton
         label={t("fretboard.caged.useStandard")}
         onPress={() => dispatch(updateSettings({ defaultTuningId: STANDARD_TUNING.id }))}
       />

@@ -2,8 +2,8 @@ import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { IconButton } from "@/components/ui/IconButton";
-import { PillButton } from "@/components/ui/PillButton";
 import type { StepPlayback } from "@/hooks/useStepPlayback";
 import type { PlaybackStep } from "@/lib/trainer/playbackSteps";
 
@@ -22,6 +22,6 @@ export function PlayButton({ playback, steps, isIconOnly }: PlayButtonProps): Re
   return isIconOnly ? (
     <IconButton variant="solid" disabled={disabled} {...action} />
   ) : (
-    <PillButton variant="primary" disabled={disabled} {...action} />
+    <CapsuleButton variant="primary" disabled={disabled} {...action} />
   );
 }

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { Notice } from "@/components/ui/Notice";
-import { PillButton } from "@/components/ui/PillButton";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useServices } from "@/hooks/useServices";
 import { track } from "@/store/analytics/track";
@@ -49,8 +49,8 @@ export function PurchaseControls(): ReactElement {
     <>
       {message !== null && <Notice message={message} />}
       <ControlRow>
-        <PillButton large label={t("pro.restore")} disabled={isWaiting} onPress={restorePro} />
-        <PillButton
+        <CapsuleButton large label={t("pro.restore")} disabled={isWaiting} onPress={restorePro} />
+        <CapsuleButton
           large
           variant="primary"
           label={price === null ? t("pro.buy") : t("pro.buyWithPrice", { price })}

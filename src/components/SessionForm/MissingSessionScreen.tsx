@@ -1,8 +1,8 @@
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
@@ -13,7 +13,7 @@ export function MissingSessionScreen({ reason }: { reason: string }): ReactEleme
   return (
     <Screen title={t("journal.title")}>
       <EmptyState icon={NotebookPen} title={reason}>
-        <PillButton
+        <CapsuleButton
           variant="primary"
           label={t("journal.entry.openJournal")}
           onPress={() => navigation.popTo("Journal")}

@@ -2,8 +2,8 @@ import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { IconButton } from "@/components/ui/IconButton";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -65,7 +65,12 @@ export function SessionForm(props: SessionFormProps): ReactElement {
         )
       }
       footer={
-        <PillButton large variant="primary" label={t("journal.entry.save")} onPress={submitForm} />
+        <CapsuleButton
+          large
+          variant="primary"
+          label={t("journal.entry.save")}
+          onPress={submitForm}
+        />
       }
     >
       {notice}

@@ -4,10 +4,10 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { PegRow } from "@/components/PegRow";
 import { AppText } from "@/components/ui/AppText";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Chip } from "@/components/ui/Chip";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { ListRow } from "@/components/ui/ListRow";
-import { PillButton } from "@/components/ui/PillButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Stepper } from "@/components/ui/Stepper";
@@ -77,12 +77,12 @@ export function StringsEditor({ strings, onChange }: StringsEditorProps): ReactE
         onPress={(string) => setSelectedIndex(strings.length - string)}
       />
       <ControlRow>
-        <PillButton
+        <CapsuleButton
           icon={Plus}
           label={t("tuner.editor.addString")}
           onPress={() => changeStrings(addLowestString(strings, accidentalStyle), 0)}
         />
-        <PillButton
+        <CapsuleButton
           icon={Minus}
           label={t("tuner.editor.removeString")}
           onPress={removeSelectedString}

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { BottomSheet } from "@/components/ui/BottomSheet";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Notice } from "@/components/ui/Notice";
-import { PillButton } from "@/components/ui/PillButton";
 import { TextField } from "@/components/ui/TextField";
 import { useConfirmDiscard } from "@/hooks/useConfirmDiscard";
 import {
@@ -100,7 +100,7 @@ export function TuningEditorSheet(props: TuningEditorSheetProps): ReactElement {
           </>
         )}
         {!isNew && (
-          <PillButton
+          <CapsuleButton
             variant="danger"
             icon={Trash}
             label={t("tuner.editor.deleteTuning")}

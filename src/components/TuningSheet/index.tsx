@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TuningList } from "@/components/TuningList";
 import { BottomSheet } from "@/components/ui/BottomSheet";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useFeedback } from "@/hooks/useFeedback";
 import { createId } from "@/lib/common/createId";
 import { findTuning, STANDARD_TUNING, type Tuning } from "@/lib/instrument/tuning";
@@ -74,7 +74,7 @@ export function TuningSheet({
       <BottomSheet
         {...sheetProps}
         footer={
-          <PillButton icon={Plus} label={t("tuner.editor.newTuning")} onPress={startNewTuning} />
+          <CapsuleButton icon={Plus} label={t("tuner.editor.newTuning")} onPress={startNewTuning} />
         }
       >
         <TuningList

@@ -1,3 +1,4 @@
+import { clampToRange } from "@/lib/common/math";
 import { createInstrument, type Tuning } from "@/lib/instrument/tuning";
 import { getTempoAt } from "@/lib/score/edits/measures";
 import type { MeasureRange } from "@/lib/score/ranges";
@@ -11,7 +12,6 @@ import {
 import type { Exercise, TimedExercise } from "./exercise";
 import { findPickingPattern } from "./patterns";
 import { DEFAULT_SETUPS, type DrillSetup, type SetupOfKind, TEMPO_LIMITS } from "./setup";
-import { clampToRange } from "@/lib/common/math";
 
 /** Sixty changes a minute is fast enough for most songs. */
 const TARGET_CHANGES_PER_SEC = 1;

@@ -2,11 +2,11 @@ import type { MicrophoneFrame } from "@/lib/audio/types";
 import { STANDARD_A4_HZ } from "@/lib/instrument/pitch";
 import type { Tuning } from "@/lib/instrument/tuning";
 import { createListener, type Listener } from "@/lib/listening/listener";
-import { DEFAULT_TOLERANCE_MS, type Exercise } from "./exercise";
 import { createChangesEvaluator } from "./evaluators/changesEvaluator";
 import { createStepsEvaluator } from "./evaluators/stepsEvaluator";
 import { createTimedEvaluator } from "./evaluators/timedEvaluator";
 import type { Evaluator } from "./evaluators/types";
+import { DEFAULT_TOLERANCE_MS, type Exercise } from "./exercise";
 import { createTimedPlan, listTargets } from "./timedPlan";
 
 export interface Scorer extends Pick<Evaluator, "getResult" | "isFinished"> {

@@ -6,8 +6,8 @@ import { createPluckEvents } from "@/lib/playback/pluck";
 import { createScoreSequence } from "@/lib/playback/score/scoreSequence";
 import { createSequence, type Sequence, type SoundEvent } from "@/lib/playback/sequence";
 import { getStepPositions } from "./builders";
-import type { ChangesExercise, Exercise, TimedExercise } from "./exercise";
 import { CHANGES_COUNT_IN_SEC } from "./evaluators/changesEvaluator";
+import type { ChangesExercise, Exercise, TimedExercise } from "./exercise";
 import { createTimedPlan } from "./timedPlan";
 
 const EXAMPLE_STEP_SEC = 1.2;

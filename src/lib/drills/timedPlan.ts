@@ -2,8 +2,8 @@ import type { Tuning } from "@/lib/instrument/tuning";
 import { listTimedNotes, type TimedNote } from "@/lib/playback/score/timedNotes";
 import { createTimeline, type ScoreTimeline } from "@/lib/playback/score/timeline";
 import { getBendSemitones } from "@/lib/score/pitches";
-import type { TimedExercise } from "./exercise";
 import type { TimedTarget } from "./evaluators/timedTarget";
+import type { TimedExercise } from "./exercise";
 
 /** Absorbs floating-point error between times that are equal in ticks. */
 const EPSILON_SEC = 0.001;

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { BottomSheet } from "@/components/ui/BottomSheet";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ListRow } from "@/components/ui/ListRow";
-import { PillButton } from "@/components/ui/PillButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import notices from "@/data/generated/notices.json";
 
@@ -35,7 +35,7 @@ export function LicenceList(): ReactElement {
         ))}
       </RowGroup>
       {!showsPackages && (
-        <PillButton
+        <CapsuleButton
           label={t("about.showPackages", { total: notices.packages.length })}
           onPress={() => setShowsPackages(true)}
         />

@@ -4,10 +4,10 @@ import { type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MicrophoneNotice } from "@/components/MicrophoneNotice";
 import { AppText } from "@/components/ui/AppText";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
-import { PillButton } from "@/components/ui/PillButton";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
@@ -50,7 +50,7 @@ function CurrentLatency(): ReactElement {
           : t("drills.milliseconds", { value: roundTripMs })}
       </AppText>
       {roundTripMs !== null && (
-        <PillButton
+        <CapsuleButton
           label={t("drills.calibration.reset")}
           onPress={() => dispatch(setRoundTripLatency(null))}
         />
@@ -88,7 +88,7 @@ export default function CalibrationScreen(): ReactElement {
   }
 
   const footer = (
-    <PillButton
+    <CapsuleButton
       large
       variant="primary"
       label={t(isActive ? "common.cancel" : "drills.run.start")}

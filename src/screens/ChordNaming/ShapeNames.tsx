@@ -4,9 +4,9 @@ import { StyleSheet } from "react-native";
 import { formatFullChordName } from "@/components/ChordFinder/formatFullChordName";
 import { NoteStrip } from "@/components/ChordFinder/NoteStrip";
 import { AppText } from "@/components/ui/AppText";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
-import { PillButton } from "@/components/ui/PillButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { TwoColumns } from "@/components/ui/TwoColumns";
@@ -44,7 +44,7 @@ export function ShapeNames({ namedVoicings, instrument }: ShapeNamesProps): Reac
         {formatFullChordName(bestVoicing, t)}
       </AppText>
       <NoteStrip large notes={getVoicingNotes(bestVoicing, instrument)} />
-      <PillButton
+      <CapsuleButton
         label={t("chords.naming.showVoicings")}
         onPress={() => openInFinder(bestVoicing)}
         style={styles.button}

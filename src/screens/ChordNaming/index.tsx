@@ -4,15 +4,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { FlatNeck } from "@/components/FlatNeck";
 import type { NeckDot } from "@/components/FlatNeck/types";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Notice } from "@/components/ui/Notice";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useLayout } from "@/hooks/useLayout";
 import { usePluck } from "@/hooks/usePluck";
 import { useSetting } from "@/hooks/useSetting";
 import { createVoicing } from "@/lib/chords/createVoicing";
-import { getMaxVoicingFret } from "@/lib/chords/generator/constraints";
 import { findChordsByPitches } from "@/lib/chords/findChordsByPitches";
+import { getMaxVoicingFret } from "@/lib/chords/generator/constraints";
 import type { ChordVoicing } from "@/lib/chords/types";
 import { getVoicingPitches, getVoicingPositions, MUTED_FRET } from "@/lib/chords/voicing";
 import { getVoicingNotes } from "@/lib/chords/voicingNotes";
@@ -72,14 +72,14 @@ export default function ChordNamingScreen(): ReactElement {
   const isEmpty = positions.length === 0;
   const actions = (
     <View style={styles.actions}>
-      <PillButton
+      <CapsuleButton
         large
         label={t("common.clear")}
         disabled={isEmpty}
         onPress={() => setFrets(mutedFrets)}
         style={styles.action}
       />
-      <PillButton
+      <CapsuleButton
         large
         variant="primary"
         icon={Play}

@@ -8,8 +8,8 @@ import { FavouritesButton } from "@/components/ChordFinder/FavouritesButton";
 import { useChordFinder } from "@/components/ChordFinder/useChordFinder";
 import { useTuningName } from "@/components/ChordFinder/useTuningName";
 import { AppText } from "@/components/ui/AppText";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
 import { useFeedback } from "@/hooks/useFeedback";
@@ -58,7 +58,7 @@ function TrackChordFinder({ instrument }: { instrument: Instrument }): ReactElem
       headerActions={<FavouritesButton finder={finder} />}
       scrollable={false}
       footer={
-        <PillButton
+        <CapsuleButton
           large
           variant="primary"
           icon={Plus}
@@ -97,7 +97,7 @@ export default function ChordPickerScreen(): ReactElement {
         title={t("chords.picker.noTrackTitle")}
         message={t("chords.picker.noTrackMessage")}
       >
-        <PillButton
+        <CapsuleButton
           variant="primary"
           label={t("chords.picker.openTabs")}
           onPress={() => navigation.popTo("Home", { screen: "Tabs" })}

@@ -2,7 +2,7 @@ import FastForward from "lucide-react-native/icons/fast-forward";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { countCompletedLessons, type CourseProgress } from "@/lib/course/courseProgress";
 import type { Unit } from "@/lib/course/types";
@@ -31,7 +31,7 @@ export function UnitPath({ unit, progress }: UnitPathProps): ReactElement {
         ))}
       </View>
       {countCompletedLessons(lessons, progress) < lessons.length && (
-        <PillButton
+        <CapsuleButton
           icon={FastForward}
           label={t("course.test.open")}
           onPress={() => navigation.navigate("UnitTest", { unitId: unit.id })}

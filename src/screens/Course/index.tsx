@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
@@ -28,7 +28,7 @@ export default function CourseScreen(): ReactElement {
       title={t("course.title")}
       footer={
         nextLesson && (
-          <PillButton
+          <CapsuleButton
             large
             variant="primary"
             label={t("course.openLesson", { number: getLessonNumber(nextLesson) })}

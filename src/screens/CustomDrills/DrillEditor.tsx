@@ -3,10 +3,10 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DrillSetupForm } from "@/components/DrillSetupForm";
-import { OptionRow } from "@/components/ui/OptionRow";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
-import { PillButton } from "@/components/ui/PillButton";
+import { OptionRow } from "@/components/ui/OptionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
@@ -91,7 +91,7 @@ export function DrillEditor({ drill, onClose }: DrillEditorProps): ReactElement 
       footer={
         <>
           {setupError ? <Notice isError message={setupError} /> : null}
-          <PillButton large variant="primary" label={t("common.save")} onPress={saveDraft} />
+          <CapsuleButton large variant="primary" label={t("common.save")} onPress={saveDraft} />
         </>
       }
     >

@@ -6,11 +6,11 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DrillCard } from "@/components/DrillCard";
 import { DrillRunner } from "@/components/DrillRunner";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Grid } from "@/components/ui/Grid";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
-import { PillButton } from "@/components/ui/PillButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { useRouteParams } from "@/hooks/useAppNavigation";
@@ -58,7 +58,7 @@ export default function CustomDrillsScreen(): ReactElement {
       wide
       title={t("drills.custom.title")}
       footer={
-        <PillButton
+        <CapsuleButton
           large
           variant="primary"
           icon={Plus}

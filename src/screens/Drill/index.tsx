@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DrillRunner } from "@/components/DrillRunner";
 import { DrillSetupForm } from "@/components/DrillSetupForm";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
 import { PRACTICE_DRILL_IDS, type PracticeDrillId } from "@/lib/drills/setup";
@@ -36,7 +36,7 @@ export default function DrillScreen(): ReactElement {
   return (
     <Screen title={t("drills.title")}>
       <EmptyState icon={SearchX} title={t("drills.unknownTitle")}>
-        <PillButton label={t("drills.allDrills")} onPress={() => navigation.popTo("Drills")} />
+        <CapsuleButton label={t("drills.allDrills")} onPress={() => navigation.popTo("Drills")} />
       </EmptyState>
     </Screen>
   );

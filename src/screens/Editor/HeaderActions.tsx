@@ -9,7 +9,7 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ContextMenu, type MenuItem } from "@/components/ui/ContextMenu";
+import { ActionMenu, type MenuItem } from "@/components/ui/ActionMenu";
 import { IconButton } from "@/components/ui/IconButton";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { MeasureRange } from "@/lib/score/ranges";
@@ -73,7 +73,7 @@ export function HeaderActions(props: HeaderActionsProps): ReactElement {
         onPress={() => onAction("redo")}
       />
       <IconButton icon={Ellipsis} label={t("editor.menu")} onPress={() => setIsMenuOpen(true)} />
-      <ContextMenu
+      <ActionMenu
         visible={isMenuOpen}
         title={title}
         items={menuItems}

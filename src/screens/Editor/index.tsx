@@ -2,9 +2,9 @@ import { useIsFocused } from "@react-navigation/native";
 import FileX from "lucide-react-native/icons/file-x";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadingView } from "@/components/ui/LoadingView";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
 import { closeScore, openScore } from "@/store/editor/openScore";
@@ -38,9 +38,9 @@ function ScoreLoader({ scoreId }: { scoreId: string }): ReactElement {
           message={t(`editor.${failure}Message`)}
         >
           {failure === "unreadable" && (
-            <PillButton label={t("common.tryAgain")} onPress={() => setFailure(null)} />
+            <CapsuleButton label={t("common.tryAgain")} onPress={() => setFailure(null)} />
           )}
-          <PillButton
+          <CapsuleButton
             label={t("editor.openLibrary")}
             variant="primary"
             onPress={() => navigation.popTo("Home", { screen: "Tabs" })}

@@ -6,9 +6,9 @@ import { KeyPicker } from "@/components/KeyPicker";
 import { FretWindowPicker } from "@/components/NeckControls/FretWindowPicker";
 import { ModePicker } from "@/components/NeckControls/ModePicker";
 import { TuningSheet } from "@/components/TuningSheet";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { IconButton } from "@/components/ui/IconButton";
-import { PillButton } from "@/components/ui/PillButton";
 import { useLayout } from "@/hooks/useLayout";
 import { useNeckView } from "@/hooks/useNeckView";
 import type { FretWindow } from "@/lib/theory/positions";
@@ -60,7 +60,7 @@ export const NeckPickers = memo(function NeckPickers({
         {width < TUNING_NAME_MIN_WIDTH ? (
           <IconButton {...tuningButtonProps} label={tuningLabel} />
         ) : (
-          <PillButton
+          <CapsuleButton
             {...tuningButtonProps}
             label={tuning.name}
             aria-label={tuningLabel}

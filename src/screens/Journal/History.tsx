@@ -4,8 +4,8 @@ import { type ReactElement, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { PillButton } from "@/components/ui/PillButton";
 import { RecyclerList } from "@/components/ui/RecyclerList";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import type { EpochDay } from "@/lib/journal/days";
@@ -62,7 +62,9 @@ export function History({
             <AppText role="heading" aria-level={2} variant="title" style={styles.heading}>
               {isFiltered ? formatDay(selectedDay, "medium") : t("journal.history.title")}
             </AppText>
-            {isFiltered && <PillButton label={t("journal.history.showAll")} onPress={onShowAll} />}
+            {isFiltered && (
+              <CapsuleButton label={t("journal.history.showAll")} onPress={onShowAll} />
+            )}
           </View>
         </View>
       }
@@ -72,7 +74,7 @@ export function History({
           title={t(isFiltered ? "journal.history.emptyDayTitle" : "journal.history.emptyTitle")}
           message={isFiltered ? undefined : t("journal.history.emptyMessage")}
         >
-          <PillButton
+          <CapsuleButton
             icon={Plus}
             label={t("journal.history.addOne")}
             onPress={() => onOpenEntry()}

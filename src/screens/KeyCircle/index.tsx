@@ -6,9 +6,9 @@ import { KeyChordGrid } from "@/components/KeyChordControls/KeyChordGrid";
 import { useKeyChordSheet } from "@/components/KeyChordControls/useKeyChordSheet";
 import { PatternSummary } from "@/components/NeckControls/PatternSummary";
 import { AppText } from "@/components/ui/AppText";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Card } from "@/components/ui/Card";
 import { ControlRow } from "@/components/ui/ControlRow";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useLayout } from "@/hooks/useLayout";
@@ -74,7 +74,7 @@ export default function KeyCircleScreen(): ReactElement {
           <FunctionBadge key={name} harmonicFunction={name} />
         ))}
       </ControlRow>
-      <PillButton
+      <CapsuleButton
         icon={Grid3x3}
         label={t("theory.openOnNeck")}
         onPress={() => openOnNeck(key.root, KEY_SCALE_IDS[view.keyMode])}

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -41,7 +41,7 @@ export function Teaching({ lesson }: { lesson: Lesson }): ReactElement {
         ))}
       </RowGroup>
       {lesson.linksToTuner && (
-        <PillButton icon={Gauge} label={t("course.lesson.openTuner")} onPress={openTuner} />
+        <CapsuleButton icon={Gauge} label={t("course.lesson.openTuner")} onPress={openTuner} />
       )}
     </>
   );

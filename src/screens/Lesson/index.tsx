@@ -5,7 +5,7 @@ import { LessonGate } from "@/components/CourseScreens/LessonGate";
 import { LessonStatus } from "@/components/CourseScreens/LessonStatus";
 import { TuningNotice } from "@/components/CourseScreens/TuningNotice";
 import { AppText } from "@/components/ui/AppText";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
@@ -30,7 +30,7 @@ function LessonPage({ lesson }: { lesson: Lesson }): ReactElement {
         unit: getLessonUnit(lesson).title,
       })}
       footer={
-        <PillButton
+        <CapsuleButton
           large
           variant="primary"
           label={t("course.lesson.openExercise")}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Notice } from "@/components/ui/Notice";
-import { PillButton } from "@/components/ui/PillButton";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { stopMetronome } from "@/store/metronome/stopThunks";
 
@@ -12,7 +12,7 @@ export function PausedNotice(): ReactElement | null {
   if (!pausedBeat) return null;
   return (
     <Notice message={t("metronome.paused", { bar: pausedBeat.barIndex + 1 })}>
-      <PillButton label={t("common.stop")} onPress={() => dispatch(stopMetronome())} />
+      <CapsuleButton label={t("common.stop")} onPress={() => dispatch(stopMetronome())} />
     </Notice>
   );
 }

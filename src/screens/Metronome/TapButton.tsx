@@ -2,7 +2,7 @@ import Pointer from "lucide-react-native/icons/pointer";
 import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { type GestureResponderEvent, StyleSheet } from "react-native";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useMetronome } from "@/hooks/useMetronome";
 import { appendTap, computeTappedBpm } from "@/lib/metronome/tempo";
 
@@ -25,7 +25,7 @@ export function TapButton(): ReactElement {
   }
 
   return (
-    <PillButton
+    <CapsuleButton
       large
       icon={Pointer}
       label={t("metronome.tap")}

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { VerdictBadge } from "@/components/FlatNeck/VerdictBadge";
 import type { NeckDot } from "@/components/FlatNeck/types";
+import { VerdictBadge } from "@/components/FlatNeck/VerdictBadge";
 import { AppText } from "@/components/ui/AppText";
 import { Grid } from "@/components/ui/Grid";
 import { Touchable } from "@/components/ui/Touchable";

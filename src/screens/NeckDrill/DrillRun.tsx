@@ -7,9 +7,9 @@ import { FlatNeck } from "@/components/FlatNeck";
 import { getCellHeightToFit } from "@/components/FlatNeck/layout";
 import { MicrophoneNotice } from "@/components/MicrophoneNotice";
 import { AppText } from "@/components/ui/AppText";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { IconButton } from "@/components/ui/IconButton";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
@@ -91,7 +91,7 @@ export function DrillRun({ onListeningChange, ...options }: DrillRunProps): Reac
   const actions = (
     <ControlRow style={styles.actions}>
       {(prompt.cue || isMiss) && (
-        <PillButton
+        <CapsuleButton
           large
           icon={Volume2}
           label={t("fretboard.drill.replay")}
@@ -99,7 +99,7 @@ export function DrillRun({ onListeningChange, ...options }: DrillRunProps): Reac
         />
       )}
       {isMiss && (
-        <PillButton
+        <CapsuleButton
           large
           variant="primary"
           label={t("fretboard.drill.next")}
@@ -127,7 +127,7 @@ export function DrillRun({ onListeningChange, ...options }: DrillRunProps): Reac
     >
       {isListening && (
         <MicrophoneNotice {...microphone}>
-          <PillButton
+          <CapsuleButton
             label={t("fretboard.drill.stopListening")}
             onPress={() => onListeningChange(false)}
           />

@@ -3,15 +3,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Card } from "@/components/ui/Card";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { Grid } from "@/components/ui/Grid";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
+import { TrendChart } from "@/components/ui/TrendChart";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import type { DrillId, DrillResult } from "@/lib/trainer/drills";
 import { useAppSelector } from "@/store/hooks";
-import { TrendChart } from "@/components/ui/TrendChart";
 
 const TREND_RESULT_COUNT = 8;
 
@@ -72,12 +72,12 @@ export function DrillSummary({ drillId, onRepeat }: DrillSummaryProps): ReactEle
   };
   const footer = (
     <ControlRow>
-      <PillButton
+      <CapsuleButton
         large
         label={t("fretboard.progress.title")}
         onPress={() => navigation.popTo("NeckProgress", { mode: result.mode })}
       />
-      <PillButton
+      <CapsuleButton
         large
         variant="primary"
         icon={RotateCcw}

@@ -2,8 +2,8 @@ import Target from "lucide-react-native/icons/target";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CagedTuningNotice } from "@/components/NeckControls/CagedTuningNotice";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
 import { useNeckView } from "@/hooks/useNeckView";
@@ -26,7 +26,7 @@ export default function NeckDrillScreen(): ReactElement {
     return (
       <Screen title={t("fretboard.drillList.title")}>
         <EmptyState icon={Target} title={t("fretboard.drill.missingTitle")}>
-          <PillButton
+          <CapsuleButton
             variant="primary"
             label={t("fretboard.drill.chooseDrill")}
             onPress={() => navigation.replace("NeckDrills")}

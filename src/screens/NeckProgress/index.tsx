@@ -5,9 +5,9 @@ import TrendingUp from "lucide-react-native/icons/trending-up";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ModePicker } from "@/components/NeckControls/ModePicker";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
 import { useFeedback } from "@/hooks/useFeedback";
@@ -57,7 +57,7 @@ export default function NeckProgressScreen(): ReactElement {
     />
   );
   const weakSpotsButton = askedPositions.length > 0 && (
-    <PillButton
+    <CapsuleButton
       large
       variant="primary"
       icon={Target}
@@ -82,7 +82,7 @@ export default function NeckProgressScreen(): ReactElement {
           title={t("fretboard.progress.emptyTitle")}
           message={t("fretboard.progress.emptyMessage")}
         >
-          <PillButton
+          <CapsuleButton
             variant="primary"
             label={t("fretboard.progress.startDrill")}
             onPress={() => navigation.navigate("NeckDrill", { drillId })}

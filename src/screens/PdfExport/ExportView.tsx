@@ -5,10 +5,10 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { JobProgressPopup } from "@/components/JobProgressPopup";
 import { BottomSheet } from "@/components/ui/BottomSheet";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PickerPill } from "@/components/ui/PickerPill";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useLayout } from "@/hooks/useLayout";
 import { useSetting } from "@/hooks/useSetting";
@@ -54,7 +54,7 @@ export function ExportView({ score, drawSystem }: ExportViewProps): ReactElement
     />
   );
   const exportButton = (
-    <PillButton
+    <CapsuleButton
       large
       variant="primary"
       icon={Share}

@@ -2,8 +2,8 @@ import Repeat from "lucide-react-native/icons/repeat";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ExerciseRunner } from "@/components/ExerciseRunner";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ListRow } from "@/components/ui/ListRow";
-import { PillButton } from "@/components/ui/PillButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { StepperRow } from "@/components/ui/StepperRow";
 import { getRangeTextValues } from "@/hooks/useDrillText";
@@ -37,7 +37,7 @@ export function PlayAlongRunner({
     const worstRange = findWorstMeasures(marks);
     if (!worstRange || !hasHeardPlaying(marks)) return null;
     return (
-      <PillButton
+      <CapsuleButton
         icon={Repeat}
         label={t("drills.playAlong.loop", getRangeTextValues(worstRange))}
         onPress={() => {

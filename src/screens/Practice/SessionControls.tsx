@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { StaleTimerNotice } from "@/components/StaleTimerNotice";
 import { AppText } from "@/components/ui/AppText";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { IconButton } from "@/components/ui/IconButton";
-import { PillButton } from "@/components/ui/PillButton";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useSessionTimer } from "@/hooks/useSessionTimer";
 import { useAppDispatch } from "@/store/hooks";
@@ -23,7 +23,7 @@ export function SessionControls(): ReactElement {
 
   if (!timer) {
     return (
-      <PillButton
+      <CapsuleButton
         large
         variant="primary"
         icon={Timer}
@@ -36,7 +36,7 @@ export function SessionControls(): ReactElement {
     return (
       <>
         <StaleTimerNotice startedAt={timer.startedAt} />
-        <PillButton
+        <CapsuleButton
           large
           variant="primary"
           label={t("journal.timer.enterLength")}
@@ -63,7 +63,7 @@ export function SessionControls(): ReactElement {
         label={t(isPaused ? "journal.timer.resume" : "journal.timer.pause")}
         onPress={() => dispatch(toggleTimer(Date.now()))}
       />
-      <PillButton
+      <CapsuleButton
         large
         variant="primary"
         label={t("journal.timer.finish")}

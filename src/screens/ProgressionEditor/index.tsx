@@ -4,9 +4,9 @@ import { ChordSizeControl } from "@/components/KeyChordControls/ChordSizeControl
 import { KeyChordGrid } from "@/components/KeyChordControls/KeyChordGrid";
 import { KeyPicker } from "@/components/KeyPicker";
 import { KeyModeControl } from "@/components/KeyPicker/KeyModeControl";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { Notice } from "@/components/ui/Notice";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { TextField } from "@/components/ui/TextField";
@@ -86,7 +86,9 @@ export default function ProgressionEditorScreen(): ReactElement {
           onChange={(nextTonic) => updateView({ tonic: nextTonic })}
         />
       }
-      footer={<PillButton large variant="primary" label={t("common.save")} onPress={saveDraft} />}
+      footer={
+        <CapsuleButton large variant="primary" label={t("common.save")} onPress={saveDraft} />
+      }
       wide
     >
       <TwoColumns first={form} second={stepList} />

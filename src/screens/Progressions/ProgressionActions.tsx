@@ -4,7 +4,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useTheoryLinks } from "@/hooks/useTheoryLinks";
@@ -43,29 +43,29 @@ export function ProgressionActions(props: ProgressionActionsProps): ReactElement
 
   return (
     <>
-      <PillButton
+      <CapsuleButton
         variant="primary"
         icon={Drum}
         label={t("theory.progressions.playWithBand")}
         onPress={() => navigation.navigate("Metronome", { progressionId, tonic: scale.root })}
       />
-      <PillButton
+      <CapsuleButton
         icon={Grid3x3}
         label={t("theory.progressions.soloWith", { scale: scale.label })}
         onPress={() => openOnNeck(scale.root, scale.patternId)}
       />
-      <PillButton
+      <CapsuleButton
         label={t("theory.scaleSearch.openChord", { chord: currentChord.label })}
         onPress={() => openInChordFinder(currentChord.name)}
       />
       {isCustom && (
         <>
-          <PillButton
+          <CapsuleButton
             icon={Pencil}
             label={t("theory.progressions.edit")}
             onPress={() => navigation.navigate("ProgressionEditor", { progressionId })}
           />
-          <PillButton
+          <CapsuleButton
             variant="danger"
             icon={Trash2}
             label={t("common.delete")}

@@ -5,7 +5,7 @@ import { KeyPicker } from "@/components/KeyPicker";
 import { NeckBrowser } from "@/components/NeckBrowser";
 import { BrowserGrid } from "@/components/NeckBrowser/BrowserGrid";
 import { PlayButton } from "@/components/NeckControls/PlayButton";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
 import { useNeckView } from "@/hooks/useNeckView";
@@ -72,7 +72,7 @@ export default function ProgressionsScreen(): ReactElement {
         scene={createProgressionScene(chords, chordIndex, instrument)}
         controls={controls}
       >
-        <PillButton
+        <CapsuleButton
           icon={Plus}
           label={t("theory.progressions.new")}
           onPress={() => navigation.navigate("ProgressionEditor")}

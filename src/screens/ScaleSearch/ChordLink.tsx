@@ -1,7 +1,7 @@
 import Guitar from "lucide-react-native/icons/guitar";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useTheoryLinks } from "@/hooks/useTheoryLinks";
 import { formatChordName, getChordName } from "@/lib/chords/chordName";
 import type { Chord } from "@/lib/chords/types";
@@ -10,7 +10,7 @@ export function ChordLink({ chord }: { chord: Chord }): ReactElement {
   const { t } = useTranslation();
   const { openInChordFinder } = useTheoryLinks();
   return (
-    <PillButton
+    <CapsuleButton
       icon={Guitar}
       label={t("theory.scaleSearch.openChord", { chord: formatChordName(chord) })}
       onPress={() => openInChordFinder(getChordName(chord))}

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SceneNeck } from "@/components/SceneNeck";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { Notice } from "@/components/ui/Notice";
-import { PillButton } from "@/components/ui/PillButton";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useNeckView } from "@/hooks/useNeckView";
 import { usePluck } from "@/hooks/usePluck";
@@ -58,7 +58,7 @@ export function NoteSearch({ pitchClasses, onChange }: NoteSearchProps): ReactEl
       />
       {pitchClasses.length > 0 && (
         <ControlRow>
-          <PillButton label={t("common.clear")} onPress={() => onChange([])} />
+          <CapsuleButton label={t("common.clear")} onPress={() => onChange([])} />
           {chord && <ChordLink chord={chord} />}
         </ControlRow>
       )}

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Card } from "@/components/ui/Card";
 import { Grid } from "@/components/ui/Grid";
-import { PillButton } from "@/components/ui/PillButton";
 import { StepperRow } from "@/components/ui/StepperRow";
 import { type LoopRange, MIN_LOOP_SEC, setLoopEnd, setLoopStart } from "@/lib/audio/loopRange";
 import { formatClockTime } from "@/lib/common/formatClockTime";
@@ -30,11 +30,11 @@ export function LoopControls({
     <Card>
       <AppText variant="cardTitle">{t("stems.player.loopHeading")}</AppText>
       <Grid columnCount={2} gap={SPACING.controlGap}>
-        <PillButton
+        <CapsuleButton
           label={t("stems.player.setStart")}
           onPress={() => onChange(setLoopStart(loop, getPositionSec(), durationSec))}
         />
-        <PillButton
+        <CapsuleButton
           label={t("stems.player.setEnd")}
           onPress={() => onChange(setLoopEnd(loop, getPositionSec(), durationSec))}
         />
@@ -59,7 +59,7 @@ export function LoopControls({
             maximum={durationSec}
             onChange={(endSec) => onChange({ ...loop, endSec })}
           />
-          <PillButton label={t("stems.player.clearLoop")} onPress={() => onChange(null)} />
+          <CapsuleButton label={t("stems.player.clearLoop")} onPress={() => onChange(null)} />
         </View>
       ) : (
         <AppText variant="description" color="textSecondary">

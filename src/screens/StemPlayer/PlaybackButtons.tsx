@@ -5,8 +5,8 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { IconButton } from "@/components/ui/IconButton";
-import { PillButton } from "@/components/ui/PillButton";
 import type { FilePlayback } from "@/hooks/useFilePlayer";
 import { clampToRange } from "@/lib/common/math";
 import { SPACING } from "@/themes";
@@ -33,7 +33,7 @@ export function PlaybackButtons({ playback, durationSec }: PlaybackButtonsProps)
         label={t("stems.player.skipBack", { seconds: SKIP_SEC })}
         onPress={() => skipBy(-SKIP_SEC)}
       />
-      <PillButton
+      <CapsuleButton
         label={t(isPlaying ? "stems.player.pause" : "common.play")}
         icon={isPlaying ? Pause : Play}
         variant="primary"

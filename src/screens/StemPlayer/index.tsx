@@ -1,8 +1,8 @@
 import AudioLines from "lucide-react-native/icons/audio-lines";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
 import { useAppSelector } from "@/store/hooks";
@@ -22,7 +22,7 @@ export default function StemPlayerScreen(): ReactElement {
         title={t("stems.player.missingTitle")}
         message={t("stems.player.missingMessage")}
       >
-        <PillButton
+        <CapsuleButton
           label={t("stems.player.showAll")}
           onPress={() => navigation.popTo("StemResults")}
         />

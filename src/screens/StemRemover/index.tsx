@@ -2,10 +2,10 @@ import FileMusic from "lucide-react-native/icons/file-music";
 import Headphones from "lucide-react-native/icons/headphones";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListRow } from "@/components/ui/ListRow";
 import { Notice } from "@/components/ui/Notice";
-import { PillButton } from "@/components/ui/PillButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
@@ -35,7 +35,7 @@ export default function StemRemoverScreen(): ReactElement {
 
   if (!song) {
     const chooseButton = (
-      <PillButton
+      <CapsuleButton
         label={t("stems.tool.choose")}
         variant="primary"
         large
@@ -55,7 +55,7 @@ export default function StemRemoverScreen(): ReactElement {
   }
 
   const processButton = (
-    <PillButton
+    <CapsuleButton
       label={t("stems.tool.process")}
       variant="primary"
       large
@@ -72,7 +72,7 @@ export default function StemRemoverScreen(): ReactElement {
             <SectionHeading title={t("stems.tool.songHeading")} />
             <RowGroup>
               <ListRow label={song.name} description={formatClockTime(song.durationSec)}>
-                <PillButton label={t("stems.tool.change")} onPress={actions.chooseSong} />
+                <CapsuleButton label={t("stems.tool.change")} onPress={actions.chooseSong} />
               </ListRow>
             </RowGroup>
             <StemPicker muted={muted} onChange={actions.changeMuted} />
@@ -87,7 +87,7 @@ export default function StemRemoverScreen(): ReactElement {
             {preview ? (
               <PreviewPlayer preview={preview} />
             ) : (
-              <PillButton
+              <CapsuleButton
                 label={t("stems.tool.preview")}
                 icon={Headphones}
                 disabled={muted.length === 0}

@@ -7,11 +7,11 @@ import type { Job } from "@/lib/jobs/job";
 import { getDefaultPreviewStartSec, getPreviewAudio } from "@/lib/stems/preview";
 import type { Stem } from "@/lib/stems/types";
 import { decodeSong } from "@/services/stems/decodeSong";
+import { separateAudio } from "@/services/stems/separateAudio";
 import { deleteStemFiles, type StemFiles } from "@/services/stems/stemFiles";
 import type { Services } from "@/services/types";
 import { useAppDispatch } from "@/store/hooks";
 import { saveStemJob } from "@/store/stems/thunks";
-import { separateAudio } from "@/services/stems/separateAudio";
 import type { StemTask } from "./useStemTask";
 
 interface Song {

@@ -5,9 +5,9 @@ import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { ActionMenu } from "@/components/ui/ActionMenu";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { ContextMenu } from "@/components/ui/ContextMenu";
 import { IconButton } from "@/components/ui/IconButton";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -44,7 +44,7 @@ export function StemJobRow({ job }: { job: StemJob }): ReactElement {
         label={t("stems.results.actions", { name: title })}
         onPress={() => setIsMenuOpen(true)}
       />
-      <ContextMenu
+      <ActionMenu
         visible={isMenuOpen}
         title={title}
         items={[

@@ -4,10 +4,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ProBadge } from "@/components/ProBadge";
 import { AppText } from "@/components/ui/AppText";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Grid } from "@/components/ui/Grid";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useLayout } from "@/hooks/useLayout";
@@ -29,7 +29,7 @@ export default function StemResultsScreen(): ReactElement {
       <ControlRow>
         <ProBadge toolId="stemRemover" />
       </ControlRow>
-      <PillButton
+      <CapsuleButton
         label={t("stems.results.new")}
         icon={Plus}
         variant="primary"

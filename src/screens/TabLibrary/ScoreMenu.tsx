@@ -5,7 +5,7 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ExportSheet } from "@/components/ExportSheet";
-import { ContextMenu, type MenuItem } from "@/components/ui/ContextMenu";
+import { ActionMenu, type MenuItem } from "@/components/ui/ActionMenu";
 import { useFeedback } from "@/hooks/useFeedback";
 import type { LibraryEntry } from "@/services/storage/scoreRepository";
 import { useAppDispatch } from "@/store/hooks";
@@ -51,7 +51,7 @@ export function ScoreMenu({ entry, page, onChangePage }: ScoreMenuProps): ReactE
 
   return (
     <>
-      <ContextMenu
+      <ActionMenu
         visible={page === "actions"}
         title={entry.title}
         items={items}

@@ -3,7 +3,7 @@ import Mic from "lucide-react-native/icons/mic";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ProBadge } from "@/components/ProBadge";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 
 /** The ways to add a tab other than writing it. */
@@ -12,8 +12,8 @@ export function SourceButtons({ onImport }: { onImport: () => void }): ReactElem
   const navigation = useAppNavigation();
   return (
     <>
-      <PillButton label={t("library.import")} icon={Download} onPress={onImport} />
-      <PillButton
+      <CapsuleButton label={t("library.import")} icon={Download} onPress={onImport} />
+      <CapsuleButton
         label={t("library.transcribe")}
         icon={Mic}
         badge={<ProBadge toolId="transcription" />}

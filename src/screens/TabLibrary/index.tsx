@@ -5,12 +5,12 @@ import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { JobProgressPopup } from "@/components/JobProgressPopup";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { LoadingView } from "@/components/ui/LoadingView";
 import { Notice } from "@/components/ui/Notice";
 import { OptionSheet } from "@/components/ui/OptionSheet";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useLayout } from "@/hooks/useLayout";
@@ -69,7 +69,7 @@ export default function TabLibraryScreen(): ReactElement {
   }
 
   const newButton = (
-    <PillButton label={t("library.new")} icon={Plus} variant="primary" onPress={openNewScore} />
+    <CapsuleButton label={t("library.new")} icon={Plus} variant="primary" onPress={openNewScore} />
   );
   const sourceButtons = <SourceButtons onImport={() => void pickAndImportScore()} />;
   const unreadableNotice = unreadableCount > 0 && (
@@ -96,7 +96,10 @@ export default function TabLibraryScreen(): ReactElement {
           title={t("library.failedTitle")}
           message={t("library.failedMessage")}
         >
-          <PillButton label={t("common.tryAgain")} onPress={() => void dispatch(loadLibrary())} />
+          <CapsuleButton
+            label={t("common.tryAgain")}
+            onPress={() => void dispatch(loadLibrary())}
+          />
         </EmptyState>
       )}
       {status === "loaded" && !hasList && (

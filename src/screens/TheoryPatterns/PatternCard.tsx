@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BrowserCard } from "@/components/NeckBrowser/BrowserCard";
 import { PatternSummary } from "@/components/NeckControls/PatternSummary";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useTheoryLinks } from "@/hooks/useTheoryLinks";
 import { ARPEGGIOS, type Pattern } from "@/lib/theory/patterns";
 import { createNoteSet } from "@/lib/theory/spelling";
@@ -24,13 +24,13 @@ export const PatternCard = memo(function PatternCard(props: PatternCardProps): R
 
   const actions = (
     <>
-      <PillButton
+      <CapsuleButton
         icon={Grid3x3}
         label={t("theory.openOnNeck")}
         onPress={() => openOnNeck(noteSet.root, pattern.id)}
       />
       {arpeggio && (
-        <PillButton
+        <CapsuleButton
           label={t("theory.openInChordFinder")}
           onPress={() => openInChordFinder(noteSet.root + arpeggio.chordSuffix)}
         />

@@ -3,8 +3,8 @@ import Trash from "lucide-react-native/icons/trash";
 import VolumeOff from "lucide-react-native/icons/volume-off";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { formatClockTime } from "@/lib/common/formatClockTime";
@@ -45,11 +45,11 @@ export function KeptTakeView(props: KeptTakeViewProps): ReactElement {
   ) : (
     <EmptyState icon={AudioLines} title={t("transcribe.take.title")} message={summary}>
       {playButton}
-      <PillButton label={t("transcribe.take.discard")} icon={Trash} onPress={onDiscard} />
+      <CapsuleButton label={t("transcribe.take.discard")} icon={Trash} onPress={onDiscard} />
     </EmptyState>
   );
   const mainButton = (
-    <PillButton
+    <CapsuleButton
       label={t(hasNoNotes ? "transcribe.noNotes.restart" : "transcribe.take.transcribe")}
       variant="primary"
       large

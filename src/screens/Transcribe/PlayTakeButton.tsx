@@ -2,7 +2,7 @@ import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useFilePlayer } from "@/hooks/useFilePlayer";
 import { getTakePath } from "@/services/transcription/takeFiles";
 
@@ -17,8 +17,8 @@ export function PlayTakeButton({ takeId }: { takeId: string }): ReactElement {
   }
 
   return isPlaying ? (
-    <PillButton label={t("transcribe.take.stop")} icon={Square} onPress={pausePlayback} />
+    <CapsuleButton label={t("transcribe.take.stop")} icon={Square} onPress={pausePlayback} />
   ) : (
-    <PillButton label={t("transcribe.take.play")} icon={Play} onPress={playFromStart} />
+    <CapsuleButton label={t("transcribe.take.play")} icon={Play} onPress={playFromStart} />
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Animated, View } from "react-native";
 import { MicrophoneNotice } from "@/components/MicrophoneNotice";
 import { AppText } from "@/components/ui/AppText";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Screen } from "@/components/ui/Screen";
 import { formatClockTime } from "@/lib/common/formatClockTime";
 import { MAX_TAKE_DURATION_SEC } from "@/lib/transcription/types";
@@ -30,7 +30,7 @@ export function RecordingView({ recording, onChooseFile }: RecordingViewProps): 
     return (
       <Screen title={t("transcribe.title")}>
         <MicrophoneNotice {...microphone}>
-          <PillButton label={t("transcribe.setup.chooseFile")} onPress={chooseFileInstead} />
+          <CapsuleButton label={t("transcribe.setup.chooseFile")} onPress={chooseFileInstead} />
         </MicrophoneNotice>
       </Screen>
     );
@@ -38,7 +38,7 @@ export function RecordingView({ recording, onChooseFile }: RecordingViewProps): 
 
   const isListening = microphone.status === "listening";
   const stopButton = (
-    <PillButton
+    <CapsuleButton
       label={t("common.stop")}
       icon={Square}
       variant="primary"

@@ -5,9 +5,9 @@ import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Staff } from "@/components/Staff";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { IconButton } from "@/components/ui/IconButton";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useLayout } from "@/hooks/useLayout";
@@ -61,7 +61,7 @@ export function ReviewView({ take, chords, notice, onDiscard }: ReviewViewProps)
         <IconButton icon={Trash} label={t("transcribe.take.discard")} onPress={onDiscard} />
       }
       footer={
-        <PillButton
+        <CapsuleButton
           label={t("transcribe.review.save")}
           variant="primary"
           large
@@ -81,7 +81,7 @@ export function ReviewView({ take, chords, notice, onDiscard }: ReviewViewProps)
             {notice}
             <ControlRow>
               <PlayTakeButton takeId={take.id} />
-              <PillButton
+              <CapsuleButton
                 label={t(isPlaying ? "transcribe.review.stopTab" : "transcribe.review.playTab")}
                 icon={isPlaying ? Square : Play}
                 onPress={

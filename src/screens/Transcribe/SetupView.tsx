@@ -3,8 +3,8 @@ import FileMusic from "lucide-react-native/icons/file-music";
 import Mic from "lucide-react-native/icons/mic";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { ClickRows } from "./ClickRows";
@@ -19,7 +19,7 @@ interface SetupViewProps {
 export function SetupView({ notice, onRecord, onChooseFile }: SetupViewProps): ReactElement {
   const { t } = useTranslation();
   const recordButton = (
-    <PillButton
+    <CapsuleButton
       label={t("transcribe.setup.record")}
       icon={Mic}
       variant="primary"
@@ -37,7 +37,7 @@ export function SetupView({ notice, onRecord, onChooseFile }: SetupViewProps): R
             title={t("transcribe.setup.title")}
             message={t("transcribe.setup.message")}
           >
-            <PillButton
+            <CapsuleButton
               label={t("transcribe.setup.chooseFile")}
               icon={FileMusic}
               onPress={onChooseFile}

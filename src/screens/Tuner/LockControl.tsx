@@ -3,8 +3,8 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
-import { PillButton } from "@/components/ui/PillButton";
 import { MIN_TARGET_SIZE } from "@/themes";
 
 interface LockControlProps {
@@ -24,7 +24,7 @@ export const LockControl = memo(function LockControl(props: LockControlProps): R
           : t("tuner.lockedHint", { string: lockedString })}
       </AppText>
       {lockedString !== null && (
-        <PillButton icon={LockOpen} label={t("tuner.unlock")} onPress={() => onChange(null)} />
+        <CapsuleButton icon={LockOpen} label={t("tuner.unlock")} onPress={() => onChange(null)} />
       )}
     </ControlRow>
   );

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { TuningList } from "@/components/TuningList";
 import { TuningSheet } from "@/components/TuningSheet";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { PickerPill } from "@/components/ui/PickerPill";
-import { PillButton } from "@/components/ui/PillButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useBottomInset } from "@/hooks/useBottomInset";
@@ -31,7 +31,7 @@ export default function TunerScreen(): ReactElement {
   const tuning = useAppSelector(selectTunerTuning);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const contentStyle = [styles.content, { paddingBottom: useBottomInset() }];
-  const MetronomeButton = width < TWO_PILLS_MIN_WIDTH ? IconButton : PillButton;
+  const MetronomeButton = width < TWO_PILLS_MIN_WIDTH ? IconButton : CapsuleButton;
 
   function chooseTuning({ id }: Tuning): void {
     dispatch(setTunerTuning(id));

@@ -1,9 +1,9 @@
 import type { PcmAudio } from "@/lib/audio/types";
 import type { Job } from "@/lib/jobs/job";
 import { type Stem, wrapFailure } from "@/lib/stems/types";
-import { createStemFiles, type StemFiles } from "./stemFiles";
 import type { Services } from "@/services/types";
 import modelAsset from "../../../assets/models/stems.onnx";
+import { createStemFiles, type StemFiles } from "./stemFiles";
 
 /** Runs the bundled model over `audio`, holding its memory only for the length of the job. */
 export async function separateAudio(

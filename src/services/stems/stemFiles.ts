@@ -1,5 +1,5 @@
-import { getAudioDurationSec } from "@/lib/audio/time";
 import type { Model } from "@/lib/audio/model";
+import { getAudioDurationSec } from "@/lib/audio/time";
 import type { PcmAudio } from "@/lib/audio/types";
 import { createId } from "@/lib/common/createId";
 import type { Job } from "@/lib/jobs/job";

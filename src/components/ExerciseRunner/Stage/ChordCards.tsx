@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { ControlRow } from "@/components/ui/ControlRow";
+import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { useLayout } from "@/hooks/useLayout";
 import type { ExerciseChord } from "@/lib/drills/exercise";
 import { useTheme } from "@/themes";

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { FlatNeck } from "@/components/FlatNeck";
 import { MARK_APPEARANCES } from "@/components/Staff/markAppearances";
 import { AppText } from "@/components/ui/AppText";
@@ -9,6 +8,7 @@ import { ControlRow } from "@/components/ui/ControlRow";
 import { Icon } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { useLayout } from "@/hooks/useLayout";
 import { useSetting } from "@/hooks/useSetting";
 import { type ExerciseStep, isChordStep, type StepsExercise } from "@/lib/drills/exercise";

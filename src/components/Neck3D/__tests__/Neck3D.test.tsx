@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "@test/renderApp";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 test("a screen reader turns the neck", async () => {
   await renderApp("chords");

@@ -1,11 +1,11 @@
 import "@/locales/i18n";
-import { fireEvent, render, screen } from "@testing-library/react-native";
 import { createTestServices } from "@test/createTestServices";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 import { Provider } from "react-redux";
 import { createAppStore } from "@/store/createAppStore";
-import { createLargeScore } from "../../../../bench/support/largeScore";
 import { Staff } from "..";
+import { createLargeScore } from "../../../../bench/support/largeScore";
 
 const MAX_MOUNTED_SYSTEM_COUNT = 7;
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Popup } from "@/components/ui/Popup";
 import type { DialogOptions } from "@/hooks/useFeedback";
 
@@ -33,9 +33,14 @@ export function Dialog({
       </View>
       <View style={styles.actions}>
         {actions.map(({ value, label, variant = "primary" }) => (
-          <PillButton key={value} label={label} variant={variant} onPress={() => onAnswer(value)} />
+          <CapsuleButton
+            key={value}
+            label={label}
+            variant={variant}
+            onPress={() => onAnswer(value)}
+          />
         ))}
-        <PillButton
+        <CapsuleButton
           label={t(actions.length > 0 ? "common.cancel" : "common.close")}
           onPress={() => onAnswer(null)}
         />

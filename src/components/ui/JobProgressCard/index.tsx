@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Card } from "@/components/ui/Card";
-import { PillButton } from "@/components/ui/PillButton";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 
 interface JobProgressCardProps {
@@ -32,7 +32,7 @@ export function JobProgressCard({
       <AppText variant="description" color="textSecondary" centered>
         {detail ? `${percentText} · ${detail}` : percentText}
       </AppText>
-      <PillButton label={t("common.cancel")} onPress={onCancel} />
+      <CapsuleButton label={t("common.cancel")} onPress={onCancel} />
     </Card>
   );
 }

@@ -5,7 +5,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { ContextMenu } from "@/components/ui/ContextMenu";
+import { ActionMenu } from "@/components/ui/ActionMenu";
 import { IconButton } from "@/components/ui/IconButton";
 import { cancelDragClick } from "@/components/ui/Touchable/cancelDragClick";
 import { useAnimatedNumber } from "@/hooks/useAnimatedNumber";
@@ -111,7 +111,7 @@ export function ReorderList<Item extends { id: string }>({
           </Animated.View>
         );
       })}
-      <ContextMenu
+      <ActionMenu
         visible={menu.isOpen}
         title={menu.name}
         items={menuItems}

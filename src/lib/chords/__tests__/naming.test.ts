@@ -1,7 +1,7 @@
 import { createInstrument, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { getChordName, parseChordName } from "../chordName";
-import { findVoicings } from "../findVoicings";
 import { findChordsByPitches } from "../findChordsByPitches";
+import { findVoicings } from "../findVoicings";
 import { CHORD_QUALITIES } from "../qualities";
 import { getChordTones } from "../tones";
 import { getVoicingPitches, parseFrets } from "../voicing";

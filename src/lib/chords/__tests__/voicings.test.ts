@@ -1,5 +1,5 @@
-import fc from "fast-check";
 import { findHandFaults, findVoicingFaults } from "@test/voicingChecker";
+import fc from "fast-check";
 import bundledFingerings from "@/data/generated/voicings.json";
 import taughtShapes from "@/data/taughtShapes.json";
 import { BUILT_IN_TUNINGS, createInstrument, findTuning } from "@/lib/instrument/tuning";

@@ -1,6 +1,6 @@
 import { distortLikeSpeaker } from "@test/phoneSpeaker";
-import { scoreExercise } from "@test/scoreExercise";
 import { buildBeat, buildScore } from "@test/scoreBuilders";
+import { scoreExercise } from "@test/scoreExercise";
 import {
   createNoise,
   createSilence,

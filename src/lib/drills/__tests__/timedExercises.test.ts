@@ -1,6 +1,6 @@
 import { PERFORMANCE_RATE, renderPerformance } from "@test/renderPerformance";
-import { scoreExercise } from "@test/scoreExercise";
 import { buildBeat, buildScore } from "@test/scoreBuilders";
+import { scoreExercise } from "@test/scoreExercise";
 import { renderPlucks, splitIntoFrames } from "@test/syntheticAudio";
 import { BASS_TUNING, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { createDrillExercise, createScoreExercise } from "../createDrillExercise";

@@ -1,4 +1,3 @@
-import fc from "fast-check";
 import { renderPerformance, PERFORMANCE_RATE } from "@test/renderPerformance";
 import { scoreExercise } from "@test/scoreExercise";
 import {
@@ -10,6 +9,7 @@ import {
   renderPlucks,
   splitIntoFrames,
 } from "@test/syntheticAudio";
+import fc from "fast-check";
 import { createRange } from "@/lib/common/math";
 import { createInstrument, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { findExerciseChord, getStepPitches } from "../builders";

@@ -1,5 +1,5 @@
-import fc from "fast-check";
 import * as Note from "@tonaljs/note";
+import fc from "fast-check";
 import { spellPitches } from "../spelling";
 
 function getNames(pitches, fifths = 0, mode = "major") {

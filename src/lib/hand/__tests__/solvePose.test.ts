@@ -1,5 +1,5 @@
-import fc from "fast-check";
 import { checkPose } from "@test/poseChecker";
+import fc from "fast-check";
 import { listBundledVoicings } from "@/lib/chords/bundledVoicings";
 import { findVoicings } from "@/lib/chords/findVoicings";
 import { parseFrets } from "@/lib/chords/voicing";

@@ -1,5 +1,3 @@
-import fc from "fast-check";
-import { convertHzToPitch } from "@/lib/instrument/pitch";
 import {
   concatenateSignals,
   createNoise,
@@ -11,6 +9,8 @@ import {
   SAMPLE_RATE,
   splitIntoFrames,
 } from "@test/syntheticAudio";
+import fc from "fast-check";
+import { convertHzToPitch } from "@/lib/instrument/pitch";
 import { createHighPassFilter } from "../filters";
 import { createPitchTracker } from "../pitchTracker";
 

@@ -1,5 +1,5 @@
-import fc from "fast-check";
 import * as Note from "@tonaljs/note";
+import fc from "fast-check";
 import { getPitchAt } from "@/lib/instrument/geometry";
 import { BUILT_IN_TUNINGS, createInstrument, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { ARPEGGIOS, findPattern, INTERVALS, SCALES_AND_MODES } from "@/lib/theory/patterns";

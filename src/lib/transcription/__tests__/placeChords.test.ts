@@ -1,5 +1,5 @@
-import fc from "fast-check";
 import { createDetectedChord } from "@test/transcriptionBuilders";
+import fc from "fast-check";
 import { getPitchAt } from "@/lib/instrument/geometry";
 import { BUILT_IN_TUNINGS, createInstrument, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { placeChords } from "../placeChords";

@@ -1,6 +1,6 @@
-import fc from "fast-check";
 import { createRandom } from "@test/createRandom";
 import { createDetectedChord } from "@test/transcriptionBuilders";
+import fc from "fast-check";
 import { createRange } from "@/lib/common/math";
 import { STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { parseScore } from "@/lib/score/schema";

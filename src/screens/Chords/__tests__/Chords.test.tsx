@@ -1,5 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@test/renderApp";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 test("the Chords tab shows a linked chord without offering to insert it", async () => {
   await renderApp("chords?query=D7%2FF%23");

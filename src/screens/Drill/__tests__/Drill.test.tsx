@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createTestServices } from "@test/createTestServices";
 import { renderApp } from "@test/renderApp";
 import { renderPerformance } from "@test/renderPerformance";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createDrillExercise } from "@/lib/drills/createDrillExercise";
 import { STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { createSequence } from "@/lib/playback/sequence";

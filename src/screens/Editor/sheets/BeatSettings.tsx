@@ -4,6 +4,7 @@ import { Chip } from "@/components/ui/Chip";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TextField } from "@/components/ui/TextField";
 import { createRange } from "@/lib/common/math";
@@ -26,7 +27,6 @@ import {
 } from "@/store/editor/selectors";
 import { useAppSelector } from "@/store/hooks";
 import { getDrumName } from "../getDrumName";
-import { StepperRow } from "@/components/ui/StepperRow";
 import { useRunCommand } from "../useRunCommand";
 
 const MAX_TUPLET_SIZE = 15;

@@ -1,11 +1,12 @@
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Chip } from "@/components/ui/Chip";
 import { ControlRow } from "@/components/ui/ControlRow";
-import { PillButton } from "@/components/ui/PillButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { createRange } from "@/lib/common/math";
 import { moveByMeasures } from "@/lib/editor/cursor";
@@ -14,7 +15,6 @@ import { updateBar } from "@/lib/score/edits/measures";
 import { type Bar, MAX_REPEAT_COUNT, MIN_REPEAT_COUNT } from "@/lib/score/types";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppSelector } from "@/store/hooks";
-import { StepperRow } from "@/components/ui/StepperRow";
 import { useRunCommand } from "../useRunCommand";
 import { SignatureSettings } from "./SignatureSettings";
 
@@ -114,7 +114,7 @@ export function MeasureSettings(): ReactElement {
       <EndingChips bar={bars[measureIndex]} onChange={changeBar} />
       <SectionHeading title={t("editor.measure.fromHere")} />
       <SignatureSettings key={`${measureIndex}/${bars.length}`} measureIndex={measureIndex} />
-      <PillButton
+      <CapsuleButton
         label={t("editor.actions.insertMeasureBefore")}
         icon={Plus}
         onPress={() => void runCommand((session) => insertMeasure(session, "before"))}

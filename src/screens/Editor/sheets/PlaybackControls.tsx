@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Slider } from "@/components/ui/Slider";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { enableTrainer, MAX_SPEED_PERCENT, MIN_SPEED_PERCENT } from "@/lib/editor/playbackSettings";
 import { updateEditorPreferences } from "@/store/editor/preferencesSlice";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { StepperRow } from "@/components/ui/StepperRow";
 import type { EditorPlayback } from "../useEditorPlayback";
 
 const SPEED_RANGE = { minimum: MIN_SPEED_PERCENT, maximum: MAX_SPEED_PERCENT, step: 5 };

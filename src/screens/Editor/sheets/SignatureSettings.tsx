@@ -1,9 +1,10 @@
+import * as Note from "@tonaljs/note";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import * as Note from "@tonaljs/note";
 import { Chip } from "@/components/ui/Chip";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TextField } from "@/components/ui/TextField";
 import { formatNoteName } from "@/lib/instrument/pitch";
@@ -19,7 +20,6 @@ import { parseTimeSignature } from "@/lib/score/time";
 import { DURATIONS, type KeySignature, MAX_TEMPO, MIN_TEMPO, type Score } from "@/lib/score/types";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppSelector } from "@/store/hooks";
-import { StepperRow } from "@/components/ui/StepperRow";
 import { useRunCommand } from "../useRunCommand";
 
 const COMMON_TIME_SIGNATURES = ["3/4", "4/4", "6/8", "12/8"];

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { transposeScore } from "@/lib/score/edits/transpose";
 import { mergeFields } from "@/lib/score/edits/voices";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppSelector } from "@/store/hooks";
 import { NameField } from "../NameField";
-import { StepperRow } from "@/components/ui/StepperRow";
 import { useRunCommand } from "../useRunCommand";
 import { SignatureSettings } from "./SignatureSettings";
 
@@ -45,7 +45,7 @@ export function SongSettings(): ReactElement {
           onChange={setSemitones}
         />
       </RowGroup>
-      <PillButton
+      <CapsuleButton
         label={t("editor.song.transpose")}
         disabled={semitones === 0}
         onPress={() => void transposeSong()}

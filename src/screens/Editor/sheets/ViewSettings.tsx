@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { VIEW_MODES } from "@/lib/engraving/viewMode";
 import {
@@ -11,7 +12,6 @@ import {
   updateEditorPreferences,
 } from "@/store/editor/preferencesSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { StepperRow } from "@/components/ui/StepperRow";
 
 export function ViewSettings(): ReactElement {
   const { t } = useTranslation();

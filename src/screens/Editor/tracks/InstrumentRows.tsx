@@ -4,6 +4,7 @@ import { TuningSheet } from "@/components/TuningSheet";
 import { ListRow } from "@/components/ui/ListRow";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { StepperRow } from "@/components/ui/StepperRow";
 import { useFeedback } from "@/hooks/useFeedback";
 import { MAX_CAPO_FRET } from "@/lib/instrument/geometry";
 import { GUITAR_SOUNDS } from "@/lib/instrument/sounds";
@@ -12,7 +13,6 @@ import { hasNotes } from "@/lib/score/edits/measures";
 import { type RetuneMode, retuneTrack } from "@/lib/score/edits/retune";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppSelector } from "@/store/hooks";
-import { StepperRow } from "@/components/ui/StepperRow";
 import { useRunCommand } from "../useRunCommand";
 import { type TrackHeader, useTrackTuning, useUpdateTrack } from "./useTrackHeader";
 

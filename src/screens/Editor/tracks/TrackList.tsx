@@ -2,8 +2,8 @@ import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
-import { PillButton } from "@/components/ui/PillButton";
 import { ReorderList } from "@/components/ui/ReorderList";
 import { createUniqueName } from "@/lib/common/createUniqueName";
 import { appendTrack, reorderTrack, selectTrack } from "@/lib/editor/structure";
@@ -51,7 +51,7 @@ export function TrackList({ onShowTrack }: { onShowTrack?: () => void }): ReactE
       />
       <ControlRow>
         {TRACK_INSTRUMENTS.map((instrument) => (
-          <PillButton
+          <CapsuleButton
             key={instrument}
             icon={Plus}
             label={t(`editor.tracks.instruments.${instrument}`)}

@@ -2,7 +2,7 @@ import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/BottomSheet";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useFeedback } from "@/hooks/useFeedback";
 import { removeTrack } from "@/lib/editor/structure";
 import { NameField } from "../NameField";
@@ -46,7 +46,7 @@ function TrackSettings(props: TrackSettingsSheetProps & { track: TrackHeader }):
       />
       {track.instrument !== "drums" && <InstrumentRows track={track} />}
       {!isOnlyTrack && (
-        <PillButton
+        <CapsuleButton
           label={t("editor.tracks.delete")}
           icon={Trash}
           variant="danger"

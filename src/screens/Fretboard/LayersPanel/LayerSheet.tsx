@@ -3,10 +3,10 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyModeControl } from "@/components/KeyPicker/KeyModeControl";
 import { BottomSheet } from "@/components/ui/BottomSheet";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Chip } from "@/components/ui/Chip";
 import { Grid } from "@/components/ui/Grid";
 import { ListRow } from "@/components/ui/ListRow";
-import { PillButton } from "@/components/ui/PillButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Stepper } from "@/components/ui/Stepper";
 import { toggleItem } from "@/lib/common/toggleItem";
@@ -117,7 +117,7 @@ export function LayerSheet(props: LayerSheetProps): ReactElement {
           ))}
         </Grid>
       )}
-      <PillButton
+      <CapsuleButton
         variant="danger"
         icon={Trash2}
         label={t("fretboard.layers.delete")}

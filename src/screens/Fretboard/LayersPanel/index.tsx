@@ -1,7 +1,7 @@
 import Plus from "lucide-react-native/icons/plus";
 import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { PillButton } from "@/components/ui/PillButton";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ReorderList } from "@/components/ui/ReorderList";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useNeckView } from "@/hooks/useNeckView";
@@ -67,7 +67,7 @@ export const LayersPanel = memo(function LayersPanel({ sceneKey }: LayersPanelPr
         />
       )}
       {layers.length < MAX_LAYER_COUNT && (
-        <PillButton icon={Plus} label={t("fretboard.layers.add")} onPress={appendLayer} />
+        <CapsuleButton icon={Plus} label={t("fretboard.layers.add")} onPress={appendLayer} />
       )}
       {editedLayer && (
         <LayerSheet

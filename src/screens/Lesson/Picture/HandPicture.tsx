@@ -2,13 +2,13 @@ import Play from "lucide-react-native/icons/play";
 import { type ReactElement, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { VoicingDiagram } from "@/components/VoicingDiagram";
-import { describeFingering } from "@/components/VoicingDiagram/describeFingering";
 import { Neck3D } from "@/components/Neck3D";
 import type { Neck3DHandle } from "@/components/Neck3D/types";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Chip } from "@/components/ui/Chip";
 import { ControlRow } from "@/components/ui/ControlRow";
-import { PillButton } from "@/components/ui/PillButton";
+import { VoicingDiagram } from "@/components/VoicingDiagram";
+import { describeFingering } from "@/components/VoicingDiagram/describeFingering";
 import { useLayout } from "@/hooks/useLayout";
 import { usePluck } from "@/hooks/usePluck";
 import { useServices } from "@/hooks/useServices";
@@ -71,14 +71,14 @@ export function HandPicture({ shapeIds }: PictureOfKind<"hand">): ReactElement {
       <ControlRow style={styles.example}>
         <VoicingDiagram voicing={shape} width={DIAGRAM_WIDTH} />
         <View style={styles.buttons}>
-          <PillButton
+          <CapsuleButton
             variant="primary"
             icon={Play}
             label={t("common.play")}
             onPress={() => void playShape()}
           />
           {positions.length > 1 && (
-            <PillButton
+            <CapsuleButton
               label={t("course.lesson.stringByString")}
               onPress={() => void playShape(SLOW_NOTE_SEC)}
             />

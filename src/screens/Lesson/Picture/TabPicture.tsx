@@ -3,8 +3,8 @@ import Square from "lucide-react-native/icons/square";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Staff } from "@/components/Staff";
+import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
-import { PillButton } from "@/components/ui/PillButton";
 import { usePreloadSounds } from "@/hooks/usePreloadSounds";
 import { useScorePlayer } from "@/hooks/useScorePlayer";
 import { useSetting } from "@/hooks/useSetting";
@@ -43,8 +43,8 @@ export function TabPicture({ tab, title }: TabPictureProps): ReactElement {
         getPlayheadPosition={player.getPlayheadPosition}
       />
       <ControlRow>
-        <PillButton variant="primary" {...mainAction} />
-        <PillButton
+        <CapsuleButton variant="primary" {...mainAction} />
+        <CapsuleButton
           label={t("course.lesson.loopSlowly")}
           onPress={() => playScore(SLOW_LOOP_OPTIONS)}
         />

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@test/renderApp";
 import { renderPlucks, splitIntoFrames } from "@test/syntheticAudio";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AppState, Linking } from "react-native";
 
 const OPEN_PITCHES = [64, 59, 55, 50, 45, 40];

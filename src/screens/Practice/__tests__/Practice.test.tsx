@@ -1,5 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@test/renderApp";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 const LOAD_TIMEOUT = { timeout: 30_000 };
 

@@ -1,5 +1,5 @@
-import { screen } from "@testing-library/react-native";
 import { renderApp } from "@test/renderApp";
+import { screen } from "@testing-library/react-native";
 
 test("a link that repeats the chord parameter shows the empty state", async () => {
   await renderApp("theory/scale-finder?chord=Am&chord=G7");

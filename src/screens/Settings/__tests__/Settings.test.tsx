@@ -1,10 +1,10 @@
+import { renderApp } from "@test/renderApp";
 import {
   fireEvent,
   screen,
   waitForElementToBeRemoved,
   within,
 } from "@testing-library/react-native";
-import { renderApp } from "@test/renderApp";
 
 test("choosing a tuning in the sheet makes it the default", async () => {
   await renderApp("settings");

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
 import { createTestServices } from "@test/createTestServices";
 import { createPassThroughStemModel } from "@test/passThroughStemModel";
 import { renderApp } from "@test/renderApp";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 const audioFiles = {
   getDurationSec: async () => 1,

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "@test/renderApp";
 import { createSilence, splitIntoFrames } from "@test/syntheticAudio";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 /** Low, so that five minutes take few frames. */
 const SAMPLE_RATE = 1000;

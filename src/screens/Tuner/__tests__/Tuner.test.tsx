@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "@test/renderApp";
 import { renderPlucks, splitIntoFrames } from "@test/syntheticAudio";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 async function openTuner() {
   const services = await renderApp("tuner");

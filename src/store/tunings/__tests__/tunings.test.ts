@@ -1,11 +1,11 @@
+import { createTestServices } from "@test/createTestServices";
+import { buildBeat, buildScore } from "@test/scoreBuilders";
 import { getNotePitch, getTrackInstrument } from "@/lib/score/pitches";
 import { createAppStore } from "@/store/createAppStore";
 import { applyCommand } from "@/store/editor/commands";
 import { setOpenScore } from "@/store/editor/editorSlice";
 import { readScore, saveScore } from "@/store/library/thunks";
 import { updateSettings } from "@/store/settings/settingsSlice";
-import { createTestServices } from "@test/createTestServices";
-import { buildBeat, buildScore } from "@test/scoreBuilders";
 import { selectTunerTuning, selectTunings } from "../selectors";
 import { deleteCustomTuning, listScoresInTuning } from "../thunks";
 import { addCustomTuning, setTunerTuning, tuningsKind, updateCustomTuning } from "../tuningsSlice";

@@ -13,7 +13,7 @@ export interface MenuItem {
   isDestructive?: boolean;
 }
 
-interface ContextMenuProps {
+interface ActionMenuProps {
   visible: boolean;
   /** Names what the menu acts on. */
   title: string;
@@ -21,7 +21,7 @@ interface ContextMenuProps {
   onClose: () => void;
 }
 
-export function ContextMenu({ visible, title, items, onClose }: ContextMenuProps): ReactElement {
+export function ActionMenu({ visible, title, items, onClose }: ActionMenuProps): ReactElement {
   const styles = useStyles();
 
   useEffect(() => {

@@ -7,7 +7,7 @@ import { createStyles, MIN_TARGET_SIZE, RADII } from "@/themes";
 const LABEL_COLORS = { outline: "text", primary: "onPrimary", danger: "dangerText" } as const;
 const HAPTICS = { outline: "choose", primary: "submit", danger: "warning" } as const;
 
-interface PillButtonProps extends Omit<TouchableProps, "children"> {
+interface CapsuleButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
   icon?: IconComponent;
   variant?: keyof typeof LABEL_COLORS;
@@ -16,7 +16,7 @@ interface PillButtonProps extends Omit<TouchableProps, "children"> {
   badge?: ReactElement;
 }
 
-export function PillButton({
+export function CapsuleButton({
   label,
   icon,
   variant = "outline",
@@ -24,7 +24,7 @@ export function PillButton({
   badge,
   style,
   ...touchableProps
-}: PillButtonProps): ReactElement {
+}: CapsuleButtonProps): ReactElement {
   const styles = useStyles();
   const color = LABEL_COLORS[variant];
   return (

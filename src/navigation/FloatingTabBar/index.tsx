@@ -57,11 +57,16 @@ const TabButton = memo(function TabButton({
   );
 });
 
-interface TabBarProps extends BottomTabBarProps {
+interface FloatingTabBarProps extends BottomTabBarProps {
   onHeightChange: (height: number) => void;
 }
 
-export function TabBar({ state, navigation, insets, onHeightChange }: TabBarProps): ReactElement {
+export function FloatingTabBar({
+  state,
+  navigation,
+  insets,
+  onHeightChange,
+}: FloatingTabBarProps): ReactElement {
   const styles = useStyles();
 
   return (
