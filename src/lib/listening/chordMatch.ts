@@ -18,7 +18,7 @@ const MAX_UNMATCHED_FRACTION = 0.2;
 const MIN_TONE_FRACTION = 0.004;
 const MAX_UNMATCHED_TO_TONE_RATIO = 4;
 
-interface ChordCandidate {
+interface ChordMatchResult {
   isMatch: boolean;
   /** The fraction of the sound that is new and belongs to no note of the chord. */
   unmatchedFraction: number;
@@ -95,7 +95,7 @@ function isToneMissing(
 export function matchChord(
   allPartials: readonly SoundPartial[],
   pitches: readonly number[],
-): ChordCandidate {
+): ChordMatchResult {
   const minPitch = Math.min(...pitches) - SEMITONES_BELOW_CHORD;
   const maxPitch = Math.max(...pitches) + SEMITONES_ABOVE_CHORD;
   const partials = allPartials.filter(({ pitch }) => pitch >= minPitch && pitch <= maxPitch);
