@@ -4,6 +4,7 @@ import { encodeWav } from "@/lib/audio/wav";
 import { createJob } from "@/lib/jobs/job";
 import { removeStems } from "@/lib/stems/separate";
 import { MODEL_SAMPLE_RATE, STEMS } from "@/lib/stems/types";
+import { createBandMix } from "../bench/support/bandMix";
 import { loadModelFile } from "../bench/support/loadModel";
 
 const WAV_HEADER_BYTE_COUNT = 44;
@@ -28,13 +29,20 @@ async function runModel(channels, muted) {
   return Buffer.concat(chunks);
 }
 
+function readLeftSample(wavBytes, index) {
+  return wavBytes.readInt16LE(WAV_HEADER_BYTE_COUNT + 4 * index);
+}
+
+function computeEnergy(samples) {
+  return samples.reduce((sum, sample) => sum + sample * sample, 0);
+}
+
 function getLargestSampleStep(wavBytes, startSec, endSec) {
-  const readLeftSample = (index) => wavBytes.readInt16LE(WAV_HEADER_BYTE_COUNT + 4 * index);
   let largestStep = 0;
   for (let index = startSec * MODEL_SAMPLE_RATE; index < endSec * MODEL_SAMPLE_RATE; index++) {
     largestStep = Math.max(
       largestStep,
-      Math.abs(readLeftSample(index + 1) - readLeftSample(index)),
+      Math.abs(readLeftSample(wavBytes, index + 1) - readLeftSample(wavBytes, index)),
     );
   }
   return largestStep;
@@ -57,4 +65,14 @@ test("silence stays silent", async () => {
   const channels = [new Float32Array(1000), new Float32Array(1000)];
   const output = await runModel(channels, STEMS);
   expect(output.equals(encodeWav({ channels, sampleRate: MODEL_SAMPLE_RATE }))).toBe(true);
+});
+
+test("the padding around a short song does not spoil its separation", async () => {
+  const { mixture, stems } = await createBandMix(2);
+  const output = await runModel(mixture.channels, ["bass"]);
+
+  const errors = stems.guitar.map(
+    (guitar, index) => readLeftSample(output, index) / 32768 - guitar - stems.drums[index],
+  );
+  expect(computeEnergy(errors) / computeEnergy(stems.bass)).toBeLessThan(0.4);
 });

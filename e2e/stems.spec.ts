@@ -145,7 +145,7 @@ test("a result can be played and deleted once the free opens are gone", async ({
   await createBackingTrack(page, createSilentWav(4));
 
   await page.goto("/stems");
-  await page.getByRole("button", { name: /Groove Without guitar 0:04 · 1.4 MB/ }).click();
+  await page.getByRole("button", { name: /Groove Less guitar 0:04 · 1.4 MB/ }).click();
   await getButton(page, "Play").click();
   await page.waitForFunction(() => window.activeMedia?.played.length > 0);
 

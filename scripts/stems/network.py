@@ -8,6 +8,8 @@ from torch.nn.functional import silu
 from constants import BAND_COUNT, INPUT_BIN_COUNT, STEMS
 
 FEATURE_COUNT = 6
+# A frame 30 dB below the mean power counts as half silent.
+SILENCE_RATIO = 1e-3
 CHANNEL_COUNTS = (16, 32, 64, 128)
 LSTM_HIDDEN_SIZE = 112
 DUAL_PATH_BLOCK_COUNT = 2
@@ -31,12 +33,16 @@ def compute_features(power: Tensor, cross_power: Tensor) -> Tensor:
     `power` is [batch, channel, frame, band]; `cross_power` is Re(left * conj(right)) per band.
     """
     left, right = power[:, 0], power[:, 1]
-    mean_power = (left + right).mean(dim=(1, 2), keepdim=True) + 1e-9
+    frame_power = (left + right).mean(dim=2, keepdim=True) + 1e-9
+    # Silent frames, such as the padding around a song, must not pull the averages down.
+    activity = frame_power / (frame_power + SILENCE_RATIO * frame_power.mean(dim=1, keepdim=True))
+    frame_weights = activity / activity.sum(dim=1, keepdim=True)
+    mean_power = (frame_weights * frame_power).sum(dim=1, keepdim=True)
     total = left + right + 1e-5 * mean_power
     level = torch.log(total / mean_power)
     features = (
         (level + 3) / 3,
-        (level - level.mean(dim=1, keepdim=True)) / 1.5,
+        (level - (frame_weights * level).sum(dim=1, keepdim=True)) / 1.5,
         torch.exp(level / 4) - 0.5,
         2 * (left - right) / total,
         2 * (left - right).abs() / total,

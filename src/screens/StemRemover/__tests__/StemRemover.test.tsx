@@ -28,7 +28,5 @@ test("processing a song opens its player with the chosen parts muted", async () 
   fireEvent.press(await screen.findByText("Vocals"));
   fireEvent.press(screen.getByText("Process whole song"));
 
-  expect(
-    await screen.findByText("Without guitar, vocals", {}, { timeout: 50_000 }),
-  ).toBeOnTheScreen();
+  expect(await screen.findByText("Less guitar, vocals", {}, { timeout: 50_000 })).toBeOnTheScreen();
 });
