@@ -65,6 +65,8 @@ function createPhoneProject(platform) {
 // `*.test.ts` files run in plain Node; `*.test.tsx` files run under both phone presets.
 module.exports = {
   testTimeout: 60_000,
+  // By default Jest leaves one core free, which on two cores halves its speed.
+  maxWorkers: "100%",
   projects: [
     {
       ...sharedConfig,
