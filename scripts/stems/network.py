@@ -1,5 +1,7 @@
 """The mask network: a convolutional U-Net around LSTMs that run along frequency and time."""
 
+import itertools
+
 import numpy as np
 import torch
 from torch import Tensor, nn
@@ -90,7 +92,7 @@ class MaskNetwork(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         first, last = CHANNEL_COUNTS[0], CHANNEL_COUNTS[-1]
-        levels = list(zip(CHANNEL_COUNTS, CHANNEL_COUNTS[1:]))
+        levels = list(itertools.pairwise(CHANNEL_COUNTS))
         self.input_layer = nn.Conv2d(FEATURE_COUNT, first, 3, padding=1)
         # Convolutions are shift-invariant, so these embeddings supply the absolute frequency.
         band_positions = torch.log(torch.arange(BAND_COUNT) + 2.0)

@@ -5,8 +5,8 @@ Sequenced clips with the same index share a tempo and a chord progression.
 
 import argparse
 import random
+from collections.abc import Callable
 from pathlib import Path
-from typing import Callable
 
 import numpy as np
 

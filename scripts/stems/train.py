@@ -11,7 +11,7 @@ import time
 from pathlib import Path
 
 import torch
-import torch.multiprocessing as multiprocessing
+from torch import multiprocessing
 
 from mixtures import create_batch, load_clips
 from muon import Muon
