@@ -38,14 +38,35 @@ function createStyle({ score, trackIndex, tunings, viewMode, width }: LayoutInpu
   };
 }
 
-function updatePlans({ score, trackIndex }: LayoutInput, previous: TrackLayout): PlanUpdate {
+/** Returns the measures that may differ from `previous`: all of them, unless only notes changed. */
+function findEditedRange(
+  { score, trackIndex }: LayoutInput,
+  previous: TrackLayout,
+): { firstIndex: number; lastIndex: number } {
+  const { measures } = score.tracks[trackIndex];
+  const previousMeasures = previous.measures;
+  let firstIndex = 0;
+  let lastIndex = measures.length - 1;
+  if (score.bars === previous.bars && score.tempo === previous.plans[0].tempo) {
+    while (firstIndex < lastIndex && measures[firstIndex] === previousMeasures[firstIndex])
+      firstIndex++;
+    while (lastIndex > firstIndex && measures[lastIndex] === previousMeasures[lastIndex])
+      lastIndex--;
+  }
+  return { firstIndex, lastIndex };
+}
+
+function updatePlans(input: LayoutInput, previous: TrackLayout): PlanUpdate {
+  const { score, trackIndex } = input;
+  const { firstIndex, lastIndex } = findEditedRange(input, previous);
   const { bars } = score;
   const { measures } = score.tracks[trackIndex];
   const plans = previous.plans.slice(0, measures.length);
   let firstChangedIndex = measures.length;
   let lastChangedIndex = -1;
 
-  for (let measureIndex = 0; measureIndex < measures.length; measureIndex++) {
+  for (let measureIndex = firstIndex; measureIndex < measures.length; measureIndex++) {
+    if (measureIndex > Math.max(lastIndex, lastChangedIndex + 1)) break;
     const measure = measures[measureIndex];
     const bar = bars[measureIndex];
     const oldPlan: MeasurePlan | undefined = plans[measureIndex];
@@ -118,11 +139,15 @@ function isSameSystem(oldSystem: System, system: System): boolean {
 }
 
 /** Breaks lines from just before the change until a break falls where it did in `previous`. */
-function updateSystems(update: PlanUpdate, previous: TrackLayout): System[] {
+function updateSystems(
+  update: PlanUpdate,
+  previous: TrackLayout,
+): Pick<TrackLayout, "systems" | "systemTops"> {
   const { plans, firstChangedIndex, lastChangedIndex } = update;
   // Appending a measure narrows the barline before it, so that measure may move up a line too.
   const keptCount = findSystemIndex(previous.systems, firstChangedIndex - 2);
   const systems = previous.systems.slice(0, keptCount);
+  const systemTops = previous.systemTops.slice(0, keptCount + 1);
   let startIndex = keptCount > 0 ? getFirstMeasureIndex(previous.systems[keptCount]) : 0;
 
   while (startIndex < plans.length) {
@@ -131,12 +156,20 @@ function updateSystems(update: PlanUpdate, previous: TrackLayout): System[] {
     const oldSystem = previous.systems.at(oldIndex);
     const isUnchanged = oldSystem && isSameSystem(oldSystem, system);
     if (isUnchanged && startIndex > lastChangedIndex) {
-      return systems.concat(previous.systems.slice(oldIndex));
+      const shift = systemTops[systems.length] - previous.systemTops[oldIndex];
+      const laterTops = previous.systemTops.slice(oldIndex + 1);
+      return {
+        systems: systems.concat(previous.systems.slice(oldIndex)),
+        systemTops: systemTops.concat(
+          shift === 0 ? laterTops : laterTops.map((top) => top + shift),
+        ),
+      };
     }
+    systemTops.push(systemTops[systems.length] + system.height * system.scale);
     systems.push(isUnchanged ? oldSystem : system);
     startIndex += system.measures.length;
   }
-  return systems;
+  return { systems, systemTops };
 }
 
 /** Lays out one track. Systems that are unchanged since `previousLayout` keep their identity. */
@@ -145,16 +178,19 @@ export function layOutTrack(input: LayoutInput, previousLayout?: TrackLayout): T
   const previous =
     previousLayout && JSON.stringify(previousLayout.style) === JSON.stringify(style)
       ? previousLayout
-      : { style, plans: [], systems: [], systemTops: [0] };
+      : { style, measures: [], bars: [], plans: [], systems: [], systemTops: [0] };
   const update = updatePlans(input, previous);
   if (update.lastChangedIndex < 0) return previous;
 
-  const systems = updateSystems(update, previous);
-  const systemTops = [0];
-  for (let index = 0; index < systems.length; index++) {
-    systemTops[index + 1] = systemTops[index] + systems[index].height * systems[index].scale;
-  }
-  return { style: previous.style, plans: update.plans, systems, systemTops };
+  const { bars, tracks } = input.score;
+  const { measures } = tracks[input.trackIndex];
+  return {
+    style: previous.style,
+    measures,
+    bars,
+    plans: update.plans,
+    ...updateSystems(update, previous),
+  };
 }
 
 /** Creates a `layOutTrack` that passes each result on to the next call. */

@@ -129,6 +129,9 @@ export interface System {
 
 export interface TrackLayout {
   style: StaffStyle;
+  /** What `plans` was made from. */
+  measures: readonly Measure[];
+  bars: readonly Bar[];
   plans: MeasurePlan[];
   systems: System[];
   /** The y of each system, followed by the total height. */
