@@ -26,7 +26,7 @@ export default defineConfig({
   webServer: runningServerUrl
     ? undefined
     : {
-        command: `npx tsx scripts/buildWeb.ts dev && npx tsx scripts/serveWeb.ts dev/dist ${PORT}`,
+        command: `npx tsx scripts/buildWeb.ts dev --no-minify && npx tsx scripts/serveWeb.ts dev/dist ${PORT}`,
         url: `http://127.0.0.1:${PORT}`,
         timeout: 900_000,
       },
