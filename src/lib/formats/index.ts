@@ -5,7 +5,7 @@ import { UnreadableFileError } from "./errors";
 import { assertFileSize, assertUnzippedSize, MAX_SCORE_FILE_MEGABYTES } from "./limits";
 import { midiFormat } from "./midi";
 import { musicXmlFormat } from "./musicxml";
-import { findRootFilePath } from "./musicxml/container";
+import { createMeasureLimitCheck, findRootFilePath } from "./musicxml/container";
 import { scorePackageFormat } from "./scorePackage";
 import type { ImportContext, ImportResult, ScoreFormat, ScoreFormatId } from "./types";
 import { isZipFile, openZip } from "./zip";
@@ -44,7 +44,8 @@ async function importZipFile(bytes: Uint8Array, context: ImportContext): Promise
   if (scorePath === undefined) throw new UnreadableFileError("unknownFormat");
   const unzipJob = createSubJob(context.job, 0, UNZIP_PROGRESS_FRACTION);
   const job = createSubJob(context.job, UNZIP_PROGRESS_FRACTION, 1);
-  return importUnzippedFile(await zip.readBytes(scorePath, unzipJob), { ...context, job });
+  const scoreBytes = await zip.readBytes(scorePath, unzipJob, createMeasureLimitCheck());
+  return importUnzippedFile(scoreBytes, { ...context, job });
 }
 
 /** Reads a score in any format. The content decides, because phones mislabel music files. */

@@ -13,11 +13,14 @@ declare module "jszip" {
   }
 }
 
+type ChunkCheck = (chunk: Uint8Array) => void;
+
 export interface ZipArchive {
   paths: string[];
   /** The total size of the entries, as the archive's directory states it. */
   unzippedByteCount: number;
-  readBytes: (path: string, job: Job) => Promise<Uint8Array>;
+  /** `checkChunk` sees each chunk as it is unzipped, and may throw to refuse the entry. */
+  readBytes: (path: string, job: Job, checkChunk?: ChunkCheck) => Promise<Uint8Array>;
   readText: (path: string, job: Job) => Promise<string>;
 }
 
@@ -57,6 +60,7 @@ function collectStream(
   stream: JSZip.JSZipStreamHelper<Uint8Array>,
   job: Job,
   maxMegabytes: number,
+  checkChunk?: ChunkCheck,
 ): Promise<Uint8Array> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
@@ -64,6 +68,7 @@ function collectStream(
   async function addChunk(chunk: Uint8Array, fraction: number): Promise<void> {
     byteCount += chunk.length;
     assertUnzippedSize(byteCount, maxMegabytes);
+    checkChunk?.(chunk);
     chunks.push(chunk);
     await job.reportProgress(fraction);
   }
@@ -90,11 +95,11 @@ export async function openZip(bytes: Uint8Array): Promise<ZipArchive> {
   });
   const directory = readDirectory(bytes);
 
-  async function readBytes(path: string, job: Job): Promise<Uint8Array> {
+  async function readBytes(path: string, job: Job, checkChunk?: ChunkCheck): Promise<Uint8Array> {
     const entry = zip.file(path);
     if (!entry) throw new UnreadableFileError("malformedZip");
     const stream = entry.internalStream("uint8array");
-    const entryBytes = await collectStream(stream, job, MAX_SCORE_FILE_MEGABYTES);
+    const entryBytes = await collectStream(stream, job, MAX_SCORE_FILE_MEGABYTES, checkChunk);
     // JSZip's own check would inflate every entry at once, before any size limit applies.
     if (!directory.checksums.has(computeCrc32(entryBytes)))
       throw new UnreadableFileError("malformedZip");
