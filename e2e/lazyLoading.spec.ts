@@ -6,7 +6,7 @@ const LIBRARIES = [
   { name: "the engraver", marker: "noteheadDoubleWhole", buttonNames: ["New"] },
   {
     name: "jszip",
-    marker: "end of central directory",
+    marker: "is this a zip file",
     buttonNames: ["New", "More", "Export", /^MIDI/],
   },
   {
