@@ -28,7 +28,7 @@ export function createUniformBars(timeSig: string, notes: readonly TimedNote[]):
 }
 
 /** Returns a dotted quarter for a compound metre such as 6/8, and otherwise a quarter. */
-export function getPulseTicks(timeSig: string): number {
+export function getGridSpanTicks(timeSig: string): number {
   const { beatCount, beatUnit } = parseTimeSignature(timeSig);
   return beatUnit === 8 && beatCount % 3 === 0 ? 1.5 * TICKS_PER_QUARTER : TICKS_PER_QUARTER;
 }

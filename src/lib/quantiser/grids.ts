@@ -1,7 +1,7 @@
 import { clampToRange, computePercentile } from "@/lib/common/math";
 import { getBeatTicks, TICKS_PER_QUARTER } from "@/lib/score/time";
 import { type Duration, TRIPLET, type Tuplet } from "@/lib/score/types";
-import { getPulseTicks } from "./bars";
+import { getGridSpanTicks } from "./bars";
 import { QUINTUPLET, SEPTUPLET } from "./noteValues";
 import type { BarSpan, Grid, GridCell, TickSpan, TimedChord, TimedNote } from "./types";
 
@@ -65,7 +65,7 @@ function dividesSpan(grid: Grid, span: TickSpan): boolean {
 export function createCells(bars: readonly BarSpan[]): GridCell[] {
   const cells: GridCell[] = [];
   for (const bar of bars) {
-    const pulseTicks = getPulseTicks(bar.timeSig);
+    const pulseTicks = getGridSpanTicks(bar.timeSig);
     for (let startTick = bar.startTick; startTick < bar.endTick; startTick += pulseTicks) {
       const span = { startTick, endTick: Math.min(startTick + pulseTicks, bar.endTick) };
       const grid = GRIDS.find((candidate) => !candidate.tuplet && dividesSpan(candidate, span));

@@ -1,6 +1,6 @@
 import { TICKS_PER_QUARTER } from "@/lib/score/time";
 import type { Beat, Note } from "@/lib/score/types";
-import { getPulseTicks } from "./bars";
+import { getGridSpanTicks } from "./bars";
 import { createTiedNotes, PLAIN_VALUES, SHORTEST_VALUE_TICKS, splitIntoValues } from "./noteValues";
 import type { BarSpan, GridCell, NoteValue, TimedChord } from "./types";
 
@@ -39,7 +39,7 @@ export function notateVoice(
   cells: readonly GridCell[],
 ): Beat[][] {
   const beatsByBar = bars.map((): Beat[] => []);
-  const pulseTicksByBar = bars.map((bar) => getPulseTicks(bar.timeSig));
+  const pulseTicksByBar = bars.map((bar) => getGridSpanTicks(bar.timeSig));
   const tupletCells = cells.filter((cell) => cell.grid.tuplet);
   let tick = 0;
   let barIndex = 0;
