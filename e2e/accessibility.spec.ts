@@ -26,3 +26,13 @@ test("axe finds nothing serious on any screen, light or dark", async ({ page }) 
     expect.soft(await listSeriousViolations(contrastCheck), `${name}, dark`).toEqual([]);
   }
 });
+
+test("the Tab key skips the controls of an inactive tab", async ({ page }) => {
+  await openScreen(page, "practice");
+  await page.getByRole("tab", { name: "Tabs" }).press("Enter");
+  const lastButton = page.getByRole("button", { name: /^Transcribe/ });
+
+  await lastButton.press("Tab");
+
+  await expect(page.getByRole("tab", { name: "Chords" })).toBeFocused();
+});

@@ -39,7 +39,7 @@ test("view buttons, step buttons, arrow keys and a finger all turn the neck", as
 
   await getButton(page, "Player").click();
   await pollCanvas(page, "centerY").not.toBeCloseTo(front.centerY);
-  await getButton(page, "Back").click();
+  await getButton(page, "Behind").click();
   await expect(getNeck(page)).toHaveAttribute("aria-valuenow", "180");
 
   await getButton(page, "Turn and zoom").click();

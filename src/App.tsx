@@ -1,4 +1,3 @@
-import "@/locales/i18n";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
@@ -10,6 +9,7 @@ import type { Services } from "@/services/types";
 import { AppearanceProvider } from "@/shell/AppearanceProvider";
 import { AppShell } from "@/shell/AppShell";
 import { StorageLockedScreen } from "@/shell/StorageLockedScreen";
+import { TranslationProvider } from "@/shell/TranslationProvider";
 import { useStoreSession } from "@/shell/useStoreSession";
 import { FONT_ASSETS } from "@/themes/fontAssets";
 
@@ -28,12 +28,14 @@ export function App({ services }: { services: Services }): ReactElement | null {
   if (!isReady) return null;
   if (session.status !== "open") {
     return (
-      <AppearanceProvider theme="system">
-        <StorageLockedScreen
-          hasTakeoverFailed={session.status === "takeoverFailed"}
-          onTakeOver={takeOverStorage}
-        />
-      </AppearanceProvider>
+      <TranslationProvider>
+        <AppearanceProvider theme="system">
+          <StorageLockedScreen
+            hasTakeoverFailed={session.status === "takeoverFailed"}
+            onTakeOver={takeOverStorage}
+          />
+        </AppearanceProvider>
+      </TranslationProvider>
     );
   }
 
@@ -42,7 +44,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <StoreProvider store={session.store}>
-            <AppShell store={session.store} />
+            <TranslationProvider>
+              <AppShell store={session.store} />
+            </TranslationProvider>
           </StoreProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useFeedback } from "./useFeedback";
 
 /** Returns a function that asks whether typed text may be thrown away. */

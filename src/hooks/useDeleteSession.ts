@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { PracticeSession } from "@/lib/journal/session";
 import { useAppDispatch } from "@/store/hooks";
 import { deleteSession, saveSession } from "@/store/journal/journalSlice";

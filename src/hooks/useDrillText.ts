@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatStoredChordName } from "@/lib/drills/builders";
 import { findPickingPattern, STRUMMING_PATTERNS } from "@/lib/drills/patterns";
 import type { DrillRecord, DrillSetup } from "@/lib/drills/setup";

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "@/hooks/useTranslation";
 import { UnreadableFileError } from "@/lib/formats/errors";
 import { useFeedback } from "./useFeedback";
 

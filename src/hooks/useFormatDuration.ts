@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "@/hooks/useTranslation";
 
 /** Returns a function that formats minutes as "45 min", "2 h" or "1 h 30 min". */
 export function useFormatDuration(): (totalMinutes: number) => string {

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { MetronomeSetup } from "@/lib/metronome/setup";
 import { useAppDispatch } from "@/store/hooks";
 import { startMetronome } from "@/store/metronome/playThunks";

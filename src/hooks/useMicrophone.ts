@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from "react";
 import type { MicrophoneFrame } from "@/lib/audio/types";
 import type { StopCapture } from "@/services/microphone/types";
 import { useIsAppInForeground } from "./useIsAppInForeground";
@@ -23,7 +23,8 @@ export function useMicrophone(
   const [status, setStatus] = useState<MicrophoneStatus>("idle");
   const [attemptIndex, setAttemptIndex] = useState(0);
   const promptedAttemptIndex = useRef<number | null>(null);
-  const isFocused = useIsFocused();
+  // Deferring lets the next screen appear before the capture starts or stops.
+  const isFocused = useDeferredValue(useIsFocused());
   const isInForeground = useIsAppInForeground();
   const shouldCapture = isEnabled && isFocused && isInForeground;
   const handleFrame = useStableCallback(onFrame);
@@ -64,6 +65,8 @@ export function useMicrophone(
     };
   }, [shouldCapture, attemptIndex, microphone, audioSession, handleFrame]);
 
-  const retryCapture = useCallback(() => setAttemptIndex((index) => index + 1), []);
-  return { status, retryCapture };
+  return useMemo(
+    () => ({ status, retryCapture: () => setAttemptIndex((index) => index + 1) }),
+    [status],
+  );
 }

@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { ImportReport, ImportResult } from "@/lib/formats/types";
 import type { PickedFile } from "@/services/files/types";
 import { useAppDispatch } from "@/store/hooks";

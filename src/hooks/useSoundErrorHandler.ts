@@ -1,5 +1,5 @@
 import { useCallback } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useFeedback } from "./useFeedback";
 
 /** Returns the handler for a sound that failed to load or to get the speaker. */

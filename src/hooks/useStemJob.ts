@@ -1,4 +1,4 @@
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createSafeFileName, removeExtension } from "@/lib/formats/fileName";
 import { useAppDispatch } from "@/store/hooks";
 import type { StemJob } from "@/store/stems/stemsSlice";

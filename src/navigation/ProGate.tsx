@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import Lock from "lucide-react-native/icons/lock";
 import { type ReactNode, useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ProSheet } from "@/components/ProSheet";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
+import { useTranslation } from "@/hooks/useTranslation";
 import { canOpenTool, type ProToolId } from "@/lib/pro/trials";
 import { track } from "@/store/analytics/track";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";

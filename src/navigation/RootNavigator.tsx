@@ -11,6 +11,7 @@ import { createRouteScreen } from "./createRouteScreen";
 import { FloatingTabBar } from "./FloatingTabBar";
 import type { RouteDefinition } from "./routeDefinition";
 import { STACK_ROUTES, TAB_ROUTES } from "./routes";
+import { TabScreenLayout } from "./TabScreenLayout";
 import type { HomeTabParamList, RootStackParamList } from "./types";
 
 const ESTIMATED_TAB_BAR_HEIGHT = 70;
@@ -36,6 +37,7 @@ function HomeTabs(): ReactElement {
       <Tabs.Navigator
         backBehavior="fullHistory"
         screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <TabScreenLayout>{children}</TabScreenLayout>}
         screenListeners={({ route }) => ({
           focus: () => dispatch(track("tab_viewed", { tab: route.name })),
         })}

@@ -1,12 +1,12 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ComponentType, ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorBoundary } from "@/components/ui/ErrorBoundary";
 import { LoadingView } from "@/components/ui/LoadingView";
 import { Screen } from "@/components/ui/Screen";
 import { createLazyModuleHook } from "@/hooks/createLazyModuleHook";
+import { useTranslation } from "@/hooks/useTranslation";
 import { ProGate } from "./ProGate";
 import type { RouteDefinition } from "./routeDefinition";
 

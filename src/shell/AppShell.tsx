@@ -1,11 +1,11 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { IncomingFileHandler } from "@/components/IncomingFileHandler";
 import { FeedbackProvider } from "@/components/ui/FeedbackProvider";
 import { useIsAppInForeground } from "@/hooks/useIsAppInForeground";
 import { useServices } from "@/hooks/useServices";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { LINKING_OPTIONS } from "@/navigation/linking";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { connectServices } from "@/store/connectServices";

@@ -1,9 +1,9 @@
 import AppWindow from "lucide-react-native/icons/app-window";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createStyles } from "@/themes";
 
 interface StorageLockedScreenProps {

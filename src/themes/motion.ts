@@ -8,3 +8,5 @@ export const SPRINGS = {
   press: { friction: 5, tension: 180, useNativeDriver: USE_NATIVE_DRIVER },
   dot: { friction: 6, tension: 120, useNativeDriver: USE_NATIVE_DRIVER },
 };
+
+export const PULSE = { minScale: 0.75, periodMs: 2000 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatChordName, formatQualitySymbol } from "@/lib/chords/chordName";
 import { CHORD_QUALITIES, QUALITY_GROUPS } from "@/lib/chords/qualities";
 import { spellChord } from "@/lib/chords/spelling";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatChordName } from "@/lib/chords/chordName";
 import { getChordQuality } from "@/lib/chords/qualities";
 import type { ChordVoicing } from "@/lib/chords/types";

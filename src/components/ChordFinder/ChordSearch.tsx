@@ -1,11 +1,11 @@
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import { memo, type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Chip } from "@/components/ui/Chip";
 import { Notice } from "@/components/ui/Notice";
 import { SearchField } from "@/components/ui/SearchField";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatChordName, MAX_CHORD_NAME_LENGTH } from "@/lib/chords/chordName";
 import type { Chord } from "@/lib/chords/types";
 import { SPACING } from "@/themes";

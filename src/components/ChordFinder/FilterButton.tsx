@@ -1,10 +1,10 @@
 import ListFilter from "lucide-react-native/icons/list-filter";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { IconButton } from "@/components/ui/IconButton";
+import { useTranslation } from "@/hooks/useTranslation";
 import {
   hasActiveFilters,
   DEFAULT_FILTERS,

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatNoteName } from "@/lib/instrument/pitch";
 
 interface NoteStripProps {

@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { describeFingering } from "@/components/VoicingDiagram/describeFingering";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { ChordVoicing } from "@/lib/chords/types";
 import { getRootStrings } from "@/lib/chords/voicingNotes";
 import type { Instrument } from "@/lib/instrument/geometry";

@@ -1,12 +1,12 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import { memo, type ReactElement, useEffect, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Notice } from "@/components/ui/Notice";
 import { RecyclerList } from "@/components/ui/RecyclerList";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useStableCallback } from "@/hooks/useStableCallback";
+import { useTranslation } from "@/hooks/useTranslation";
 import { DEFAULT_FILTERS } from "@/lib/chords/filters";
 import type { ChordVoicing } from "@/lib/chords/types";
 import { getBassNoteName } from "@/lib/chords/voicingNotes";

@@ -1,9 +1,9 @@
 import { memo, type ReactElement, type Ref, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { Neck3D } from "@/components/Neck3D";
 import type { Neck3DHandle } from "@/components/Neck3D/types";
 import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { describeFingering } from "@/components/VoicingDiagram/describeFingering";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatChordName } from "@/lib/chords/chordName";
 import type { Fingering } from "@/lib/chords/types";
 import { MUTED_FRET } from "@/lib/chords/voicing";

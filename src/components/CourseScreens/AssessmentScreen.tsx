@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { ExerciseRunner } from "@/components/ExerciseRunner";
 import { AppText } from "@/components/ui/AppText";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useFeedback } from "@/hooks/useFeedback";
+import { useTranslation } from "@/hooks/useTranslation";
 import { isPassingAttempt } from "@/lib/course/courseProgress";
 import { createCourseExercise } from "@/lib/course/createCourseExercise";
 import type { Assessment, Attempt } from "@/lib/course/types";

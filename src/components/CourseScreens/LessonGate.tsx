@@ -1,10 +1,10 @@
 import Lock from "lucide-react-native/icons/lock";
 import { Fragment, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import { findLesson, getLessonNumber, getLessonUnit } from "@/lib/course/catalogue";
 import type { Lesson } from "@/lib/course/types";
 import { useAppSelector } from "@/store/hooks";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { LessonProgress } from "@/lib/course/lessonProgress";
 
 export function LessonStatus({ progress }: { progress: LessonProgress }): ReactElement {

@@ -1,11 +1,11 @@
 import ListChecks from "lucide-react-native/icons/list-checks";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { toggleItem } from "@/lib/common/toggleItem";
 
 interface SelfAssessmentButtonProps {

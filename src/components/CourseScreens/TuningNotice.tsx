@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/Notice";
+import { useTranslation } from "@/hooks/useTranslation";
 import { COURSE_INSTRUMENT } from "@/lib/course/instrument";
 import { isSameInstrument } from "@/lib/instrument/geometry";
 import { createInstrument } from "@/lib/instrument/tuning";

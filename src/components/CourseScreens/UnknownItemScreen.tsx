@@ -1,10 +1,10 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 
 /** Shown when a link has an unknown `lessonId` or `unitId`. */
 export function UnknownItemScreen(): ReactElement {

@@ -1,12 +1,12 @@
 import Flame from "lucide-react-native/icons/flame";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { useFormatDuration } from "@/hooks/useFormatDuration";
 import { useToday } from "@/hooks/useToday";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useAppSelector } from "@/store/hooks";
 import {
   selectCurrentStreak,

@@ -1,6 +1,5 @@
 import History from "lucide-react-native/icons/history";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ExerciseRunner } from "@/components/ExerciseRunner";
 import { AppText } from "@/components/ui/AppText";
 import { BottomSheet } from "@/components/ui/BottomSheet";
@@ -9,6 +8,7 @@ import { LoadingView } from "@/components/ui/LoadingView";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useStoredScore } from "@/hooks/useStoredScore";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createDrillExercise } from "@/lib/drills/createDrillExercise";
 import { DRILL_PASS_PERCENT, findBestRecord, listComparableRecords } from "@/lib/drills/records";
 import { hasHeardPlaying } from "@/lib/drills/results";

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Chip } from "@/components/ui/Chip";
 import { ControlRow } from "@/components/ui/ControlRow";
@@ -8,6 +7,7 @@ import { Notice } from "@/components/ui/Notice";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SearchField } from "@/components/ui/SearchField";
 import { StepperRow } from "@/components/ui/StepperRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { getChordName, MAX_CHORD_NAME_LENGTH } from "@/lib/chords/chordName";
 import { searchChords } from "@/lib/chords/search";
 import { formatStoredChordName } from "@/lib/drills/builders";

@@ -1,10 +1,10 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Grid } from "@/components/ui/Grid";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
+import { useTranslation } from "@/hooks/useTranslation";
 import { togglePatternSlot } from "@/lib/drills/patterns";
 import { createStyles, MIN_TARGET_SIZE, RADII, SPACING } from "@/themes";
 

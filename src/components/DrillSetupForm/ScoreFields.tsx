@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/Notice";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useFeedback } from "@/hooks/useFeedback";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createScoreSetup } from "@/lib/drills/createDrillExercise";
 import type { SetupOfKind } from "@/lib/drills/setup";
 import type { Score } from "@/lib/score/types";

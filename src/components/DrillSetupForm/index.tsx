@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { StepperRow } from "@/components/ui/StepperRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatClockTime } from "@/lib/common/formatClockTime";
 import {
   NOTES_PER_BEAT_OPTIONS,

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { CalibrationRow } from "@/components/CalibrationRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Exercise } from "@/lib/drills/exercise";
 import { hasBacking } from "@/lib/drills/sequences";
 

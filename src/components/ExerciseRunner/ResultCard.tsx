@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CalibrationRow } from "@/components/CalibrationRow";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Exercise, ExerciseResult } from "@/lib/drills/exercise";
 import { countMarks, getOffsetDirection, hasHeardPlaying } from "@/lib/drills/results";
 

@@ -1,8 +1,9 @@
 import { type ReactElement, useEffect } from "react";
 import { Animated, View, type ViewStyle } from "react-native";
+import { PulseView } from "@/components/ui/PulseView";
 import { useAnimatedNumber } from "@/hooks/useAnimatedNumber";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
-import { applyOpacity, createStyles, SPRINGS, USE_NATIVE_DRIVER } from "@/themes";
+import { applyOpacity, createStyles, SPRINGS } from "@/themes";
 import type { NeckDot } from "./types";
 import { VerdictBadge } from "./VerdictBadge";
 
@@ -10,8 +11,6 @@ import { VerdictBadge } from "./VerdictBadge";
 const RING_STEP = 0.18;
 const GHOST_OPACITY = 0.3;
 const ENTRY_SCALE = 0.6;
-const PULSE_SCALE = 0.75;
-const PULSE_PERIOD_MS = 2000;
 
 function getDotStyle({ color, shape }: NeckDot, size: number): ViewStyle {
   const geometry = {
@@ -26,17 +25,6 @@ function getDotStyle({ color, shape }: NeckDot, size: number): ViewStyle {
   return { ...geometry, backgroundColor: color };
 }
 
-function createPulse(scale: Animated.Value): Animated.CompositeAnimation {
-  const timing = { duration: PULSE_PERIOD_MS / 2, useNativeDriver: USE_NATIVE_DRIVER };
-  return Animated.loop(
-    Animated.sequence([
-      Animated.timing(scale, { toValue: 1, ...timing }),
-      Animated.timing(scale, { toValue: PULSE_SCALE, ...timing }),
-    ]),
-    { resetBeforeIteration: false },
-  );
-}
-
 interface DotStackProps {
   /** Outermost first. */
   dots: readonly NeckDot[];
@@ -48,7 +36,7 @@ export function DotStack({ dots, size }: DotStackProps): ReactElement {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const scale = useAnimatedNumber(isMotionReduced ? 1 : ENTRY_SCALE);
-  const isPulsing = dots.some((dot) => dot.isPulsing);
+  const isPulsing = !isMotionReduced && dots.some((dot) => dot.isPulsing);
   const verdict = dots.at(-1)?.verdict;
 
   useEffect(() => {
@@ -56,18 +44,18 @@ export function DotStack({ dots, size }: DotStackProps): ReactElement {
       scale.setValue(1);
       return;
     }
-    const animation = isPulsing
-      ? createPulse(scale)
-      : Animated.spring(scale, { toValue: 1, ...SPRINGS.dot });
+    const animation = Animated.spring(scale, { toValue: 1, ...SPRINGS.dot });
     animation.start();
     return () => animation.stop();
-  }, [isPulsing, isMotionReduced, scale]);
+  }, [isMotionReduced, scale]);
 
+  const stackStyle = [styles.stack, { width: size, height: size }];
+  const rings = dots.map((dot, index) => (
+    <View key={index} style={[styles.dot, getDotStyle(dot, size * (1 - index * RING_STEP))]} />
+  ));
   return (
-    <Animated.View style={[styles.stack, { width: size, height: size, transform: [{ scale }] }]}>
-      {dots.map((dot, index) => (
-        <View key={index} style={[styles.dot, getDotStyle(dot, size * (1 - index * RING_STEP))]} />
-      ))}
+    <Animated.View style={[stackStyle, { transform: [{ scale }] }]}>
+      {isPulsing ? <PulseView style={stackStyle}>{rings}</PulseView> : rings}
       {verdict && <VerdictBadge verdict={verdict} />}
     </Animated.View>
   );

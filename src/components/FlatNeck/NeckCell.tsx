@@ -1,8 +1,8 @@
-import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
 import { Text, View } from "react-native";
 import { shallowEqual } from "react-redux";
 import { Touchable } from "@/components/ui/Touchable";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { NeckPosition } from "@/lib/instrument/geometry";
 import { createStyles, FONTS } from "@/themes";
 import { DotStack } from "./DotStack";
@@ -19,8 +19,6 @@ interface NeckCellProps extends NeckPosition {
   isLit: boolean;
   isDimmed: boolean;
   onPress: ((position: NeckPosition) => void) | undefined;
-  /** Passed in, because `useTranslation` copies the i18next instance for each caller. */
-  t: TFunction;
 }
 
 /** Compares dots by value, so that a new list of dots redraws only the cells that changed. */
@@ -36,7 +34,8 @@ function areCellPropsEqual(
 }
 
 export const NeckCell = memo(function NeckCell(props: NeckCellProps): ReactElement {
-  const { string, fret, layout, dots, label, isLit, isDimmed, onPress, t } = props;
+  const { string, fret, layout, dots, label, isLit, isDimmed, onPress } = props;
+  const { t } = useTranslation();
   const styles = useStyles();
   const text = dots.at(-1)?.label ?? label;
   const verdict = dots.at(-1)?.verdict;

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useSetting } from "@/hooks/useSetting";
 import { useStableCallback } from "@/hooks/useStableCallback";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createRange } from "@/lib/common/math";
 import type { NeckPosition } from "@/lib/instrument/geometry";
 import { MIN_TARGET_SIZE } from "@/themes";
@@ -99,7 +99,6 @@ export function FlatNeck(props: FlatNeckProps): ReactElement {
         isLit={litCellKeys.has(cellKey)}
         isDimmed={isStringDimmed(position.string, activeString)}
         onPress={onPressPosition && handlePress}
-        t={t}
       />
     );
   }

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { JobProgressPopup } from "@/components/JobProgressPopup";
 import { useScoreImport } from "@/hooks/useScoreImport";
 import { useStableCallback } from "@/hooks/useStableCallback";
+import { useTranslation } from "@/hooks/useTranslation";
 
 /** iOS hands over a file URL and Android a content URI. Other URLs are links to screens. */
 const FILE_URL_PATTERN = /^(file|content):/;

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useTranslation } from "@/hooks/useTranslation";
 import { CHORD_SIZES, type ChordSize } from "@/lib/theory/keys";
 
 interface ChordSizeControlProps {

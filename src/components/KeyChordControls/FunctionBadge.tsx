@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/ui/Badge";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { HarmonicFunction } from "@/lib/theory/keys";
 import { FUNCTION_COLORS } from "@/themes/harmony";
 

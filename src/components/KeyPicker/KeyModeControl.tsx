@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useTranslation } from "@/hooks/useTranslation";
 import { KEY_MODES, type KeyMode } from "@/lib/theory/spelling";
 
 interface KeyModeControlProps {

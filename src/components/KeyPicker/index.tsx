@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { PickerPill } from "@/components/ui/PickerPill";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatNoteName } from "@/lib/instrument/pitch";
 import type { KeyMode } from "@/lib/theory/spelling";
 import { TonicChips } from "./TonicChips";

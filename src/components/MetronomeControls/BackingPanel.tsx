@@ -1,11 +1,11 @@
 import { memo, type ReactElement, useDeferredValue } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { SceneNeck } from "@/components/SceneNeck";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { useAudibleBeat } from "@/hooks/useAudibleBeat";
 import { useLayout } from "@/hooks/useLayout";
+import { useTranslation } from "@/hooks/useTranslation";
 import { findNextChange } from "@/lib/backing/backingChords";
 import { createSoloScene } from "@/lib/backing/soloScene";
 import type { BackingChord } from "@/lib/backing/types";

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { KeyPicker } from "@/components/KeyPicker";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { OptionList } from "@/components/ui/OptionList";
 import { PickerPill } from "@/components/ui/PickerPill";
 import { useMetronome } from "@/hooks/useMetronome";
+import { useTranslation } from "@/hooks/useTranslation";
 import { getProgressionChanges } from "@/lib/metronome/bandChanges";
 import { resolveProgression, spellTonic } from "@/lib/theory/progressions";
 import type { Progression } from "@/lib/theory/progressionSchema";

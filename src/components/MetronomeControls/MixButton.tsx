@@ -1,6 +1,5 @@
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
@@ -8,6 +7,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { SliderRow } from "@/components/ui/SliderRow";
 import { useMetronome } from "@/hooks/useMetronome";
+import { useTranslation } from "@/hooks/useTranslation";
 import { FILL_INTERVALS } from "@/lib/metronome/setup";
 import { BUS_NAMES, type BusName } from "@/lib/playback/audioOutput";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";

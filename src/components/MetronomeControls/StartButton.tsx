@@ -1,11 +1,11 @@
 import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 import { useMetronome } from "@/hooks/useMetronome";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { stopMetronome } from "@/store/metronome/stopThunks";
 

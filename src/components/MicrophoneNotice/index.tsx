@@ -1,11 +1,11 @@
 import MicOff from "lucide-react-native/icons/mic-off";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Linking, Platform } from "react-native";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useFeedback } from "@/hooks/useFeedback";
 import type { MicrophoneState } from "@/hooks/useMicrophone";
+import { useTranslation } from "@/hooks/useTranslation";
 
 interface MicrophoneNoticeProps extends MicrophoneState {
   /** Further buttons, such as a way to go on without the microphone. */

@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useSyncExternalStore } from "react";
-import { useTranslation } from "react-i18next";
 import { type AccessibilityActionEvent, StyleSheet, View } from "react-native";
+import { useTranslation } from "@/hooks/useTranslation";
 import { wrapAngleDeg } from "@/lib/neck/view";
 import { RADII } from "@/themes";
 import { CAMERA_STEPS } from "./cameraSteps";

@@ -14,11 +14,11 @@ import {
   useState,
   useSyncExternalStore,
 } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { IconComponent } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useTranslation } from "@/hooks/useTranslation";
 import { findViewPreset, VIEW_PRESET_NAMES, VIEW_PRESETS } from "@/lib/neck/view";
 import { createStyles, RADII } from "@/themes";
 import { CAMERA_STEPS, type CameraStepName } from "./cameraSteps";

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { shallowEqual } from "react-redux";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { PickerPill } from "@/components/ui/PickerPill";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type FretWindow, WHOLE_NECK } from "@/lib/theory/positions";
 import { FRET_WINDOWS } from "@/lib/trainer/neckView";
 

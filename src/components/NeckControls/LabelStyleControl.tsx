@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useNeckView } from "@/hooks/useNeckView";
+import { useTranslation } from "@/hooks/useTranslation";
 import { LABEL_STYLES } from "@/lib/trainer/neckView";
 
 export const LabelStyleControl = memo(function LabelStyleControl(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { useLayout } from "@/hooks/useLayout";
+import { useTranslation } from "@/hooks/useTranslation";
 import { TRAINER_MODES, type TrainerMode } from "@/lib/trainer/neckView";
 import { MIN_TARGET_SIZE } from "@/themes";
 

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { OptionList } from "@/components/ui/OptionList";
 import { PickerPill } from "@/components/ui/PickerPill";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useNeckView } from "@/hooks/useNeckView";
+import { useTranslation } from "@/hooks/useTranslation";
 import { findPattern, type PatternCategory, PATTERNS_BY_CATEGORY } from "@/lib/theory/patterns";
 import { formatFormula } from "@/lib/theory/spelling";
 

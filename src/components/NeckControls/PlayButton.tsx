@@ -1,10 +1,10 @@
 import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { IconButton } from "@/components/ui/IconButton";
 import type { StepPlayback } from "@/hooks/useStepPlayback";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { PlaybackStep } from "@/lib/trainer/playbackSteps";
 
 interface PlayButtonProps {

@@ -1,12 +1,12 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { useNeckView } from "@/hooks/useNeckView";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { ShapeSeries } from "@/lib/trainer/modeScenes";
 
 /** Steps through boxes or CAGED shapes. Its arrows point the way the shape moves on the neck. */

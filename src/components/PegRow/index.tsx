@@ -1,12 +1,12 @@
 import Check from "lucide-react-native/icons/check";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { SpringView } from "@/components/ui/SpringView";
 import { Touchable } from "@/components/ui/Touchable";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatNoteName } from "@/lib/instrument/pitch";
 import { createStyles, MIN_TARGET_SIZE, RADII } from "@/themes";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
+import { useTranslation } from "@/hooks/useTranslation";
 import { convertDayToDate, type EpochDay } from "@/lib/journal/days";
 import { formatDay } from "@/lib/journal/formatDay";
 import { getGoalLevel } from "@/lib/journal/statistics";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { ControlRow } from "@/components/ui/ControlRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useLevelStyles } from "./useLevelStyles";
 
 const SHADED_LEVELS = ["started", "half", "met"] as const;

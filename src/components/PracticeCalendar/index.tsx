@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { useToday } from "@/hooks/useToday";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createRange } from "@/lib/common/math";
 import {
   DAYS_PER_WEEK,

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/ui/Badge";
+import { useTranslation } from "@/hooks/useTranslation";
 import { FREE_OPEN_COUNT, getRemainingOpenCount, type ProToolId } from "@/lib/pro/trials";
 import { useAppSelector } from "@/store/hooks";
 import { LAYER_COLORS } from "@/themes";

@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { Notice } from "@/components/ui/Notice";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useServices } from "@/hooks/useServices";
+import { useTranslation } from "@/hooks/useTranslation";
 import { track } from "@/store/analytics/track";
 import { useAppDispatch } from "@/store/hooks";
 

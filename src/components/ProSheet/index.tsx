@@ -5,13 +5,13 @@ import FileText from "lucide-react-native/icons/file-text";
 import Mic from "lucide-react-native/icons/mic";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { type ReactElement, useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Icon, type IconComponent } from "@/components/ui/Icon";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useTranslation } from "@/hooks/useTranslation";
 import {
   FREE_OPEN_COUNT,
   getRemainingOpenCount,

@@ -1,10 +1,10 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { PracticeCalendar } from "@/components/PracticeCalendar";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { EpochDay } from "@/lib/journal/days";
 import { formatDay } from "@/lib/journal/formatDay";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/ui/Chip";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { TextField } from "@/components/ui/TextField";
+import { useTranslation } from "@/hooks/useTranslation";
 
 const SUGGESTION_IDS = ["course", "chords", "rhythm", "scales", "technique", "songs"] as const;
 

@@ -1,10 +1,10 @@
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 
 /** Replaces the form when a link refers to a session or timer that does not exist. */
 export function MissingSessionScreen({ reason }: { reason: string }): ReactElement {

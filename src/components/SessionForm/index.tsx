@@ -1,12 +1,12 @@
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { TextField } from "@/components/ui/TextField";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import { getTimestampDay, moveTimestampToDay } from "@/lib/journal/days";
 import {
   MAX_SESSION_MINUTES,

@@ -1,10 +1,10 @@
 import Pause from "lucide-react-native/icons/pause";
 import Timer from "lucide-react-native/icons/timer";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StatusPill } from "@/components/ui/StatusPill";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useSessionTimer } from "@/hooks/useSessionTimer";
+import { useTranslation } from "@/hooks/useTranslation";
 
 /** Shows the practice session's timer above the tab bar. */
 export function SessionTimerPill(): ReactElement | null {

@@ -1,22 +1,18 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { useIosAnnouncement } from "@/hooks/useIosAnnouncement";
-import type { Track } from "@/lib/score/types";
+import { useTranslation } from "@/hooks/useTranslation";
 import { describeCursor } from "./descriptions";
-import type { StaffCursor } from "./types";
-
-interface CursorAnnouncerProps {
-  track: Track;
-  cursor: StaffCursor;
-}
+import { useStaffProps } from "./useStaffProps";
 
 /** Tells a screen reader what is under the cursor whenever that changes. */
-export function CursorAnnouncer({ track, cursor }: CursorAnnouncerProps): ReactElement {
+export function CursorAnnouncer(): ReactElement | null {
+  const { score, trackIndex, cursor } = useStaffProps();
   const { t } = useTranslation();
-  const description = describeCursor(track, cursor, t);
+  const description = cursor ? describeCursor(score.tracks[trackIndex], cursor, t) : null;
   useIosAnnouncement(description);
+  if (description === null) return null;
 
   return (
     <AppText testID="staff-description" aria-live="polite" style={styles.visuallyHidden}>

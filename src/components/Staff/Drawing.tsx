@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import { memo, type ReactElement, useMemo } from "react";
 import Svg, { Path, Text as SvgText } from "react-native-svg";
 import type { DrawCommand } from "@/lib/engraving/drawCommands";
 import { createSvgLayers } from "@/lib/engraving/svgLayers";
@@ -15,7 +15,8 @@ interface DrawingProps {
 }
 
 /** Shows the engraver's drawing commands. */
-export function Drawing({ commands, width, height, scale, inks }: DrawingProps): ReactElement {
+export const Drawing = memo(function Drawing(props: DrawingProps): ReactElement {
+  const { commands, width, height, scale, inks } = props;
   const { paths, texts } = useMemo(() => createSvgLayers(commands), [commands]);
   // Phones truncate an Svg's size, which would shrink the drawing away from the cursor.
   const wholeWidth = Math.ceil(width);
@@ -51,4 +52,4 @@ export function Drawing({ commands, width, height, scale, inks }: DrawingProps):
       ))}
     </Svg>
   );
-}
+});

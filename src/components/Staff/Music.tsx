@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { createRange } from "@/lib/common/math";
 import type { DrawSystem } from "@/lib/engraving/draw/drawSystem";
 import {
@@ -14,17 +14,17 @@ import { useAppSelector } from "@/store/hooks";
 import { selectTunings } from "@/store/tunings/selectors";
 import { useTheme } from "@/themes";
 import { STAFF_COLORS_BY_SCHEME } from "@/themes/staff";
-import { describeSystem } from "./descriptions";
 import { getCursorFrame, type StaffWindow } from "./frames";
 import { Highlights } from "./Highlights";
 import { Marks } from "./Marks";
 import { Playhead } from "./Playhead";
 import { PressArea, type PressPoint } from "./PressArea";
 import { SystemView } from "./SystemView";
-import type { StaffPressHandler, StaffProps } from "./types";
+import type { StaffPressHandler } from "./types";
+import { useStaffProps } from "./useStaffProps";
 import type { Viewport } from "./useViewport";
 
-interface MusicProps extends StaffProps {
+interface MusicProps {
   drawSystem: DrawSystem;
   width: number;
   /** Null mounts every system and never scrolls. */
@@ -33,9 +33,9 @@ interface MusicProps extends StaffProps {
 
 const POINTS_PER_STAFF_UNIT = 0.85;
 
-export function Music(props: MusicProps): ReactElement {
-  const { score, trackIndex, viewMode, zoom = 1, cursor, width, viewport } = props;
-  const { t } = useTranslation();
+export function Music({ drawSystem, width, viewport }: MusicProps): ReactElement {
+  const props = useStaffProps();
+  const { score, trackIndex, viewMode, zoom = 1, cursor } = props;
   const { inks } = STAFF_COLORS_BY_SCHEME[useTheme().scheme];
   const tunings = useAppSelector(selectTunings);
   const scale = POINTS_PER_STAFF_UNIT * zoom;
@@ -66,10 +66,11 @@ export function Music(props: MusicProps): ReactElement {
   }
 
   const cursorFrame = cursor ? getCursorFrame(staffWindow, cursor) : null;
+  const cursorSystemIndex = cursor ? findSystemIndex(systems, cursor.measureIndex) : null;
   const revealCursor = useEffectEvent(() => {
-    if (!cursor || !cursorFrame) return;
+    if (cursorSystemIndex === null || !cursorFrame) return;
     viewport?.revealExtents([
-      getSystemExtent(findSystemIndex(systems, cursor.measureIndex)),
+      getSystemExtent(cursorSystemIndex),
       { top: cursorFrame.top, bottom: cursorFrame.top + cursorFrame.height },
     ]);
   });
@@ -81,46 +82,51 @@ export function Music(props: MusicProps): ReactElement {
     handler?.({ trackIndex, ...location }, string);
   }
 
+  const handleTap = useStableCallback((point: PressPoint) => reportPress(point, props.onTap));
+  const handleLongPress = useStableCallback((point: PressPoint) =>
+    reportPress(point, props.onLongPress ?? props.onTap),
+  );
+
   return (
-    <PressArea
-      height={systemTops[systems.length] * scale}
-      onTap={(point) => reportPress(point, props.onTap)}
-      onLongPress={(point) => reportPress(point, props.onLongPress ?? props.onTap)}
-    >
-      <Highlights
-        staffWindow={staffWindow}
-        cursor={cursor}
-        selection={props.selection}
-        loop={props.loop}
+    <>
+      <PressArea
+        height={systemTops[systems.length] * scale}
+        onTap={handleTap}
+        onLongPress={handleLongPress}
       />
-      {props.marks && <Marks staffWindow={staffWindow} marks={props.marks} />}
-      {createRange(firstSystemIndex, lastSystemIndex).map((systemIndex) => (
-        <View
-          key={systemIndex}
-          accessible
-          role="img"
-          aria-label={describeSystem(systems[systemIndex], t)}
-          style={[styles.system, { top: systemTops[systemIndex] * scale }]}
-        >
+      <View style={[StyleSheet.absoluteFill, styles.drawing]}>
+        <Highlights
+          staffWindow={staffWindow}
+          cursor={cursor}
+          selection={props.selection}
+          loop={props.loop}
+        />
+        {props.marks && <Marks staffWindow={staffWindow} marks={props.marks} />}
+        {createRange(firstSystemIndex, lastSystemIndex).map((systemIndex) => (
           <SystemView
+            key={systemIndex}
             system={systems[systemIndex]}
-            drawSystem={props.drawSystem}
+            // An edit can reflow every later system. The one that was edited is painted first.
+            isDeferred={cursorSystemIndex !== null && systemIndex !== cursorSystemIndex}
+            top={systemTops[systemIndex] * scale}
+            drawSystem={drawSystem}
             scale={scale}
             inks={inks}
           />
-        </View>
-      ))}
-      {props.getPlayheadPosition && (
-        <Playhead
-          staffWindow={staffWindow}
-          getPosition={props.getPlayheadPosition}
-          onEnterSystem={revealPlayingSystem}
-        />
-      )}
-    </PressArea>
+        ))}
+        {props.getPlayheadPosition && (
+          <Playhead
+            staffWindow={staffWindow}
+            getPosition={props.getPlayheadPosition}
+            onEnterSystem={revealPlayingSystem}
+          />
+        )}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  system: { position: "absolute", left: 0 },
+  // Touches pass through to the PressArea, without a hit test against every SVG path.
+  drawing: { pointerEvents: "none" },
 });

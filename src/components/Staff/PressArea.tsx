@@ -1,7 +1,6 @@
-import { type ReactElement, type ReactNode, useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { memo, type ReactElement, useMemo } from "react";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useStableCallback } from "@/hooks/useStableCallback";
 
 export interface PressPoint {
   x: number;
@@ -12,35 +11,26 @@ interface PressAreaProps {
   height: number;
   onTap: (point: PressPoint) => void;
   onLongPress: (point: PressPoint) => void;
-  children: ReactNode;
 }
 
 const LONG_PRESS_MS = 500;
 const MAX_TAP_DISTANCE = 10;
 
 /** Reports where it was pressed, in its own coordinates, and leaves drags to the scroll view. */
-export function PressArea({ height, onTap, onLongPress, children }: PressAreaProps): ReactElement {
-  const handleTap = useStableCallback(onTap);
-  const handleLongPress = useStableCallback(onLongPress);
+export const PressArea = memo(function PressArea(props: PressAreaProps): ReactElement {
+  const { height, onTap, onLongPress } = props;
   const gesture = useMemo(() => {
     const tap = Gesture.Tap().maxDuration(LONG_PRESS_MS).maxDistance(MAX_TAP_DISTANCE);
     const longPress = Gesture.LongPress().minDuration(LONG_PRESS_MS);
     return Gesture.Race(
-      tap.runOnJS(true).onStart(handleTap),
-      longPress.runOnJS(true).onStart(handleLongPress),
+      tap.runOnJS(true).onStart(onTap),
+      longPress.runOnJS(true).onStart(onLongPress),
     );
-  }, [handleTap, handleLongPress]);
+  }, [onTap, onLongPress]);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View testID="staff-music" collapsable={false} style={{ height }}>
-        <View style={styles.content}>{children}</View>
-      </View>
+      <View testID="staff-music" collapsable={false} style={{ height }} />
     </GestureDetector>
   );
-}
-
-const styles = StyleSheet.create({
-  // Without this, each touch is hit-tested against every SVG path.
-  content: { flex: 1, pointerEvents: "none" },
 });

@@ -1,7 +1,7 @@
 import { lightFormat } from "date-fns/lightFormat";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/Notice";
+import { useTranslation } from "@/hooks/useTranslation";
 import { getLocalDay } from "@/lib/journal/days";
 import { formatDay } from "@/lib/journal/formatDay";
 

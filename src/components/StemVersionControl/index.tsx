@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useTranslation } from "@/hooks/useTranslation";
 
 /** The field of a Stem Remover result that holds the file to play. */
 export type StemVersion = "outputPath" | "originalPath";

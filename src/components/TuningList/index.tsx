@@ -1,13 +1,13 @@
 import Check from "lucide-react-native/icons/check";
 import Pencil from "lucide-react-native/icons/pencil";
 import { Fragment, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatTuningNotes, isBassTuning, type Tuning } from "@/lib/instrument/tuning";
 import { useAppSelector } from "@/store/hooks";
 import { selectTunings } from "@/store/tunings/selectors";

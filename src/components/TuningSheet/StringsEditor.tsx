@@ -1,7 +1,6 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { PegRow } from "@/components/PegRow";
 import { AppText } from "@/components/ui/AppText";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
@@ -12,6 +11,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Stepper } from "@/components/ui/Stepper";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import {
   addLowestString,
   joinPitchName,

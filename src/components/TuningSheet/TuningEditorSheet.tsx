@@ -1,6 +1,5 @@
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { BottomSheet } from "@/components/ui/BottomSheet";
@@ -8,6 +7,7 @@ import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Notice } from "@/components/ui/Notice";
 import { TextField } from "@/components/ui/TextField";
 import { useConfirmDiscard } from "@/hooks/useConfirmDiscard";
+import { useTranslation } from "@/hooks/useTranslation";
 import {
   MAX_TUNING_NAME_LENGTH,
   type TuningNameError,

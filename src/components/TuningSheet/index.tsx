@@ -1,10 +1,10 @@
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { TuningList } from "@/components/TuningList";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useFeedback } from "@/hooks/useFeedback";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createId } from "@/lib/common/createId";
 import { findTuning, STANDARD_TUNING, type Tuning } from "@/lib/instrument/tuning";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";

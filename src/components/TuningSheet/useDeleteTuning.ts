@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useFeedback } from "@/hooks/useFeedback";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Tuning } from "@/lib/instrument/tuning";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectReplacementTuning } from "@/store/tunings/selectors";

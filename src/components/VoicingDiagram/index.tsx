@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Circle, Path, Rect, Text } from "react-native-svg";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type DiagramLayout, layoutChordDiagram } from "@/lib/chords/diagramLayout";
 import type { Fingering } from "@/lib/chords/types";
 import { FONTS, useTheme } from "@/themes";

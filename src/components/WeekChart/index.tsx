@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { PeriodHeader } from "@/components/PracticeCalendar/PeriodHeader";
 import { AppText } from "@/components/ui/AppText";
 import { useFormatDuration } from "@/hooks/useFormatDuration";
 import { useToday } from "@/hooks/useToday";
+import { useTranslation } from "@/hooks/useTranslation";
 import { DAYS_PER_WEEK, type EpochDay, listWeekDays } from "@/lib/journal/days";
 import { formatDay } from "@/lib/journal/formatDay";
 import { sumMinutesOnDays } from "@/lib/journal/statistics";

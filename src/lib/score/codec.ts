@@ -1,5 +1,6 @@
 // The serialised form of a score, for storage and for shared packages. Music repeats, so each
 // distinct beat is written once and voices list indices into that table.
+import { freeze } from "immer";
 import { z } from "zod";
 import {
   assertScoreInvariants,
@@ -28,7 +29,7 @@ function omitFalseFlag(_key: string, value: unknown): unknown {
 
 const beatJsonsByVoice = new WeakMap<readonly Beat[], string[]>();
 
-/** Caches the voices that the store has frozen, so that an autosave serialises only edited ones. */
+/** Caches frozen voices, so that an autosave serialises only edited ones. */
 function serializeBeats(beats: readonly Beat[]): string[] {
   const beatJsons = beatJsonsByVoice.get(beats) ?? beats.map((beat) => JSON.stringify(beat));
   if (Object.isFrozen(beats)) beatJsonsByVoice.set(beats, beatJsons);
@@ -60,12 +61,24 @@ export function encodeScore(score: Score): string {
   });
 }
 
-function decodeVoice(tableIndices: readonly number[], beatTable: readonly Beat[]): Beat[] {
-  return tableIndices.map((tableIndex) => {
+function copyBeat(beat: Beat): Beat {
+  return freeze({ ...beat, notes: freeze(beat.notes.map((note) => freeze({ ...note }))) });
+}
+
+/** The voice is frozen and cached, so that the first autosave is as fast as the later ones. */
+function decodeVoice(
+  tableIndices: readonly number[],
+  beatTable: readonly Beat[],
+  beatJsonTable: readonly string[],
+): Beat[] {
+  const beats = tableIndices.map((tableIndex) => {
     const beat = beatTable[tableIndex];
     if (!beat) throw new Error(`Invalid score: beatTable has no index ${tableIndex}`);
-    return { ...beat, notes: beat.notes.map((note) => ({ ...note })) };
+    return copyBeat(beat);
   });
+  const beatJsons = tableIndices.map((tableIndex) => beatJsonTable[tableIndex]);
+  beatJsonsByVoice.set(beats, beatJsons);
+  return freeze(beats);
 }
 
 /** Throws when `json` is not a whole, valid score. */
@@ -80,13 +93,14 @@ export function decodeScore(json: string): Score {
     throw new Error(`Invalid score: ${timeSigs.length} timeSigs for ${fields.bars.length} bars`);
   }
 
+  const beatJsonTable = serializeBeats(beatTable);
   const tracks = fields.tracks.map((track) => ({
     ...track,
     measures: track.measures.map(([firstVoice, secondVoice], index): Measure => ({
       index,
       timeSig: timeSigs[index],
-      beats: decodeVoice(firstVoice, beatTable),
-      ...(secondVoice && { secondVoice: decodeVoice(secondVoice, beatTable) }),
+      beats: decodeVoice(firstVoice, beatTable, beatJsonTable),
+      ...(secondVoice && { secondVoice: decodeVoice(secondVoice, beatTable, beatJsonTable) }),
     })),
   }));
   const score = { ...fields, tracks };

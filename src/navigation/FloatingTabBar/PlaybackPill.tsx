@@ -1,12 +1,12 @@
 import Play from "lucide-react-native/icons/play";
 import Volume2 from "lucide-react-native/icons/volume-2";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StatusPill } from "@/components/ui/StatusPill";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { usePlaybackInfo } from "@/hooks/usePlayback";
 import { useServices } from "@/hooks/useServices";
 import { useSoundErrorHandler } from "@/hooks/useSoundErrorHandler";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { stopMetronome } from "@/store/metronome/stopThunks";
 

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import notices from "@/data/generated/notices.json";
+import { useTranslation } from "@/hooks/useTranslation";
 
 interface Notice {
   name: string;

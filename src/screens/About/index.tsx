@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Screen } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useTranslation } from "@/hooks/useTranslation";
 import { APP_ICON, APP_VERSION } from "@/services/appInfo";
 import { RADII } from "@/themes";
 import { LicenceList } from "./LicenceList";

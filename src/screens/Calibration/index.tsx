@@ -1,7 +1,6 @@
 import Headphones from "lucide-react-native/icons/headphones";
 import Volume2 from "lucide-react-native/icons/volume-2";
 import { type ReactElement, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { MicrophoneNotice } from "@/components/MicrophoneNotice";
 import { AppText } from "@/components/ui/AppText";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
@@ -14,6 +13,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useListeningRun } from "@/hooks/useListeningRun";
 import { usePlaybackValue } from "@/hooks/usePlaybackValue";
+import { useTranslation } from "@/hooks/useTranslation";
 import {
   CALIBRATION_DURATION_SEC,
   createCalibrationSequence,

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { formatFullChordName } from "@/components/ChordFinder/formatFullChordName";
 import { NoteStrip } from "@/components/ChordFinder/NoteStrip";
@@ -12,6 +11,7 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useLayout } from "@/hooks/useLayout";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatChordName, getChordName } from "@/lib/chords/chordName";
 import type { ChordVoicing } from "@/lib/chords/types";
 import { getVoicingNotes } from "@/lib/chords/voicingNotes";

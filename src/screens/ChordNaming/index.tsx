@@ -1,6 +1,5 @@
 import Play from "lucide-react-native/icons/play";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { FlatNeck } from "@/components/FlatNeck";
 import type { NeckDot } from "@/components/FlatNeck/types";
@@ -10,6 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useLayout } from "@/hooks/useLayout";
 import { usePluck } from "@/hooks/usePluck";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createVoicing } from "@/lib/chords/createVoicing";
 import { findChordsByPitches } from "@/lib/chords/findChordsByPitches";
 import { getMaxVoicingFret } from "@/lib/chords/generator/constraints";

@@ -1,7 +1,6 @@
 import FileMusic from "lucide-react-native/icons/file-music";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { ChordFinder } from "@/components/ChordFinder";
 import { FavouritesButton } from "@/components/ChordFinder/FavouritesButton";
@@ -13,6 +12,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
 import { useFeedback } from "@/hooks/useFeedback";
+import { useTranslation } from "@/hooks/useTranslation";
 import { getChordName } from "@/lib/chords/chordName";
 import { getVoicingPositions } from "@/lib/chords/voicing";
 import type { Instrument } from "@/lib/instrument/geometry";

@@ -1,11 +1,11 @@
 import { memo, type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ChipGroup } from "@/components/ChordFinder/ChipGroup";
 import { useTuningName } from "@/components/ChordFinder/useTuningName";
 import { TuningSheet } from "@/components/TuningSheet";
 import { AppText } from "@/components/ui/AppText";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { PickerPill } from "@/components/ui/PickerPill";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createRange } from "@/lib/common/math";
 import { MAX_CAPO_FRET } from "@/lib/instrument/geometry";
 import { findTuningByPitches, getOpenPitches } from "@/lib/instrument/tuning";

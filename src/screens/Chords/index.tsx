@@ -1,12 +1,12 @@
 import ScanSearch from "lucide-react-native/icons/scan-search";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ChordFinder } from "@/components/ChordFinder";
 import { FavouritesButton } from "@/components/ChordFinder/FavouritesButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useBottomInset } from "@/hooks/useBottomInset";
+import { useTranslation } from "@/hooks/useTranslation";
 import { updateChordInstrument } from "@/store/chords/instrumentSlice";
 import { selectChordInstrument } from "@/store/chords/selectors";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";

@@ -1,9 +1,9 @@
 import FastForward from "lucide-react-native/icons/fast-forward";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import { countCompletedLessons, type CourseProgress } from "@/lib/course/courseProgress";
 import type { Unit } from "@/lib/course/types";
 import { LessonRow } from "./LessonRow";

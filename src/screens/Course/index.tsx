@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import { getLessonNumber, LESSONS, UNITS } from "@/lib/course/catalogue";
 import { countCompletedLessons } from "@/lib/course/courseProgress";
 import { useAppSelector } from "@/store/hooks";

@@ -1,7 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { DrillSetupForm } from "@/components/DrillSetupForm";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { IconButton } from "@/components/ui/IconButton";
@@ -13,6 +12,7 @@ import { TextField } from "@/components/ui/TextField";
 import { useConfirmDiscard } from "@/hooks/useConfirmDiscard";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useStoredScore } from "@/hooks/useStoredScore";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createId } from "@/lib/common/createId";
 import { createDrillExercise } from "@/lib/drills/createDrillExercise";
 import {

@@ -3,7 +3,6 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { DrillCard } from "@/components/DrillCard";
 import { DrillRunner } from "@/components/DrillRunner";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
@@ -15,6 +14,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { useRouteParams } from "@/hooks/useAppNavigation";
 import { useLayout } from "@/hooks/useLayout";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useAppSelector } from "@/store/hooks";
 import { DrillEditor } from "./DrillEditor";
 

@@ -1,12 +1,12 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { DrillRunner } from "@/components/DrillRunner";
 import { DrillSetupForm } from "@/components/DrillSetupForm";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import { PRACTICE_DRILL_IDS, type PracticeDrillId } from "@/lib/drills/setup";
 import { setBuiltInSetup } from "@/store/drills/drillsSlice";
 import { selectBuiltInSetup } from "@/store/drills/selectors";

@@ -1,6 +1,5 @@
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { CalibrationRow } from "@/components/CalibrationRow";
 import { DrillCard } from "@/components/DrillCard";
 import { ProBadge } from "@/components/ProBadge";
@@ -10,6 +9,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import { PRACTICE_DRILL_IDS, type PracticeDrillId } from "@/lib/drills/setup";
 import { selectBuiltInSetup } from "@/store/drills/selectors";
 import { useAppSelector } from "@/store/hooks";

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { TextField } from "@/components/ui/TextField";
+import { useTranslation } from "@/hooks/useTranslation";
 
 interface NameFieldProps {
   label: string;

@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Staff } from "@/components/Staff";
 import { AppText } from "@/components/ui/AppText";
 import { useStableCallback } from "@/hooks/useStableCallback";
+import { useTranslation } from "@/hooks/useTranslation";
 import { moveCursor } from "@/lib/editor/cursor";
 import { createBeatRange } from "@/lib/score/ranges";
 import type { BeatAddress } from "@/lib/score/types";

@@ -1,9 +1,9 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useAppSelector } from "@/store/hooks";
 import { createStyles, SPACING } from "@/themes";
 

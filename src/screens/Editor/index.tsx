@@ -1,12 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import FileX from "lucide-react-native/icons/file-x";
 import { type ReactElement, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadingView } from "@/components/ui/LoadingView";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import { closeScore, openScore } from "@/store/editor/openScore";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { Workspace } from "./Workspace";

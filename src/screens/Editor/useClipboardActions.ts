@@ -1,6 +1,6 @@
-import { useTranslation } from "react-i18next";
 import { useStore } from "react-redux";
 import { useFeedback } from "@/hooks/useFeedback";
+import { useTranslation } from "@/hooks/useTranslation";
 import {
   createClip,
   type PasteMode,

@@ -1,8 +1,8 @@
-import { useTranslation } from "react-i18next";
 import { useStore } from "react-redux";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useStableCallback } from "@/hooks/useStableCallback";
+import { useTranslation } from "@/hooks/useTranslation";
 import {
   COMMANDS_BY_ACTION,
   type EditorAction,

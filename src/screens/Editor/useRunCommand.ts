@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { useStore } from "react-redux";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useServices } from "@/hooks/useServices";
 import { useSoundErrorHandler } from "@/hooks/useSoundErrorHandler";
 import { useStableCallback } from "@/hooks/useStableCallback";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { CommandOutcome } from "@/lib/editor/runCommand";
 import type { EditorCommand } from "@/lib/editor/session";
 import { createPreviewEvents } from "@/lib/playback/score/scoreSequence";

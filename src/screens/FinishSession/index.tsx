@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { SessionForm } from "@/components/SessionForm";
 import { MissingSessionScreen } from "@/components/SessionForm/MissingSessionScreen";
 import { StaleTimerNotice } from "@/components/StaleTimerNotice";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useFeedback } from "@/hooks/useFeedback";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { PracticeSession } from "@/lib/journal/session";
 import { createTimerDraft } from "@/lib/journal/timer";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";

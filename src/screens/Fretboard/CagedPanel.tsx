@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { KeyModeControl } from "@/components/KeyPicker/KeyModeControl";
 import { CagedTuningNotice } from "@/components/NeckControls/CagedTuningNotice";
 import { ShapeStepper } from "@/components/NeckControls/ShapeStepper";
@@ -8,6 +7,7 @@ import { Card } from "@/components/ui/Card";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useNeckView } from "@/hooks/useNeckView";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatTriadName, listCagedShapes, listSharedPositions } from "@/lib/theory/caged";
 import type { ModeScene } from "@/lib/trainer/modeScenes";
 

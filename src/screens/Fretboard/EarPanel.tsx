@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { KeyModeControl } from "@/components/KeyPicker/KeyModeControl";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { useNeckView } from "@/hooks/useNeckView";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type NeckPosition, getPitchAt } from "@/lib/instrument/geometry";
 import { getPitchClass } from "@/lib/instrument/pitch";
 import { splitCompoundInterval } from "@/lib/theory/patterns";

@@ -1,6 +1,5 @@
 import Guitar from "lucide-react-native/icons/guitar";
 import { memo, type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { KeyPicker } from "@/components/KeyPicker";
 import { FretWindowPicker } from "@/components/NeckControls/FretWindowPicker";
@@ -11,6 +10,7 @@ import { ControlRow } from "@/components/ui/ControlRow";
 import { IconButton } from "@/components/ui/IconButton";
 import { useLayout } from "@/hooks/useLayout";
 import { useNeckView } from "@/hooks/useNeckView";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { FretWindow } from "@/lib/theory/positions";
 import { getKeyMode } from "@/lib/theory/spelling";
 import { findNearestShapeIndex, type ModeScene } from "@/lib/trainer/modeScenes";

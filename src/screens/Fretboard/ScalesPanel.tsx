@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { PatternPicker } from "@/components/NeckControls/PatternPicker";
 import { PatternSummary } from "@/components/NeckControls/PatternSummary";
 import { ShapeStepper } from "@/components/NeckControls/ShapeStepper";
@@ -7,6 +6,7 @@ import { Card } from "@/components/ui/Card";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useNeckView } from "@/hooks/useNeckView";
+import { useTranslation } from "@/hooks/useTranslation";
 import { findPattern, formatPatternName } from "@/lib/theory/patterns";
 import { getScaleLayout, listScaleLayouts, type ModeScene } from "@/lib/trainer/modeScenes";
 

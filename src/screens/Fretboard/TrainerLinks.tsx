@@ -2,12 +2,12 @@ import BookOpen from "lucide-react-native/icons/book-open";
 import Target from "lucide-react-native/icons/target";
 import TrendingUp from "lucide-react-native/icons/trending-up";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Grid } from "@/components/ui/Grid";
 import { HubCard } from "@/components/ui/HubCard";
 import { HubTile } from "@/components/ui/HubTile";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useLayout } from "@/hooks/useLayout";
+import { useTranslation } from "@/hooks/useTranslation";
 import { CATEGORY_COLORS } from "@/themes";
 
 const LINKS = [

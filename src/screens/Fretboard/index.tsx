@@ -1,6 +1,5 @@
 import Maximize2 from "lucide-react-native/icons/maximize-2";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { LabelStyleControl } from "@/components/NeckControls/LabelStyleControl";
 import { PlayButton } from "@/components/NeckControls/PlayButton";
 import { SceneNeck } from "@/components/SceneNeck";
@@ -13,6 +12,7 @@ import { useLayout } from "@/hooks/useLayout";
 import { useModeScene } from "@/hooks/useModeScene";
 import { useNeckView } from "@/hooks/useNeckView";
 import { usePluck } from "@/hooks/usePluck";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { NeckPosition } from "@/lib/instrument/geometry";
 import type { ModeScene } from "@/lib/trainer/modeScenes";
 import { SLOW_NOTE_SEC } from "@/lib/trainer/playbackSteps";

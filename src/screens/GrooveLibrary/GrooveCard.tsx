@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Groove } from "@/lib/backing/types";
 import { useAppSelector } from "@/store/hooks";
 import { CATEGORY_COLORS, SPACING } from "@/themes";

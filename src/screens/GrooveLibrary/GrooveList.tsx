@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/ui/Chip";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { Grid } from "@/components/ui/Grid";
 import { useLayout } from "@/hooks/useLayout";
 import { useMetronome } from "@/hooks/useMetronome";
 import { useStableCallback } from "@/hooks/useStableCallback";
+import { useTranslation } from "@/hooks/useTranslation";
 import { GROOVES } from "@/lib/backing/grooves";
 import type { Groove } from "@/lib/backing/types";
 import { getGrooveChanges } from "@/lib/metronome/bandChanges";

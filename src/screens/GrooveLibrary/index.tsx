@@ -1,6 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { type ReactElement, useCallback } from "react";
-import { useTranslation } from "react-i18next";
 import { BackingPanel } from "@/components/MetronomeControls/BackingPanel";
 import { BackingPickers } from "@/components/MetronomeControls/BackingPickers";
 import { MixButton } from "@/components/MetronomeControls/MixButton";
@@ -12,6 +11,7 @@ import { useDisplayedBpm } from "@/hooks/useDisplayedBpm";
 import { useMetronome } from "@/hooks/useMetronome";
 import { useMetronomeSync } from "@/hooks/useMetronomeSync";
 import { usePreloadSounds } from "@/hooks/usePreloadSounds";
+import { useTranslation } from "@/hooks/useTranslation";
 import { MAX_BPM, MIN_BPM } from "@/lib/metronome/setup";
 import { useAppDispatch } from "@/store/hooks";
 import { setLibraryOpen } from "@/store/metronome/playbackSlice";

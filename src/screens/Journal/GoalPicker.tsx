@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { PickerPill } from "@/components/ui/PickerPill";
 import { useFormatDuration } from "@/hooks/useFormatDuration";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { setDailyGoal } from "@/store/journal/journalSlice";
 import { selectDailyGoalMinutes } from "@/store/journal/selectors";

@@ -1,13 +1,13 @@
 import NotebookPen from "lucide-react-native/icons/notebook-pen";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, type ReactNode, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { RecyclerList } from "@/components/ui/RecyclerList";
 import { useBottomInset } from "@/hooks/useBottomInset";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { EpochDay } from "@/lib/journal/days";
 import { formatDay } from "@/lib/journal/formatDay";
 import { listSessionsOnDay } from "@/lib/journal/session";

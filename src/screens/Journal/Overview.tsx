@@ -1,5 +1,4 @@
 import { type ComponentProps, type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { DailyProgress } from "@/components/DailyProgress";
 import { PracticeCalendar } from "@/components/PracticeCalendar";
 import { Card } from "@/components/ui/Card";
@@ -7,6 +6,7 @@ import { ControlRow } from "@/components/ui/ControlRow";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { WeekChart } from "@/components/WeekChart";
 import { useLayout } from "@/hooks/useLayout";
+import { useTranslation } from "@/hooks/useTranslation";
 import { GoalPicker } from "./GoalPicker";
 
 const PERIODS = ["month", "week"] as const;

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { SwipeToDelete } from "@/components/ui/SwipeToDelete";
 import { useDeleteSession } from "@/hooks/useDeleteSession";
 import { useFormatDuration } from "@/hooks/useFormatDuration";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type EpochDay, getTimestampDay } from "@/lib/journal/days";
 import { formatDay } from "@/lib/journal/formatDay";
 import type { PracticeSession } from "@/lib/journal/session";

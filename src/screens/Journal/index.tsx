@@ -1,6 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
@@ -9,6 +8,7 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 import { useLayout } from "@/hooks/useLayout";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import { useToday } from "@/hooks/useToday";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type EpochDay, formatIsoDate, parseIsoDate } from "@/lib/journal/days";
 import { SPACING } from "@/themes";
 import { History } from "./History";

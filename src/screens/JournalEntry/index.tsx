@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { SessionForm } from "@/components/SessionForm";
 import { MissingSessionScreen } from "@/components/SessionForm/MissingSessionScreen";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
 import { useDeleteSession } from "@/hooks/useDeleteSession";
 import { useToday } from "@/hooks/useToday";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatIsoDate, getTimestampDay, parseIsoDate } from "@/lib/journal/days";
 import {
   convertSessionToDraft,

@@ -1,6 +1,5 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ChordSizeControl } from "@/components/KeyChordControls/ChordSizeControl";
 import { FunctionBadge } from "@/components/KeyChordControls/FunctionBadge";
@@ -16,6 +15,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Screen } from "@/components/ui/Screen";
 import { useLayout } from "@/hooks/useLayout";
 import { useNeckView } from "@/hooks/useNeckView";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type ChordSize, type KeyChord, listKeyChords } from "@/lib/theory/keys";
 import { getViewKey } from "@/lib/trainer/neckView";
 import { SPACING } from "@/themes";

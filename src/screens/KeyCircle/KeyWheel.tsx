@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatNoteName } from "@/lib/instrument/pitch";
 import { formatTriadName } from "@/lib/theory/caged";
 import { CIRCLE_OF_FIFTHS } from "@/lib/theory/keys";

@@ -1,6 +1,5 @@
 import Grid3x3 from "lucide-react-native/icons/grid-3x3";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { FunctionBadge } from "@/components/KeyChordControls/FunctionBadge";
 import { KeyChordGrid } from "@/components/KeyChordControls/KeyChordGrid";
 import { useKeyChordSheet } from "@/components/KeyChordControls/useKeyChordSheet";
@@ -14,6 +13,7 @@ import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useLayout } from "@/hooks/useLayout";
 import { useNeckView } from "@/hooks/useNeckView";
 import { useTheoryLinks } from "@/hooks/useTheoryLinks";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatNoteName } from "@/lib/instrument/pitch";
 import { describeKey, HARMONIC_FUNCTIONS, listKeyChords } from "@/lib/theory/keys";
 import type { KeyMode } from "@/lib/theory/spelling";

@@ -1,12 +1,12 @@
 import Gauge from "lucide-react-native/icons/gauge";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Lesson } from "@/lib/course/types";
 import { STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { useAppDispatch } from "@/store/hooks";

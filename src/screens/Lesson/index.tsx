@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { LessonGate } from "@/components/CourseScreens/LessonGate";
 import { LessonStatus } from "@/components/CourseScreens/LessonStatus";
@@ -10,6 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
+import { useTranslation } from "@/hooks/useTranslation";
 import { getLessonNumber, getLessonUnit } from "@/lib/course/catalogue";
 import type { Lesson } from "@/lib/course/types";
 import { useAppSelector } from "@/store/hooks";

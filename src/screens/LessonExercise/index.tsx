@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AssessmentScreen } from "@/components/CourseScreens/AssessmentScreen";
 import { LessonGate } from "@/components/CourseScreens/LessonGate";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import { findAdjacentLesson } from "@/lib/course/catalogue";
 import type { Lesson } from "@/lib/course/types";
 import { useAppDispatch } from "@/store/hooks";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { BackingPickers } from "@/components/MetronomeControls/BackingPickers";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { Notice } from "@/components/ui/Notice";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useAppSelector } from "@/store/hooks";
 import { selectIsMetronomeSilent, selectLockedGroove } from "@/store/metronome/selectors";
 import { GroovePicker } from "./GroovePicker";

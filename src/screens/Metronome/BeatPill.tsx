@@ -1,12 +1,12 @@
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import VolumeX from "lucide-react-native/icons/volume-x";
 import { memo, type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { SpringView } from "@/components/ui/SpringView";
 import { Touchable } from "@/components/ui/Touchable";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Accent } from "@/lib/metronome/setup";
 import { createStyles, LAYER_COLORS, RADII } from "@/themes";
 import type { DisplaySize } from "./useDisplaySize";

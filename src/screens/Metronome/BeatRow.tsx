@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Grid } from "@/components/ui/Grid";
 import { type AudibleBeat, useAudibleBeat } from "@/hooks/useAudibleBeat";
 import { useMetronome } from "@/hooks/useMetronome";
 import { useStableCallback } from "@/hooks/useStableCallback";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type Accent, listAccents } from "@/lib/metronome/setup";
 import { useAppSelector } from "@/store/hooks";
 import { SPACING } from "@/themes";

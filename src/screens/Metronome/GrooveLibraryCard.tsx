@@ -1,9 +1,9 @@
 import Drum from "lucide-react-native/icons/drum";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ProBadge } from "@/components/ProBadge";
 import { HubCard } from "@/components/ui/HubCard";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import { GROOVES } from "@/lib/backing/grooves";
 import { CATEGORY_COLORS } from "@/themes";
 

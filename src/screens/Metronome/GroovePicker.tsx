@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { PickerPill } from "@/components/ui/PickerPill";
 import { useMetronome } from "@/hooks/useMetronome";
+import { useTranslation } from "@/hooks/useTranslation";
 import { findGroove, GROOVES } from "@/lib/backing/grooves";
 import { getGrooveChanges } from "@/lib/metronome/bandChanges";
 import { useAppSelector } from "@/store/hooks";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Notice } from "@/components/ui/Notice";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { stopMetronome } from "@/store/metronome/stopThunks";
 

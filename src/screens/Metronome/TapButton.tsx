@@ -1,9 +1,9 @@
 import Pointer from "lucide-react-native/icons/pointer";
 import { type ReactElement, useRef } from "react";
-import { useTranslation } from "react-i18next";
 import { type GestureResponderEvent, StyleSheet } from "react-native";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useMetronome } from "@/hooks/useMetronome";
+import { useTranslation } from "@/hooks/useTranslation";
 import { appendTap, computeTappedBpm } from "@/lib/metronome/tempo";
 
 export function TapButton(): ReactElement {

@@ -1,7 +1,6 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
@@ -9,6 +8,7 @@ import { Slider } from "@/components/ui/Slider";
 import { Touchable } from "@/components/ui/Touchable";
 import { useDisplayedBpm } from "@/hooks/useDisplayedBpm";
 import { useMetronome } from "@/hooks/useMetronome";
+import { useTranslation } from "@/hooks/useTranslation";
 import { MAX_BPM, MIN_BPM } from "@/lib/metronome/setup";
 import { getTempoMarking } from "@/lib/metronome/tempo";
 import { createStyles, RADII } from "@/themes";

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { TextField } from "@/components/ui/TextField";
+import { useTranslation } from "@/hooks/useTranslation";
 import { MAX_BPM, MIN_BPM } from "@/lib/metronome/setup";
 import { parseBpm } from "@/lib/metronome/tempo";
 

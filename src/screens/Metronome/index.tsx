@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { BackingPanel } from "@/components/MetronomeControls/BackingPanel";
 import { MixButton } from "@/components/MetronomeControls/MixButton";
 import { StartButton } from "@/components/MetronomeControls/StartButton";
@@ -9,6 +8,7 @@ import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useLayout } from "@/hooks/useLayout";
 import { useMetronomeSync } from "@/hooks/useMetronomeSync";
+import { useTranslation } from "@/hooks/useTranslation";
 import { BandPickers } from "./BandPickers";
 import { BeatRow } from "./BeatRow";
 import { GrooveLibraryCard } from "./GrooveLibraryCard";

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from "react";
-import { useTranslation } from "react-i18next";
 import { useStore } from "react-redux";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useMetronome } from "@/hooks/useMetronome";
+import { useTranslation } from "@/hooks/useTranslation";
 import { getProgressionChanges } from "@/lib/metronome/bandChanges";
 import { isTonicName } from "@/lib/theory/spelling";
 import { selectProgressions } from "@/store/fretboard/selectors";

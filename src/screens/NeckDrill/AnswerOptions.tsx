@@ -1,5 +1,4 @@
-import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { memo, type ReactElement, useContext, useDeferredValue } from "react";
 import { View } from "react-native";
 import type { NeckDot } from "@/components/FlatNeck/types";
 import { VerdictBadge } from "@/components/FlatNeck/VerdictBadge";
@@ -7,8 +6,10 @@ import { AppText } from "@/components/ui/AppText";
 import { Grid } from "@/components/ui/Grid";
 import { Touchable } from "@/components/ui/Touchable";
 import { useStableCallback } from "@/hooks/useStableCallback";
-import type { DrillSession } from "@/lib/trainer/session";
+import { useTranslation } from "@/hooks/useTranslation";
+import type { DrillPrompt } from "@/lib/trainer/prompts/types";
 import { createStyles, RADII } from "@/themes";
+import { VerdictContext } from "./verdictContext";
 
 const MAX_COLUMN_COUNT = 6;
 const MAX_SHORT_OPTION_LENGTH = 3;
@@ -22,6 +23,8 @@ interface OptionButtonProps {
 const OptionButton = memo(function OptionButton(props: OptionButtonProps): ReactElement {
   const { option, verdict, onChoose } = props;
   const styles = useStyles();
+  // The colour changes at once; the badge, which is slower to mount, follows.
+  const isBadgeShown = useDeferredValue(verdict) === verdict;
   return (
     <Touchable
       shrinksOnPress
@@ -31,10 +34,25 @@ const OptionButton = memo(function OptionButton(props: OptionButtonProps): React
       <AppText variant="cardTitle" color={verdict ? "onStatusFill" : "text"} centered>
         {option}
       </AppText>
-      {verdict && <VerdictBadge verdict={verdict} />}
+      {verdict && isBadgeShown && <VerdictBadge verdict={verdict} />}
     </Touchable>
   );
 });
+
+interface AnswerOptionProps extends Omit<OptionButtonProps, "verdict"> {
+  isCorrect: boolean;
+}
+
+function AnswerOption({ option, isCorrect, onChoose }: AnswerOptionProps): ReactElement {
+  const response = useContext(VerdictContext)?.response;
+
+  function getOptionVerdict(): NeckDot["verdict"] {
+    if (response && isCorrect) return "correct";
+    return response?.kind === "option" && response.option === option ? "wrong" : undefined;
+  }
+
+  return <OptionButton option={option} verdict={getOptionVerdict()} onChoose={onChoose} />;
+}
 
 /** Spreads short names over rows of equal length; long names take two columns. */
 function getColumnCount(options: readonly string[]): number {
@@ -44,31 +62,24 @@ function getColumnCount(options: readonly string[]): number {
 }
 
 interface AnswerOptionsProps {
-  session: DrillSession;
+  choice: DrillPrompt["choice"];
   onChoose: (option: string) => void;
 }
 
 /** The names to choose from; nothing for a prompt that is answered on the neck. */
-export function AnswerOptions({ session, onChoose }: AnswerOptionsProps): ReactElement | null {
+export function AnswerOptions({ choice, onChoose }: AnswerOptionsProps): ReactElement | null {
   const { t } = useTranslation();
   const handleChoose = useStableCallback(onChoose);
-  const { choice } = session.prompt;
-  const response = session.verdict?.response;
   if (!choice) return null;
-
-  function getOptionVerdict(option: string): NeckDot["verdict"] {
-    if (response && option === choice?.correctOption) return "correct";
-    return response?.kind === "option" && response.option === option ? "wrong" : undefined;
-  }
 
   return (
     <View role="group" aria-label={t("fretboard.drill.answers")}>
       <Grid columnCount={getColumnCount(choice.options)} gap={4}>
         {choice.options.map((option) => (
-          <OptionButton
+          <AnswerOption
             key={option}
             option={option}
-            verdict={getOptionVerdict(option)}
+            isCorrect={option === choice.correctOption}
             onChoose={handleChoose}
           />
         ))}

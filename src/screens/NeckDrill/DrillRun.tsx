@@ -1,164 +1,37 @@
-import Mic from "lucide-react-native/icons/mic";
-import Volume2 from "lucide-react-native/icons/volume-2";
 import { type ReactElement, useDeferredValue } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { FlatNeck } from "@/components/FlatNeck";
-import { getCellHeightToFit } from "@/components/FlatNeck/layout";
-import { MicrophoneNotice } from "@/components/MicrophoneNotice";
-import { AppText } from "@/components/ui/AppText";
-import { CapsuleButton } from "@/components/ui/CapsuleButton";
-import { ControlRow } from "@/components/ui/ControlRow";
-import { IconButton } from "@/components/ui/IconButton";
-import { Screen } from "@/components/ui/Screen";
-import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
-import { useLayout } from "@/hooks/useLayout";
-import { getCenterFret } from "@/lib/theory/positions";
-import { DRILL_MODES } from "@/lib/trainer/drills";
-import { MIN_TARGET_SIZE, useTheme } from "@/themes";
-import { AnswerOptions } from "./AnswerOptions";
-import { createDrillDots } from "./createDrillDots";
-import { DrillScore } from "./DrillScore";
+import { DrillLayout } from "./DrillLayout";
 import { type DrillOptions, useDrillSession } from "./useDrillSession";
 import { usePlayedNotes } from "./usePlayedNotes";
-import { VerdictLine } from "./VerdictLine";
-
-/** Below this window height, the neck and the question shrink to keep the answers in view. */
-const FULL_SIZE_MIN_HEIGHT = 700;
-const NECK_HEIGHT_FRACTION = 0.42;
+import { VerdictContext } from "./verdictContext";
 
 interface DrillRunProps extends DrillOptions {
   onListeningChange: (isListening: boolean) => void;
 }
 
 export function DrillRun({ onListeningChange, ...options }: DrillRunProps): ReactElement {
-  const { drillId, isListening } = options;
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { height, isShort } = useLayout();
-  const { setup, session, litPositions, submitResponse, showNextPrompt, replaySound } =
-    useDrillSession(options);
-  const microphone = usePlayedNotes(isListening, (pitch) =>
-    submitResponse({ kind: "pitch", pitch }),
+  const { session, litPositions, ...controls } = useDrillSession(options);
+  const microphone = usePlayedNotes(options.isListening, (pitch) =>
+    controls.submitResponse({ kind: "pitch", pitch }),
   );
   useKeepScreenAwake();
-  const { prompt, verdict } = session;
-  // The verdict is painted first; the solution's dots and buttons follow in a second render.
-  const isSolutionShown = useDeferredValue(verdict) === verdict && verdict !== null;
-  const isMiss = isSolutionShown && !verdict.isCorrect;
-  const isFullSize = height >= FULL_SIZE_MIN_HEIGHT;
-  const stringCount = setup.instrument.openPitches.length;
-  const fittedCellHeight = getCellHeightToFit(height * NECK_HEIGHT_FRACTION, stringCount);
 
-  const neck = prompt.target && (
-    <FlatNeck
-      {...setup.view.fretWindow}
-      stringCount={stringCount}
-      dots={createDrillDots(session, isSolutionShown, setup.instrument, colors)}
-      focusFret={getCenterFret(prompt.visibleFrets)}
-      activeString={prompt.askedString}
-      litPositions={litPositions}
-      cellHeight={isFullSize ? Math.max(MIN_TARGET_SIZE, fittedCellHeight) : undefined}
-      onPressPosition={
-        prompt.choice ? undefined : (position) => submitResponse({ kind: "position", position })
-      }
-    />
-  );
-  // A small phone has room below a tappable neck for the question or the verdict, but not both.
-  const isQuestionHidden = verdict !== null && !isFullSize && !isShort && !prompt.choice;
-  const question = (
-    <View style={styles.question}>
-      {!isQuestionHidden && (
-        <AppText
-          role="heading"
-          aria-level={2}
-          aria-live="polite"
-          variant={isFullSize ? "headline" : "title"}
-          centered
-          style={isFullSize && styles.twoLines}
-        >
-          {t(`fretboard.drills.${drillId}.question`, { ...prompt.questionValues })}
-        </AppText>
-      )}
-      <VerdictLine session={session} isListening={microphone.status === "listening"} />
-      <AnswerOptions
-        session={session}
-        onChoose={(option) => submitResponse({ kind: "option", option })}
-      />
-    </View>
-  );
-  const actions = (
-    <ControlRow style={styles.actions}>
-      {(prompt.cue || isMiss) && (
-        <CapsuleButton
-          large
-          icon={Volume2}
-          label={t("fretboard.drill.replay")}
-          onPress={replaySound}
-        />
-      )}
-      {isMiss && (
-        <CapsuleButton
-          large
-          variant="primary"
-          label={t("fretboard.drill.next")}
-          onPress={showNextPrompt}
-          style={styles.next}
-        />
-      )}
-    </ControlRow>
-  );
-  const listenButton = DRILL_MODES[drillId] === "notes" && (
-    <IconButton
-      icon={Mic}
-      label={t("fretboard.drill.answerByPlaying")}
-      selected={isListening}
-      onPress={() => onListeningChange(!isListening)}
-    />
-  );
+  // The verdict is painted first; the score, the solution's dots and the buttons follow it. A new
+  // prompt is never deferred, because its timer is already running.
+  const deferredSession = useDeferredValue(session);
+  const deferredLitPositions = useDeferredValue(litPositions);
+  const isNewPrompt = deferredSession.prompt !== session.prompt;
 
   return (
-    <Screen
-      title={t(`fretboard.drills.${drillId}.title`)}
-      headerActions={listenButton}
-      footer={!isShort && actions}
-      wide={isShort}
-    >
-      {isListening && (
-        <MicrophoneNotice {...microphone}>
-          <CapsuleButton
-            label={t("fretboard.drill.stopListening")}
-            onPress={() => onListeningChange(false)}
-          />
-        </MicrophoneNotice>
-      )}
-      <DrillScore session={session} />
-      {isShort && neck ? (
-        <TwoColumns
-          first={neck}
-          second={
-            <>
-              {question}
-              {actions}
-            </>
-          }
-        />
-      ) : (
-        <>
-          {neck}
-          {question}
-          {isShort && actions}
-        </>
-      )}
-    </Screen>
+    <VerdictContext value={session.verdict}>
+      <DrillLayout
+        {...controls}
+        session={isNewPrompt ? session : deferredSession}
+        litPositions={isNewPrompt ? litPositions : deferredLitPositions}
+        microphone={microphone}
+        isListening={options.isListening}
+        onListeningChange={onListeningChange}
+      />
+    </VerdictContext>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { flexGrow: 1, justifyContent: "center", gap: 6 },
-  // Reserves two lines, so that the answers stay under the thumb from one question to the next.
-  twoLines: { minHeight: 60 },
-  actions: { minHeight: 56 },
-  next: { flexGrow: 1 },
-});

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { ProgressBar } from "@/components/ui/ProgressBar";
+import { useTranslation } from "@/hooks/useTranslation";
 import { PROMPT_COUNT } from "@/lib/trainer/drills";
 import type { DrillSession } from "@/lib/trainer/session";
 import { SPACING } from "@/themes";

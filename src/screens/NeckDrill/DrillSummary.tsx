@@ -1,6 +1,5 @@
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
@@ -10,6 +9,7 @@ import { Grid } from "@/components/ui/Grid";
 import { Screen } from "@/components/ui/Screen";
 import { TrendChart } from "@/components/ui/TrendChart";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { DrillId, DrillResult } from "@/lib/trainer/drills";
 import { useAppSelector } from "@/store/hooks";
 

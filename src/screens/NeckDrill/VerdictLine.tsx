@@ -1,22 +1,24 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleX from "lucide-react-native/icons/circle-x";
-import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { type ReactElement, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { useIosAnnouncement } from "@/hooks/useIosAnnouncement";
+import { useTranslation } from "@/hooks/useTranslation";
 import { getPitchClass } from "@/lib/instrument/pitch";
-import type { DrillSession, Verdict } from "@/lib/trainer/session";
+import type { DrillPrompt } from "@/lib/trainer/prompts/types";
+import type { Verdict } from "@/lib/trainer/session";
+import { VerdictContext } from "./verdictContext";
 
 interface VerdictLineProps {
-  session: DrillSession;
+  prompt: DrillPrompt;
   isListening: boolean;
 }
 
-export function VerdictLine({ session, isListening }: VerdictLineProps): ReactElement {
+export function VerdictLine({ prompt, isListening }: VerdictLineProps): ReactElement {
   const { t } = useTranslation();
-  const { prompt, verdict } = session;
+  const verdict = useContext(VerdictContext);
 
   function describeVerdict({ isCorrect, response }: Verdict): string {
     const answer = prompt.answerLabel;
@@ -33,18 +35,21 @@ export function VerdictLine({ session, isListening }: VerdictLineProps): ReactEl
 
   useIosAnnouncement(message);
 
+  // Both icons stay mounted, so that a verdict creates no views.
   return (
     <View role="status" aria-live="polite" style={styles.line}>
-      {verdict && (
-        <>
-          <Icon icon={verdict.isCorrect ? CircleCheck : CircleX} color={color} />
-          <AppText variant="title" color={color} style={styles.message}>
-            {message}
-          </AppText>
-        </>
-      )}
-      {!verdict && isListening && (
+      <View style={verdict?.isCorrect !== true && styles.hidden}>
+        <Icon icon={CircleCheck} color="successText" />
+      </View>
+      <View style={verdict?.isCorrect !== false && styles.hidden}>
+        <Icon icon={CircleX} color="dangerText" />
+      </View>
+      {!verdict && isListening ? (
         <AppText color="textSecondary">{t("fretboard.drill.listening")}</AppText>
+      ) : (
+        <AppText variant="title" color={color} style={styles.message}>
+          {message}
+        </AppText>
       )}
     </View>
   );
@@ -59,4 +64,5 @@ const styles = StyleSheet.create({
     minHeight: 30,
   },
   message: { flexShrink: 1 },
+  hidden: { position: "absolute", opacity: 0 },
 });

@@ -11,10 +11,9 @@ const CLUE_APPEARANCES: Record<PromptClue["role"], Omit<NeckDot, keyof NeckPosit
   note: { color: LAYER_COLORS.turquoise },
 };
 
-/** Shows the clues and the scored taps, and with `isSolutionShown` every correct position. */
+/** Shows the clues and the scored taps, and after the verdict every correct position. */
 export function createDrillDots(
   { prompt, foundPositions, verdict }: DrillSession,
-  isSolutionShown: boolean,
   instrument: Instrument,
   colors: Colors,
 ): NeckDot[] {
@@ -27,7 +26,7 @@ export function createDrillDots(
 
   const wrongResponse = verdict?.isCorrect ? undefined : verdict?.response;
   const wrongPositions = wrongResponse?.kind === "position" ? [wrongResponse.position] : [];
-  const correctPositions = isSolutionShown ? prompt.answerPositions.flat() : foundPositions;
+  const correctPositions = verdict ? prompt.answerPositions.flat() : foundPositions;
   const verdictDots = [
     ...correctPositions.map((position) => createVerdictDot(position, true)),
     ...wrongPositions.map((position) => createVerdictDot(position, false)),

@@ -1,12 +1,12 @@
 import Target from "lucide-react-native/icons/target";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { CagedTuningNotice } from "@/components/NeckControls/CagedTuningNotice";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
 import { useNeckView } from "@/hooks/useNeckView";
+import { useTranslation } from "@/hooks/useTranslation";
 import { isCagedTuning } from "@/lib/theory/caged";
 import { DRILL_IDS, DRILL_MODES } from "@/lib/trainer/drills";
 import { DrillRun } from "./DrillRun";

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useIsAppInForeground } from "@/hooks/useIsAppInForeground";
 import { useNeckView } from "@/hooks/useNeckView";
 import { useSetting } from "@/hooks/useSetting";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { useStepPlayback } from "@/hooks/useStepPlayback";
 import type { NeckPosition } from "@/lib/instrument/geometry";
 import { DRILL_MODES, type DrillId, PROMPT_COUNT } from "@/lib/trainer/drills";
@@ -32,7 +33,7 @@ export interface DrillOptions {
   onFinish: () => void;
 }
 
-interface DrillControls {
+export interface DrillControls {
   setup: DrillSetup;
   session: DrillSession;
   /** Follows the solution of a miss; never the cue, which would reveal the answer. */
@@ -102,8 +103,8 @@ export function useDrillSession(options: DrillOptions): DrillControls {
     setup,
     session,
     litPositions: verdict?.isCorrect === false ? litPositions : undefined,
-    submitResponse,
-    showNextPrompt,
-    replaySound: () => playSteps(prompt.cue ?? prompt.solution),
+    submitResponse: useStableCallback(submitResponse),
+    showNextPrompt: useStableCallback(showNextPrompt),
+    replaySound: useStableCallback(() => playSteps(prompt.cue ?? prompt.solution)),
   };
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Chip } from "@/components/ui/Chip";
 import { ControlRow } from "@/components/ui/ControlRow";
@@ -7,6 +6,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useNeckView } from "@/hooks/useNeckView";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createRange } from "@/lib/common/math";
 import { toggleItem } from "@/lib/common/toggleItem";
 import { listAskedStrings } from "@/lib/trainer/prompts/notePrompts";

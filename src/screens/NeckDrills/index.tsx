@@ -5,12 +5,10 @@ import Music from "lucide-react-native/icons/music";
 import Shapes from "lucide-react-native/icons/shapes";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { Fragment, type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { KeyPicker } from "@/components/KeyPicker";
 import { KeyModeControl } from "@/components/KeyPicker/KeyModeControl";
 import { FretWindowPicker } from "@/components/NeckControls/FretWindowPicker";
 import { PatternPicker } from "@/components/NeckControls/PatternPicker";
-import { AppText } from "@/components/ui/AppText";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { Grid } from "@/components/ui/Grid";
 import { HubCard } from "@/components/ui/HubCard";
@@ -20,10 +18,11 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useLayout } from "@/hooks/useLayout";
 import { useNeckView } from "@/hooks/useNeckView";
-import { computeDrillLevel, DRILL_MODES, type DrillId, listModeDrills } from "@/lib/trainer/drills";
+import { useTranslation } from "@/hooks/useTranslation";
+import { DRILL_MODES, type DrillId, listModeDrills } from "@/lib/trainer/drills";
 import { getViewKey, TRAINER_MODES } from "@/lib/trainer/neckView";
-import { useAppSelector } from "@/store/hooks";
 import { CATEGORY_COLORS } from "@/themes";
+import { DrillLevel } from "./DrillLevel";
 import { NoteOptionsSheet } from "./NoteOptionsSheet";
 
 const MODE_APPEARANCES = {
@@ -39,12 +38,10 @@ export default function NeckDrillsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { hasTwoColumns } = useLayout();
   const { view, updateView } = useNeckView();
-  const results = useAppSelector((state) => state.trainerProgress.results);
   const [isOptionsOpen, setIsOptionsOpen] = useState(false);
   const modes = [view.mode, ...TRAINER_MODES.filter((mode) => mode !== view.mode)];
 
   function renderDrill(drillId: DrillId): ReactElement {
-    const level = computeDrillLevel(results, drillId);
     return (
       <HubCard
         key={drillId}
@@ -53,14 +50,7 @@ export default function NeckDrillsScreen(): ReactElement {
         description={t(`fretboard.drills.${drillId}.description`)}
         onPress={() => navigation.navigate("NeckDrill", { drillId })}
       >
-        {level && (
-          <AppText variant="mono">
-            {t("fretboard.drillList.level", {
-              percent: Math.round(level.accuracy * 100),
-              avgMs: Math.round(level.avgMs),
-            })}
-          </AppText>
-        )}
+        <DrillLevel drillId={drillId} />
       </HubCard>
     );
   }

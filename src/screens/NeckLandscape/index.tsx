@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getCellHeightToFit } from "@/components/FlatNeck/layout";
 import { KeyPicker } from "@/components/KeyPicker";
@@ -13,6 +12,7 @@ import { useBottomInset } from "@/hooks/useBottomInset";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 import { useModeScene } from "@/hooks/useModeScene";
 import { useNeckView } from "@/hooks/useNeckView";
+import { useTranslation } from "@/hooks/useTranslation";
 import { findPattern } from "@/lib/theory/patterns";
 import { getKeyMode } from "@/lib/theory/spelling";
 import { resolveLayers } from "@/lib/trainer/layers";

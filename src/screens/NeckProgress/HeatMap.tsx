@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Text, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createRange } from "@/lib/common/math";
 import { type NeckPosition, isSamePosition } from "@/lib/instrument/geometry";
 import {

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type NeckPosition, getPitchAt, type Instrument } from "@/lib/instrument/geometry";
 import { formatPitchClass } from "@/lib/instrument/pitch";
 import { type AskedPosition, rankGroups, summarizeTotals } from "@/lib/trainer/statistics";

@@ -1,9 +1,9 @@
 import { format } from "date-fns/format";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { DrillResult } from "@/lib/trainer/drills";
 
 const SHOWN_RESULT_COUNT = 10;

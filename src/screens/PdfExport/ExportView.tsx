@@ -1,7 +1,6 @@
 import FileMusic from "lucide-react-native/icons/file-music";
 import Share from "lucide-react-native/icons/share";
 import { type ReactElement, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { JobProgressPopup } from "@/components/JobProgressPopup";
 import { BottomSheet } from "@/components/ui/BottomSheet";
@@ -12,6 +11,7 @@ import { PickerPill } from "@/components/ui/PickerPill";
 import { Screen } from "@/components/ui/Screen";
 import { useLayout } from "@/hooks/useLayout";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { DrawSystem } from "@/lib/engraving/draw/drawSystem";
 import { layOutDocument } from "@/lib/pdf/layout/documentLayout";
 import { getDefaultPdfSettings } from "@/lib/pdf/settings";

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Drawing } from "@/components/Staff/Drawing";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { DocumentLayout } from "@/lib/pdf/types";
 import { SHADOWS } from "@/themes";
 import { STAFF_COLORS_BY_SCHEME } from "@/themes/staff";

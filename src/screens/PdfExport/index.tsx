@@ -1,12 +1,12 @@
 import FileX from "lucide-react-native/icons/file-x";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadingView } from "@/components/ui/LoadingView";
 import { Screen } from "@/components/ui/Screen";
 import { useRouteParams } from "@/hooks/useAppNavigation";
 import { useEngraver } from "@/hooks/useEngraver";
 import { useStoredScore } from "@/hooks/useStoredScore";
+import { useTranslation } from "@/hooks/useTranslation";
 import { ExportView } from "./ExportView";
 
 export default function PdfExportScreen(): ReactElement {

@@ -1,7 +1,7 @@
-import { useTranslation } from "react-i18next";
 import { useFeedback } from "@/hooks/useFeedback";
 import { type JobProgress, useLongJob } from "@/hooks/useLongJob";
 import { useServices } from "@/hooks/useServices";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createSafeFileName } from "@/lib/formats/fileName";
 import type { Job } from "@/lib/jobs/job";
 import type { DocumentLayout } from "@/lib/pdf/types";

@@ -1,12 +1,12 @@
 import Repeat from "lucide-react-native/icons/repeat";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ExerciseRunner } from "@/components/ExerciseRunner";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { StepperRow } from "@/components/ui/StepperRow";
 import { getRangeTextValues } from "@/hooks/useDrillText";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { ExerciseResult, TimedExercise } from "@/lib/drills/exercise";
 import { findWorstMeasures, hasHeardPlaying } from "@/lib/drills/results";
 import { PASS_COUNT_LIMITS } from "@/lib/drills/setup";

@@ -1,11 +1,11 @@
 import FileX from "lucide-react-native/icons/file-x";
 import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { LoadingView } from "@/components/ui/LoadingView";
 import { Screen } from "@/components/ui/Screen";
 import { useRouteParams } from "@/hooks/useAppNavigation";
 import { useStoredScore } from "@/hooks/useStoredScore";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createScoreExercise } from "@/lib/drills/createDrillExercise";
 import { measureRangeSchema } from "@/lib/drills/setup";
 import { PlayAlongRunner } from "./PlayAlongRunner";

@@ -2,7 +2,6 @@ import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import Timer from "lucide-react-native/icons/timer";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { StaleTimerNotice } from "@/components/StaleTimerNotice";
 import { AppText } from "@/components/ui/AppText";
@@ -11,6 +10,7 @@ import { ControlRow } from "@/components/ui/ControlRow";
 import { IconButton } from "@/components/ui/IconButton";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useSessionTimer } from "@/hooks/useSessionTimer";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useAppDispatch } from "@/store/hooks";
 import { pauseTimer, resumeTimer, startTimer } from "@/store/journal/journalSlice";
 

@@ -1,12 +1,12 @@
 import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { ReorderList } from "@/components/ui/ReorderList";
 import { Touchable } from "@/components/ui/Touchable";
+import { useTranslation } from "@/hooks/useTranslation";
 import { resolveStep } from "@/lib/theory/progressions";
 import type { KeyMode } from "@/lib/theory/spelling";
 import { MIN_TARGET_SIZE, SPACING } from "@/themes";

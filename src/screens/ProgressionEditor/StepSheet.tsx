@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { Chip } from "@/components/ui/Chip";
 import { ControlRow } from "@/components/ui/ControlRow";
@@ -9,6 +8,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Stepper } from "@/components/ui/Stepper";
 import { usePlayChord } from "@/hooks/usePlayChord";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatNoteName } from "@/lib/instrument/pitch";
 import { ARPEGGIOS } from "@/lib/theory/patterns";
 import { type ResolvedChord, resolveStep } from "@/lib/theory/progressions";

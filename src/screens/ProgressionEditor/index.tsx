@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ChordSizeControl } from "@/components/KeyChordControls/ChordSizeControl";
 import { KeyChordGrid } from "@/components/KeyChordControls/KeyChordGrid";
 import { KeyPicker } from "@/components/KeyPicker";
@@ -14,6 +13,7 @@ import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useRouteParams } from "@/hooks/useAppNavigation";
 import { useNeckView } from "@/hooks/useNeckView";
 import { usePlayChord } from "@/hooks/usePlayChord";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createId } from "@/lib/common/createId";
 import { type ChordSize, type KeyChord, listKeyChords } from "@/lib/theory/keys";
 import { spellTonic } from "@/lib/theory/progressions";

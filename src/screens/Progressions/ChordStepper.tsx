@@ -1,10 +1,10 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { ResolvedChord } from "@/lib/theory/progressions";
 
 interface ChordStepperProps {

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { BrowserCard } from "@/components/NeckBrowser/BrowserCard";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
+import { useTranslation } from "@/hooks/useTranslation";
 import {
   BUILT_IN_PROGRESSIONS,
   type ResolvedChord,

@@ -1,6 +1,5 @@
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { KeyPicker } from "@/components/KeyPicker";
 import { NeckBrowser } from "@/components/NeckBrowser";
 import { BrowserGrid } from "@/components/NeckBrowser/BrowserGrid";
@@ -12,6 +11,7 @@ import { useNeckView } from "@/hooks/useNeckView";
 import { usePlayChord } from "@/hooks/usePlayChord";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import { useStepPlayback } from "@/hooks/useStepPlayback";
+import { useTranslation } from "@/hooks/useTranslation";
 import { spellTonic } from "@/lib/theory/progressions";
 import type { Progression } from "@/lib/theory/progressionSchema";
 import { createProgressionScene, voiceProgression } from "@/lib/trainer/progressionScene";

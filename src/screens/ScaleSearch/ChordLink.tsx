@@ -1,8 +1,8 @@
 import Guitar from "lucide-react-native/icons/guitar";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useTheoryLinks } from "@/hooks/useTheoryLinks";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatChordName, getChordName } from "@/lib/chords/chordName";
 import type { Chord } from "@/lib/chords/types";
 

@@ -1,11 +1,11 @@
 import Search from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { VoicingRow } from "@/components/KeyChordControls/VoicingRow";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { SearchField } from "@/components/ui/SearchField";
 import { TwoColumns } from "@/components/ui/TwoColumns";
+import { useTranslation } from "@/hooks/useTranslation";
 import { getChordName, parseChordName } from "@/lib/chords/chordName";
 import { convertChordToNoteSet } from "@/lib/theory/chords";
 import { listScalesForChord } from "@/lib/theory/scaleMatching";

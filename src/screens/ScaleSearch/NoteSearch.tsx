@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { SceneNeck } from "@/components/SceneNeck";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
@@ -8,6 +7,7 @@ import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useNeckView } from "@/hooks/useNeckView";
 import { usePluck } from "@/hooks/usePluck";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { findChordsByPitches } from "@/lib/chords/findChordsByPitches";
 import { toggleItem } from "@/lib/common/toggleItem";
 import type { NeckPosition } from "@/lib/instrument/geometry";

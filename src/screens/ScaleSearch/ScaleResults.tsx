@@ -1,11 +1,11 @@
 import Search from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { useTheoryLinks } from "@/hooks/useTheoryLinks";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { RootedScale } from "@/lib/theory/scaleMatching";
 import { formatNotes } from "@/lib/theory/spelling";
 

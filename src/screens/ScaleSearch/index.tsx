@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { Screen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useRouteParams } from "@/hooks/useAppNavigation";
 import { useNeckView } from "@/hooks/useNeckView";
+import { useTranslation } from "@/hooks/useTranslation";
 import { ChordSearch } from "./ChordSearch";
 import { NoteSearch } from "./NoteSearch";
 

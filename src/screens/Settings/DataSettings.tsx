@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useAppDispatch } from "@/store/hooks";
 import { deleteAllData } from "@/store/persistence/deleteAllData";
 import { updateSettings } from "@/store/settings/settingsSlice";

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { TuningSheet } from "@/components/TuningSheet";
 import { ListRow } from "@/components/ui/ListRow";
 import { OptionRow } from "@/components/ui/OptionRow";
@@ -9,6 +8,7 @@ import { StepperRow } from "@/components/ui/StepperRow";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useServices } from "@/hooks/useServices";
 import { useSoundErrorHandler } from "@/hooks/useSoundErrorHandler";
+import { useTranslation } from "@/hooks/useTranslation";
 import { GUITAR_SOUNDS, type GuitarSound } from "@/lib/instrument/sounds";
 import { createInstrument, STANDARD_TUNING } from "@/lib/instrument/tuning";
 import { createPluckEvents } from "@/lib/playback/pluck";

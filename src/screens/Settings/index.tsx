@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
+import { useTranslation } from "@/hooks/useTranslation";
 import { AppSettings } from "./AppSettings";
 import { DataSettings } from "./DataSettings";
 import { DisplaySettings } from "./DisplaySettings";

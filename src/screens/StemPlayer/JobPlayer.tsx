@@ -1,6 +1,5 @@
 import Share from "lucide-react-native/icons/share";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { type StemVersion, StemVersionControl } from "@/components/StemVersionControl";
 import { AppText } from "@/components/ui/AppText";
@@ -13,6 +12,7 @@ import { useFilePlayer } from "@/hooks/useFilePlayer";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 import { useLayout } from "@/hooks/useLayout";
 import { useStemJob } from "@/hooks/useStemJob";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { LoopRange } from "@/lib/audio/loopRange";
 import type { StemJob } from "@/store/stems/stemsSlice";
 import { LoopControls } from "./LoopControls";

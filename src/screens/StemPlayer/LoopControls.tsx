@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Card } from "@/components/ui/Card";
 import { Grid } from "@/components/ui/Grid";
 import { StepperRow } from "@/components/ui/StepperRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type LoopRange, MIN_LOOP_SEC, setLoopEnd, setLoopStart } from "@/lib/audio/loopRange";
 import { formatClockTime } from "@/lib/common/formatClockTime";
 import { SPACING } from "@/themes";

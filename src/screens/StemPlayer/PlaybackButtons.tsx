@@ -3,11 +3,11 @@ import Play from "lucide-react-native/icons/play";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { IconButton } from "@/components/ui/IconButton";
 import type { FilePlayback } from "@/hooks/useFilePlayer";
+import { useTranslation } from "@/hooks/useTranslation";
 import { clampToRange } from "@/lib/common/math";
 import { SPACING } from "@/themes";
 

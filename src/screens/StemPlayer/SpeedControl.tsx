@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { StepperRow } from "@/components/ui/StepperRow";
+import { useTranslation } from "@/hooks/useTranslation";
 
 const PERCENT_RANGE = { minimum: 50, maximum: 125, step: 5 };
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Slider } from "@/components/ui/Slider";
 import type { FilePlayback } from "@/hooks/useFilePlayer";
 import { useLayout } from "@/hooks/useLayout";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { LoopRange } from "@/lib/audio/loopRange";
 import { formatClockTime } from "@/lib/common/formatClockTime";
 import type { StemJob } from "@/store/stems/stemsSlice";

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Animated, type GestureResponderEvent, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { AppText } from "@/components/ui/AppText";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { LoopRange } from "@/lib/audio/loopRange";
 import { clampToRange } from "@/lib/common/math";
 import { MAX_BAR_HEIGHT } from "@/lib/stems/waveform";

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Slider } from "@/components/ui/Slider";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatClockTime } from "@/lib/common/formatClockTime";
 import { getLastPreviewStartSec, PREVIEW_DURATION_SEC } from "@/lib/stems/preview";
 

@@ -1,11 +1,11 @@
 import Pause from "lucide-react-native/icons/pause";
 import Play from "lucide-react-native/icons/play";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { type StemVersion, StemVersionControl } from "@/components/StemVersionControl";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { IconButton } from "@/components/ui/IconButton";
 import { useFilePlayer } from "@/hooks/useFilePlayer";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { StemFiles } from "@/services/stems/stemFiles";
 
 export function PreviewPlayer({ preview }: { preview: StemFiles }): ReactElement {

@@ -4,12 +4,12 @@ import MicVocal from "lucide-react-native/icons/mic-vocal";
 import Speaker from "lucide-react-native/icons/speaker";
 import VolumeX from "lucide-react-native/icons/volume-x";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Grid } from "@/components/ui/Grid";
 import { Icon, type IconComponent } from "@/components/ui/Icon";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Touchable } from "@/components/ui/Touchable";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type Stem, STEMS } from "@/lib/stems/types";
 import { createStyles, RADII, SPACING } from "@/themes";
 

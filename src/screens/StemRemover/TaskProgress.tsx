@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { JobProgressCard } from "@/components/ui/JobProgressCard";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { ActiveTask } from "./useStemTask";
 
 /** Before this, loading the model dominates the elapsed time and the estimate is far too long. */

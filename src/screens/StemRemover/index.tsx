@@ -1,7 +1,6 @@
 import FileMusic from "lucide-react-native/icons/file-music";
 import Headphones from "lucide-react-native/icons/headphones";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListRow } from "@/components/ui/ListRow";
@@ -10,6 +9,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { SectionHeading } from "@/components/ui/SectionHeading";
 import { TwoColumns } from "@/components/ui/TwoColumns";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatClockTime } from "@/lib/common/formatClockTime";
 import { PreviewCard } from "./PreviewCard";
 import { PreviewPlayer } from "./PreviewPlayer";

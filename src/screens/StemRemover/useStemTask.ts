@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 import { type JobProgress, useLongJob } from "@/hooks/useLongJob";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Job } from "@/lib/jobs/job";
 import { StemError } from "@/lib/stems/types";
 

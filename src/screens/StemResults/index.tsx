@@ -1,7 +1,6 @@
 import AudioLines from "lucide-react-native/icons/audio-lines";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ProBadge } from "@/components/ProBadge";
 import { AppText } from "@/components/ui/AppText";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
@@ -12,6 +11,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useLayout } from "@/hooks/useLayout";
 import { useFormatSize } from "@/hooks/useStemJob";
+import { useTranslation } from "@/hooks/useTranslation";
 import { computeSum } from "@/lib/common/math";
 import { useAppSelector } from "@/store/hooks";
 import { StemJobRow } from "./StemJobRow";

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { TextField } from "@/components/ui/TextField";
 import { useConfirmDiscard } from "@/hooks/useConfirmDiscard";
+import { useTranslation } from "@/hooks/useTranslation";
 
 interface RenameSheetProps {
   visible: boolean;

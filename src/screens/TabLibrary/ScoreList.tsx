@@ -1,6 +1,5 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -8,6 +7,7 @@ import { RecyclerList } from "@/components/ui/RecyclerList";
 import { SearchField } from "@/components/ui/SearchField";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useLayout } from "@/hooks/useLayout";
+import { useTranslation } from "@/hooks/useTranslation";
 import { searchEntries } from "@/lib/library/query";
 import type { LibraryEntry } from "@/services/storage/scoreRepository";
 import { useAppSelector } from "@/store/hooks";

@@ -1,10 +1,10 @@
 import Download from "lucide-react-native/icons/download";
 import Mic from "lucide-react-native/icons/mic";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ProBadge } from "@/components/ProBadge";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 
 /** The ways to add a tab other than writing it. */
 export function SourceButtons({ onImport }: { onImport: () => void }): ReactElement {

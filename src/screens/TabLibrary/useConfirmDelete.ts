@@ -1,5 +1,5 @@
-import { useTranslation } from "react-i18next";
 import { useFeedback } from "@/hooks/useFeedback";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { LibraryEntry } from "@/services/storage/scoreRepository";
 import { useAppDispatch } from "@/store/hooks";
 import { deleteScore } from "@/store/library/thunks";

@@ -7,13 +7,13 @@ import Orbit from "lucide-react-native/icons/orbit";
 import Search from "lucide-react-native/icons/search";
 import Spline from "lucide-react-native/icons/spline";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Grid } from "@/components/ui/Grid";
 import { HubTile } from "@/components/ui/HubTile";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useLayout } from "@/hooks/useLayout";
+import { useTranslation } from "@/hooks/useTranslation";
 import { PATTERN_CATEGORIES } from "@/lib/theory/patterns";
 
 const CATEGORY_ICONS = {

@@ -1,10 +1,10 @@
 import Grid3x3 from "lucide-react-native/icons/grid-3x3";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { BrowserCard } from "@/components/NeckBrowser/BrowserCard";
 import { PatternSummary } from "@/components/NeckControls/PatternSummary";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useTheoryLinks } from "@/hooks/useTheoryLinks";
+import { useTranslation } from "@/hooks/useTranslation";
 import { ARPEGGIOS, type Pattern } from "@/lib/theory/patterns";
 import { createNoteSet } from "@/lib/theory/spelling";
 

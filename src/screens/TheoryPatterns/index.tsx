@@ -1,5 +1,4 @@
 import { type ReactElement, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { KeyPicker } from "@/components/KeyPicker";
 import { NeckBrowser } from "@/components/NeckBrowser";
@@ -12,6 +11,7 @@ import { useRouteParams } from "@/hooks/useAppNavigation";
 import { useNeckView } from "@/hooks/useNeckView";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import { useStepPlayback } from "@/hooks/useStepPlayback";
+import { useTranslation } from "@/hooks/useTranslation";
 import {
   formatPatternName,
   type Pattern,

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui/ListRow";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { StepperRow } from "@/components/ui/StepperRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createRange } from "@/lib/common/math";
 import type { Adjustments } from "@/lib/transcription/notateChords";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { StepperRow } from "@/components/ui/StepperRow";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { MAX_CLICK_TEMPO, MIN_CLICK_TEMPO } from "@/lib/transcription/types";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { updateTranscriptionSetup } from "@/store/transcription/transcriptionSlice";

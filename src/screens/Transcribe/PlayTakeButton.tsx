@@ -1,9 +1,9 @@
 import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useFilePlayer } from "@/hooks/useFilePlayer";
+import { useTranslation } from "@/hooks/useTranslation";
 import { getTakePath } from "@/services/transcription/takeFiles";
 
 export function PlayTakeButton({ takeId }: { takeId: string }): ReactElement {

@@ -1,11 +1,11 @@
 import Square from "lucide-react-native/icons/square";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Animated, View } from "react-native";
 import { MicrophoneNotice } from "@/components/MicrophoneNotice";
 import { AppText } from "@/components/ui/AppText";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Screen } from "@/components/ui/Screen";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatClockTime } from "@/lib/common/formatClockTime";
 import { MAX_TAKE_DURATION_SEC } from "@/lib/transcription/types";
 import { createStyles, RADII, SPACING } from "@/themes";

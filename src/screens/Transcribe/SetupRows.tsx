@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { TuningSheet } from "@/components/TuningSheet";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { StepperRow } from "@/components/ui/StepperRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { MAX_CAPO_FRET } from "@/lib/instrument/geometry";
 import { TIME_SIGNATURES } from "@/lib/transcription/types";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";

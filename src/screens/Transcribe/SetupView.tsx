@@ -2,11 +2,11 @@ import AudioLines from "lucide-react-native/icons/audio-lines";
 import FileMusic from "lucide-react-native/icons/file-music";
 import Mic from "lucide-react-native/icons/mic";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Screen } from "@/components/ui/Screen";
 import { TwoColumns } from "@/components/ui/TwoColumns";
+import { useTranslation } from "@/hooks/useTranslation";
 import { ClickRows } from "./ClickRows";
 import { SetupRows } from "./SetupRows";
 

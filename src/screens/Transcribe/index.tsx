@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { JobProgressCard } from "@/components/ui/JobProgressCard";
 import { Notice } from "@/components/ui/Notice";
 import { Screen } from "@/components/ui/Screen";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createInstrument } from "@/lib/instrument/tuning";
 import { decodeChords } from "@/lib/transcription/decodeChords";
 import { useAppSelector } from "@/store/hooks";

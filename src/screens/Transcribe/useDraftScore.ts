@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "@/hooks/useTranslation";
 import { removeExtension } from "@/lib/formats/fileName";
 import { isBassTuning } from "@/lib/instrument/tuning";
 import { parseTimeSignature } from "@/lib/score/time";

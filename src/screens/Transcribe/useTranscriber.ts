@@ -1,8 +1,8 @@
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useFeedback } from "@/hooks/useFeedback";
 import { type JobProgress, useLongJob } from "@/hooks/useLongJob";
 import { useServices } from "@/hooks/useServices";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createSubJob, type Job } from "@/lib/jobs/job";
 import type { Activations } from "@/lib/transcription/activations";
 import { TranscriptionError } from "@/lib/transcription/types";

@@ -2,12 +2,12 @@ import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import Check from "lucide-react-native/icons/check";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconComponent } from "@/components/ui/Icon";
 import { useIosAnnouncement } from "@/hooks/useIosAnnouncement";
 import { useLayout } from "@/hooks/useLayout";
+import { useTranslation } from "@/hooks/useTranslation";
 import { STATUS_COLORS, type TunerStatus } from "./tunerStatus";
 
 const MIN_FONT_SIZE = 28;

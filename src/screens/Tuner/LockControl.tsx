@@ -1,10 +1,10 @@
 import LockOpen from "lucide-react-native/icons/lock-open";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { MIN_TARGET_SIZE } from "@/themes";
 
 interface LockControlProps {

@@ -1,11 +1,11 @@
 import Mic from "lucide-react-native/icons/mic";
 import Volume2 from "lucide-react-native/icons/volume-2";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { convertPitchToHz } from "@/lib/instrument/pitch";
 import type { Tuning } from "@/lib/instrument/tuning";
 import type { Readout } from "@/lib/tuner/readout";

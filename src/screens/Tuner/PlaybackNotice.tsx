@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/ui/Notice";
 import { usePlaybackInfo } from "@/hooks/usePlayback";
+import { useTranslation } from "@/hooks/useTranslation";
 
 /** Subscribes by itself, so that playback on other screens does not render the hidden tuner. */
 export function PlaybackNotice(): ReactElement | null {

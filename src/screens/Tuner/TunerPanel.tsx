@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MicrophoneNotice } from "@/components/MicrophoneNotice";
 import { PegRow } from "@/components/PegRow";
 import { useKeepScreenAwake } from "@/hooks/useKeepScreenAwake";
 import { useLayout } from "@/hooks/useLayout";
+import { useTranslation } from "@/hooks/useTranslation";
 import { clampToRange } from "@/lib/common/math";
 import type { Tuning } from "@/lib/instrument/tuning";
 import { formatOpenString } from "@/lib/tuner/spelling";

@@ -1,6 +1,5 @@
 import Metronome from "lucide-react-native/icons/metronome";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { TuningList } from "@/components/TuningList";
 import { TuningSheet } from "@/components/TuningSheet";
@@ -11,6 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useBottomInset } from "@/hooks/useBottomInset";
 import { useLayout } from "@/hooks/useLayout";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Tuning } from "@/lib/instrument/tuning";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectTunerTuning } from "@/store/tunings/selectors";

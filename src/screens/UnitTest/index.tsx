@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AssessmentScreen } from "@/components/CourseScreens/AssessmentScreen";
 import { UnknownItemScreen } from "@/components/CourseScreens/UnknownItemScreen";
 import { AppText } from "@/components/ui/AppText";
 import { useAppNavigation, useRouteParams } from "@/hooks/useAppNavigation";
+import { useTranslation } from "@/hooks/useTranslation";
 import { findUnit } from "@/lib/course/catalogue";
 import { useAppDispatch } from "@/store/hooks";
 import { recordUnitTestAttempt } from "@/store/practice/thunks";

@@ -1,6 +1,6 @@
 import { resolveTuning } from "@/lib/formats/conversion/resolveTuning";
 import { findTuning, type Tuning } from "@/lib/instrument/tuning";
-import { decodeScore, encodeScore } from "@/lib/score/codec";
+import { encodeScore } from "@/lib/score/codec";
 import type { Score } from "@/lib/score/types";
 import { saveImportedScore } from "@/store/files/saveImportedScore";
 import { readScore } from "@/store/library/thunks";
@@ -20,9 +20,9 @@ export interface RestoreOptions {
   createCopyTitle: (title: string) => string;
 }
 
-/** Decoding puts every object's keys in one order, so equal content gives equal text. */
-function getContentKey(score: Score): string {
-  return encodeScore({ ...decodeScore(encodeScore(score)), tuningId: "", updatedAt: "" });
+/** Decoding has put every object's keys in one order, so equal content gives equal text. */
+function getContentKey(decodedScore: Score): string {
+  return encodeScore({ ...decodedScore, tuningId: "", updatedAt: "" });
 }
 
 /** One version of a score always gives the same id, so that a second import adds no second copy. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { usePlaybackValue } from "@/hooks/usePlaybackValue";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatClockTime } from "@/lib/common/formatClockTime";
 import { clampToRange } from "@/lib/common/math";
 import { CHANGES_COUNT_IN_SEC } from "@/lib/drills/evaluators/changesEvaluator";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MARK_APPEARANCES } from "@/components/Staff/markAppearances";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { SpringView } from "@/components/ui/SpringView";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Mark } from "@/lib/drills/exercise";
 import { formatPitch, formatPitchClass } from "@/lib/instrument/pitch";
 

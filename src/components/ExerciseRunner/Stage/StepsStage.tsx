@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FlatNeck } from "@/components/FlatNeck";
 import { MARK_APPEARANCES } from "@/components/Staff/markAppearances";
@@ -11,6 +10,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { VoicingDiagram } from "@/components/VoicingDiagram";
 import { useLayout } from "@/hooks/useLayout";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { type ExerciseStep, isChordStep, type StepsExercise } from "@/lib/drills/exercise";
 import { getPitchAt, type Instrument } from "@/lib/instrument/geometry";
 import { formatPitchClass } from "@/lib/instrument/pitch";

@@ -1,12 +1,12 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { MARK_APPEARANCES } from "@/components/Staff/markAppearances";
 import { AppText } from "@/components/ui/AppText";
 import { Grid } from "@/components/ui/Grid";
 import { Icon } from "@/components/ui/Icon";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { Mark, MarkKind } from "@/lib/drills/exercise";
 import { listStrokeSlots, type StrokeSlot } from "@/lib/drills/scoreGuides";
 import { createStyles } from "@/themes";

@@ -1,11 +1,11 @@
 import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { TwoColumns } from "@/components/ui/TwoColumns";
 import { useLayout } from "@/hooks/useLayout";
 import { usePlaybackValue } from "@/hooks/usePlaybackValue";
+import { useTranslation } from "@/hooks/useTranslation";
 import { DEFAULT_TOLERANCE_MS, type Mark, type TimedExercise } from "@/lib/drills/exercise";
 import { createTimedPlan, type TimedPlan } from "@/lib/drills/timedPlan";
 import { useAppSelector } from "@/store/hooks";

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { MARK_APPEARANCES } from "@/components/Staff/markAppearances";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
+import { useTranslation } from "@/hooks/useTranslation";
 import { clampToRange } from "@/lib/common/math";
 import type { Mark } from "@/lib/drills/exercise";
 import { countMarks } from "@/lib/drills/results";

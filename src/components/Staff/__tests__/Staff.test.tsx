@@ -1,8 +1,8 @@
-import "@/locales/i18n";
 import { createTestServices } from "@test/createTestServices";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 import { Provider } from "react-redux";
+import { TranslationProvider } from "@/shell/TranslationProvider";
 import { createAppStore } from "@/store/createAppStore";
 import { Staff } from "..";
 import { createLargeScore } from "../../../../bench/support/largeScore";
@@ -14,6 +14,7 @@ async function renderStaff(props = {}) {
     <Provider store={await createAppStore(createTestServices())}>
       <Staff score={createLargeScore(300)} trackIndex={0} viewMode="both" {...props} />
     </Provider>,
+    { wrapper: TranslationProvider },
   );
   const layoutEvent = { nativeEvent: { layout: { width: 374, height: 500 } } };
   fireEvent(screen.getByTestId("staff"), "layout", layoutEvent);

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps } from "react-native";
-import { type Colors, TEXT_VARIANTS, type TextVariant, useTheme } from "@/themes";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { type Colors, createStyles, TEXT_VARIANTS, type TextVariant } from "@/themes";
 
 /** Text that is already large grows less with the system's text size. */
 const LARGE_FONT_SIZE = 24;
@@ -19,15 +19,20 @@ export function AppText({
   "aria-live": liveRegion,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
-  const variantStyle = TEXT_VARIANTS[variant];
+  const colorStyles = useColorStyles();
   return (
     <Text
       // On phones only View and Pressable translate `aria-live`.
       accessibilityLiveRegion={liveRegion === "off" ? "none" : liveRegion}
-      maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_FONT_SIZE ? 1.2 : 2}
-      style={[variantStyle, { color: colors[color] }, centered && { textAlign: "center" }, style]}
+      maxFontSizeMultiplier={TEXT_VARIANTS[variant].fontSize >= LARGE_FONT_SIZE ? 1.2 : 2}
+      style={[styles[variant], colorStyles[color], centered && styles.centered, style]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...TEXT_VARIANTS, centered: { textAlign: "center" } });
+
+const useColorStyles = createStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

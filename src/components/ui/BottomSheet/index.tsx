@@ -3,7 +3,6 @@ import Check from "lucide-react-native/icons/check";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Animated, ScrollView, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,6 +10,7 @@ import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { Overlay } from "@/components/ui/Overlay";
 import { useAnimatedNumber } from "@/hooks/useAnimatedNumber";
+import { useTranslation } from "@/hooks/useTranslation";
 import { clampToRange } from "@/lib/common/math";
 import {
   applyOpacity,

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { Popup } from "@/components/ui/Popup";
 import type { DialogOptions } from "@/hooks/useFeedback";
+import { useTranslation } from "@/hooks/useTranslation";
 
 interface DialogProps extends DialogOptions<string> {
   visible: boolean;

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet } from "react-native";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useTheme } from "@/themes";
 
 export function LoadingView(): ReactElement {

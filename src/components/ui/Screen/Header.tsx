@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import Settings from "lucide-react-native/icons/settings";
 import { memo, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
+import { useTranslation } from "@/hooks/useTranslation";
 import { HEADER_HEIGHT } from "@/themes";
 
 interface HeaderProps {

@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { setLoadStatus } from "@/store/persistence/storageStatusSlice";
 import { SPACING } from "@/themes";

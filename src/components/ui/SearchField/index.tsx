@@ -1,10 +1,10 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { TextInput, type TextInputProps, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createStyles, FONTS, MIN_TARGET_SIZE, RADII, useTheme } from "@/themes";
 
 interface SearchFieldProps extends TextInputProps {

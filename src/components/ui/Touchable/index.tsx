@@ -11,6 +11,7 @@ import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { type HapticEffect, playHaptic } from "@/services/haptics";
 import { DISABLED_OPACITY, PRESSED_OPACITY } from "@/themes";
 import { getSelectionProps } from "./getSelectionProps";
+import { usePressOnRelease } from "./usePressOnRelease";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
@@ -37,12 +38,13 @@ export function Touchable({
     if (haptic !== "none") playHaptic(haptic);
   }
 
+  const pressProps = usePressOnRelease({ ...pressableProps, onPress: handlePress });
+
   return (
     <Pressable
       role="button"
       {...getSelectionProps(selected)}
-      {...pressableProps}
-      onPress={handlePress}
+      {...pressProps}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

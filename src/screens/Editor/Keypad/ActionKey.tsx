@@ -18,7 +18,7 @@ import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import SquareDashed from "lucide-react-native/icons/square-dashed";
 import SquareDashedText from "lucide-react-native/icons/square-dashed-text";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
+import { useTranslation } from "@/hooks/useTranslation";
 import { isActionActive } from "@/lib/editor/actions";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppSelector } from "@/store/hooks";

@@ -1,7 +1,7 @@
 import PencilRuler from "lucide-react-native/icons/pencil-ruler";
 import { memo, type ReactElement, type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useTranslation } from "@/hooks/useTranslation";
 import { DRUM_PAD_ROWS } from "@/lib/editor/drumPads";
 import { DURATIONS } from "@/lib/score/types";
 import { selectIsDrumTrack } from "@/store/editor/selectors";

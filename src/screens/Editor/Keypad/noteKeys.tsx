@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createRange } from "@/lib/common/math";
 import { chooseString, enterDigit, enterDrum, enterFret } from "@/lib/editor/entry";
 import { setRhythm } from "@/lib/editor/marks";

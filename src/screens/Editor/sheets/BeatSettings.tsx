@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/ui/Chip";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -7,6 +6,7 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { StepperRow } from "@/components/ui/StepperRow";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { TextField } from "@/components/ui/TextField";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createRange } from "@/lib/common/math";
 import { enterDrum } from "@/lib/editor/entry";
 import {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ExportSheet } from "@/components/ExportSheet";
 import { BottomSheet } from "@/components/ui/BottomSheet";
+import { useTranslation } from "@/hooks/useTranslation";
 import { selectOpenScore } from "@/store/editor/selectors";
 import { useAppSelector } from "@/store/hooks";
 import { TrackList } from "../tracks/TrackList";

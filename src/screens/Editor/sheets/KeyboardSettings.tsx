@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { DRUM_PITCHES_BY_DIGIT } from "@/lib/editor/drumPads";
 import { SHORTCUT_ACTIONS, SHORTCUTS } from "@/lib/editor/shortcuts";
 import { updateEditorPreferences } from "@/store/editor/preferencesSlice";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Slider } from "@/components/ui/Slider";
 import { StepperRow } from "@/components/ui/StepperRow";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { enableTrainer, MAX_SPEED_PERCENT, MIN_SPEED_PERCENT } from "@/lib/editor/playbackSettings";
 import { updateEditorPreferences } from "@/store/editor/preferencesSlice";
 import { selectOpenScore } from "@/store/editor/selectors";

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { StepperRow } from "@/components/ui/StepperRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { transposeScore } from "@/lib/score/edits/transpose";
 import { mergeFields } from "@/lib/score/edits/voices";
 import { selectOpenScore } from "@/store/editor/selectors";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { StepperRow } from "@/components/ui/StepperRow";
 import { SwitchRow } from "@/components/ui/SwitchRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { VIEW_MODES } from "@/lib/engraving/viewMode";
 import {
   MAX_ZOOM_PERCENT,

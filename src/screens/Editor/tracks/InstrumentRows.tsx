@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { TuningSheet } from "@/components/TuningSheet";
 import { ListRow } from "@/components/ui/ListRow";
 import { OptionRow } from "@/components/ui/OptionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { StepperRow } from "@/components/ui/StepperRow";
 import { useFeedback } from "@/hooks/useFeedback";
+import { useTranslation } from "@/hooks/useTranslation";
 import { MAX_CAPO_FRET } from "@/lib/instrument/geometry";
 import { GUITAR_SOUNDS } from "@/lib/instrument/sounds";
 import type { Tuning } from "@/lib/instrument/tuning";

@@ -1,10 +1,10 @@
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { ReorderList } from "@/components/ui/ReorderList";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createUniqueName } from "@/lib/common/createUniqueName";
 import { appendTrack, reorderTrack, selectTrack } from "@/lib/editor/structure";
 import { TRACK_INSTRUMENTS, type TrackInstrument } from "@/lib/score/types";

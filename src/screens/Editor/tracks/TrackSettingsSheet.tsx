@@ -1,9 +1,9 @@
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { useFeedback } from "@/hooks/useFeedback";
+import { useTranslation } from "@/hooks/useTranslation";
 import { removeTrack } from "@/lib/editor/structure";
 import { NameField } from "../NameField";
 import { useRunCommand } from "../useRunCommand";

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { TonicChips } from "@/components/KeyPicker/TonicChips";
 import { Chip } from "@/components/ui/Chip";
 import { Grid } from "@/components/ui/Grid";
 import { OptionList } from "@/components/ui/OptionList";
+import { useTranslation } from "@/hooks/useTranslation";
 import { ARPEGGIOS, SCALES_AND_MODES } from "@/lib/theory/patterns";
 import { getKeyMode } from "@/lib/theory/spelling";
 import type { ResolvedLayer } from "@/lib/trainer/layers";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Badge } from "@/components/ui/Badge";
 import { Card } from "@/components/ui/Card";
 import { Touchable } from "@/components/ui/Touchable";
+import { useTranslation } from "@/hooks/useTranslation";
 import { formatNotes } from "@/lib/theory/spelling";
 import type { ResolvedLayer } from "@/lib/trainer/layers";
 import { updateLayer } from "@/store/fretboard/neckViewSlice";

@@ -1,6 +1,5 @@
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { KeyModeControl } from "@/components/KeyPicker/KeyModeControl";
 import { BottomSheet } from "@/components/ui/BottomSheet";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
@@ -9,6 +8,7 @@ import { Grid } from "@/components/ui/Grid";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Stepper } from "@/components/ui/Stepper";
+import { useTranslation } from "@/hooks/useTranslation";
 import { toggleItem } from "@/lib/common/toggleItem";
 import { formatNoteName } from "@/lib/instrument/pitch";
 import { findArpeggio, findPattern } from "@/lib/theory/patterns";

@@ -1,11 +1,11 @@
 import Plus from "lucide-react-native/icons/plus";
 import { memo, type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ReorderList } from "@/components/ui/ReorderList";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useNeckView } from "@/hooks/useNeckView";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createId } from "@/lib/common/createId";
 import { createNoteLabels, type NoteSet } from "@/lib/theory/spelling";
 import { type ResolvedLayer, resolveLayers } from "@/lib/trainer/layers";

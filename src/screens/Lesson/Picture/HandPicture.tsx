@@ -1,6 +1,5 @@
 import Play from "lucide-react-native/icons/play";
 import { type ReactElement, useMemo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Neck3D } from "@/components/Neck3D";
 import type { Neck3DHandle } from "@/components/Neck3D/types";
@@ -12,6 +11,7 @@ import { describeFingering } from "@/components/VoicingDiagram/describeFingering
 import { useLayout } from "@/hooks/useLayout";
 import { usePluck } from "@/hooks/usePluck";
 import { useServices } from "@/hooks/useServices";
+import { useTranslation } from "@/hooks/useTranslation";
 import { getVoicingPositions } from "@/lib/chords/voicing";
 import { clampToRange } from "@/lib/common/math";
 import { COURSE_INSTRUMENT } from "@/lib/course/instrument";

@@ -1,13 +1,13 @@
 import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
 import { type ReactElement, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { Staff } from "@/components/Staff";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { ControlRow } from "@/components/ui/ControlRow";
 import { usePreloadSounds } from "@/hooks/usePreloadSounds";
 import { useScorePlayer } from "@/hooks/useScorePlayer";
 import { useSetting } from "@/hooks/useSetting";
+import { useTranslation } from "@/hooks/useTranslation";
 import { createTabScore } from "@/lib/course/createTabScore";
 import type { TabDefinition } from "@/lib/course/types";
 import { BUILT_IN_TUNINGS } from "@/lib/instrument/tuning";

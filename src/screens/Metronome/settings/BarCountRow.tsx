@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StepperRow } from "@/components/ui/StepperRow";
+import { useTranslation } from "@/hooks/useTranslation";
 import { MAX_CYCLE_BAR_COUNT } from "@/lib/metronome/setup";
 
 interface BarCountRowProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useMetronome } from "@/hooks/useMetronome";
+import { useTranslation } from "@/hooks/useTranslation";
 import { MAX_COUNT_IN_BAR_COUNT } from "@/lib/metronome/setup";
 import { useAppSelector } from "@/store/hooks";
 import { BarCountRow } from "./BarCountRow";

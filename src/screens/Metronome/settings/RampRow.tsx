@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Slider } from "@/components/ui/Slider";
 import { StepperRow } from "@/components/ui/StepperRow";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useMetronome } from "@/hooks/useMetronome";
+import { useTranslation } from "@/hooks/useTranslation";
 import { MAX_BPM, MAX_RAMP_STEP_BPM, MIN_BPM } from "@/lib/metronome/setup";
 import { useAppSelector } from "@/store/hooks";
 import { BarCountRow } from "./BarCountRow";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useMetronome } from "@/hooks/useMetronome";
+import { useTranslation } from "@/hooks/useTranslation";
 import { useAppSelector } from "@/store/hooks";
 import { BarCountRow } from "./BarCountRow";
 import { SheetRow } from "./SheetRow";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Chip } from "@/components/ui/Chip";
 import { Grid } from "@/components/ui/Grid";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SliderRow } from "@/components/ui/SliderRow";
 import { useMetronome } from "@/hooks/useMetronome";
+import { useTranslation } from "@/hooks/useTranslation";
 import { MAX_SWING_PERCENT, STRAIGHT_SWING_PERCENT, SUBDIVISIONS } from "@/lib/metronome/setup";
 import { canSwing } from "@/lib/metronome/swing";
 import { useAppSelector } from "@/store/hooks";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { JobProgressPopup } from "@/components/JobProgressPopup";
 import { ListRow } from "@/components/ui/ListRow";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useLongJob } from "@/hooks/useLongJob";
 import { useServices } from "@/hooks/useServices";
+import { useTranslation } from "@/hooks/useTranslation";
 import { track } from "@/store/analytics/track";
 import { StorageUnavailableError } from "@/store/backup/storageUnavailableError";
 import { useAppDispatch } from "@/store/hooks";

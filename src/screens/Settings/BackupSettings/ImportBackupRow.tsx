@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { JobProgressPopup } from "@/components/JobProgressPopup";
 import { ListRow } from "@/components/ui/ListRow";
 import { useFeedback } from "@/hooks/useFeedback";
 import { useFileErrorDialog } from "@/hooks/useFileErrorDialog";
 import { useLongJob } from "@/hooks/useLongJob";
 import { useServices } from "@/hooks/useServices";
+import { useTranslation } from "@/hooks/useTranslation";
 import type { BackupSummary } from "@/store/backup/importBackup";
 import { StorageUnavailableError } from "@/store/backup/storageUnavailableError";
 import { useAppDispatch } from "@/store/hooks";
