@@ -1,6 +1,9 @@
 import { readPcmAudio } from "./readPcmAudio";
 import type { AudioDecoder } from "./types";
 
+/** A browser holds a file and two decoded copies at once: 1.6 GB for ten minutes at 96 kHz. */
+const MAX_WHOLE_FILE_BYTES = 64_000_000;
+
 export const audioDecoder: AudioDecoder = {
   getDurationSec: (uri) =>
     new Promise((resolve, reject) => {
@@ -14,8 +17,12 @@ export const audioDecoder: AudioDecoder = {
     }),
 
   async decodeFile(uri, sampleRate) {
-    const response = await fetch(uri);
+    const file = await (await fetch(uri)).blob();
     const context = new OfflineAudioContext({ length: 1, sampleRate });
-    return readPcmAudio(await context.decodeAudioData(await response.arrayBuffer()));
+    if (file.size > MAX_WHOLE_FILE_BYTES) {
+      const { decodeInSegments } = await import("./decodeInSegments.web");
+      return decodeInSegments(file, context);
+    }
+    return readPcmAudio(await context.decodeAudioData(await file.arrayBuffer()));
   },
 };
