@@ -36,3 +36,12 @@ test("the Tab key skips the controls of an inactive tab", async ({ page }) => {
 
   await expect(page.getByRole("tab", { name: "Chords" })).toBeFocused();
 });
+
+test("Space toggles a switch", async ({ page }) => {
+  await openScreen(page, "settings");
+  const leftHandedSwitch = page.getByRole("switch", { name: "Left-handed" });
+
+  await leftHandedSwitch.press("Space");
+
+  await expect(leftHandedSwitch).toBeChecked();
+});

@@ -11,6 +11,7 @@ import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { type HapticEffect, playHaptic } from "@/services/haptics";
 import { DISABLED_OPACITY, PRESSED_OPACITY } from "@/themes";
 import { getSelectionProps } from "./getSelectionProps";
+import { getSpaceKeyProps } from "./getSpaceKeyProps";
 import { usePressOnRelease } from "./usePressOnRelease";
 
 export interface TouchableProps extends Omit<PressableProps, "style"> {
@@ -44,6 +45,7 @@ export function Touchable({
     <Pressable
       role="button"
       {...getSelectionProps(selected)}
+      {...getSpaceKeyProps(pressableProps)}
       {...pressProps}
       style={({ pressed }) => [
         style,

@@ -35,8 +35,7 @@ export function usePressOnRelease(props: PressableProps): PressableProps {
 
   function handleTouchEnd(event: GestureResponderEvent): void {
     props.onTouchEnd?.(event);
-    const isForChild = event.isDefaultPrevented() || event.target instanceof HTMLInputElement;
-    if (isForChild || !event.cancelable) return;
+    if (event.isDefaultPrevented() || !event.cancelable) return;
     if (!touchStart.current || !isTap(touchStart.current, event)) return;
     event.preventDefault();
     if (!props.disabled) props.onPress?.(event);
