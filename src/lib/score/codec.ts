@@ -23,8 +23,17 @@ const encodedScoreSchema = scoreHeaderSchema.extend({
   tracks: z.array(trackHeaderSchema.extend({ measures: z.array(encodedMeasureSchema) })).min(1),
 });
 
-function omitFalseFlag(_key: string, value: unknown): unknown {
-  return value === false ? undefined : value;
+function omitFalseFlags<Fields extends object>(fields: Fields): Partial<Fields> {
+  const keptFields: Partial<Fields> = {};
+  for (const key in fields) {
+    if (fields[key] !== false) keptFields[key] = fields[key];
+  }
+  return keptFields;
+}
+
+function createTableEntry(beatJson: string): object {
+  const beat: Beat = JSON.parse(beatJson);
+  return omitFalseFlags({ ...beat, notes: beat.notes.map(omitFalseFlags) });
 }
 
 const beatJsonsByVoice = new WeakMap<readonly Beat[], string[]>();
@@ -57,7 +66,7 @@ export function encodeScore(score: Score): string {
     ...score,
     tracks,
     timeSigs: score.tracks[0].measures.map((measure) => measure.timeSig),
-    beatTable: [...tableIndexByBeatJson.keys()].map((json) => JSON.parse(json, omitFalseFlag)),
+    beatTable: [...tableIndexByBeatJson.keys()].map(createTableEntry),
   });
 }
 
