@@ -1,5 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import type { ComponentType, ReactElement } from "react";
+import { type ComponentType, type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { CapsuleButton } from "@/components/ui/CapsuleButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorBoundary } from "@/components/ui/ErrorBoundary";
@@ -29,7 +30,12 @@ function createLazyScreen(loadScreen: RouteDefinition["loadScreen"]): ComponentT
   const useScreenModule = createLazyModuleHook(loadScreen);
   return function LazyScreen() {
     const screenModule = useScreenModule();
-    return screenModule ? <screenModule.default /> : <LoadingView />;
+    const screen = useMemo(() => screenModule && <screenModule.default />, [screenModule]);
+    // A preloaded screen renders in slices, which keeps the one in front responsive.
+    const navigation = useNavigation();
+    const [isPreloaded] = useState(() => !navigation.isFocused());
+    const deferredScreen = useDeferredValue(screen);
+    return (isPreloaded ? deferredScreen : screen) ?? <LoadingView />;
   };
 }
 

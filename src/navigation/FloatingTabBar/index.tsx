@@ -16,6 +16,7 @@ import { useTranslation } from "@/hooks/useTranslation";
 import type { HomeTabName } from "@/navigation/types";
 import { createStyles, FONTS, MIN_TARGET_SIZE, RADII, SHADOWS } from "@/themes";
 import { PlaybackPill } from "./PlaybackPill";
+import { usePreloadTabs } from "./usePreloadTabs";
 
 const TAB_ICONS: Record<HomeTabName, IconComponent> = {
   Chords: Guitar,
@@ -68,6 +69,7 @@ export function FloatingTabBar({
   onHeightChange,
 }: FloatingTabBarProps): ReactElement {
   const styles = useStyles();
+  usePreloadTabs({ state, navigation });
 
   return (
     <View

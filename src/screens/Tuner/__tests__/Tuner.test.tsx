@@ -26,3 +26,12 @@ test("listening resumes on request after a call has interrupted it", async () =>
 
   expect(await screen.findByText("Play a string")).toBeOnTheScreen();
 });
+
+test("a preloaded tuner does not ask for the microphone", async () => {
+  const { microphone } = await renderApp("tabs");
+  const requestPermission = jest.spyOn(microphone, "requestPermission");
+
+  await screen.findByText("Play a string", { includeHiddenElements: true }, { timeout: 50_000 });
+
+  expect(requestPermission).not.toHaveBeenCalled();
+});
