@@ -4,8 +4,9 @@ import type { PcmAudio } from "@/lib/audio/types";
 import { createId } from "@/lib/common/createId";
 import type { Job } from "@/lib/jobs/job";
 import { removeStems, type WavChunk } from "@/lib/stems/separate";
-import { type Stem, wrapFailure } from "@/lib/stems/types";
-import type { FileService, FileWriter, StoredPath } from "@/services/files/types";
+import { type Stem, StemError } from "@/lib/stems/types";
+import type { FileService, StoredPath } from "@/services/files/types";
+import { writeStoredFile } from "@/services/files/writeStoredFile";
 
 interface StemPaths {
   outputPath: StoredPath;
@@ -28,23 +29,8 @@ interface StemFileOptions {
   job: Job;
 }
 
-/** Creates the file at `path`, passes `write` a function that appends to it, and always closes it. */
-async function writeFile<Result>(
-  files: FileService,
-  path: StoredPath,
-  write: (appendBytes: FileWriter["appendBytes"]) => Promise<Result>,
-): Promise<Result> {
-  const writer = await wrapFailure(files.createStoredFile(path), "writeFailed");
-  let result: Result;
-  try {
-    result = await write((bytes) => wrapFailure(writer.appendBytes(bytes), "writeFailed"));
-  } catch (error) {
-    // Closing after a failed write can fail too; the first error is the one to report.
-    await writer.closeFile().catch(() => {});
-    throw error;
-  }
-  await wrapFailure(writer.closeFile(), "writeFailed");
-  return result;
+function throwWriteError(cause: unknown): never {
+  throw new StemError("writeFailed", cause);
 }
 
 export async function deleteStemFiles(files: FileService, paths: StemPaths): Promise<void> {
@@ -64,15 +50,19 @@ export async function createStemFiles(
   };
   let byteCount = 0;
   try {
-    const waveform = await writeFile(files, paths.outputPath, (appendOutput) =>
-      writeFile(files, paths.originalPath, (appendOriginal) => {
-        async function writeChunk({ output, original }: WavChunk): Promise<void> {
-          await appendOutput(output);
-          await appendOriginal(original);
-          byteCount += output.length + original.length;
-        }
-        return removeStems(audio, { ...options, writeChunk });
-      }),
+    const waveform = await writeStoredFile(
+      files,
+      paths.outputPath,
+      throwWriteError,
+      (appendOutput) =>
+        writeStoredFile(files, paths.originalPath, throwWriteError, (appendOriginal) => {
+          async function writeChunk({ output, original }: WavChunk): Promise<void> {
+            await appendOutput(output);
+            await appendOriginal(original);
+            byteCount += output.length + original.length;
+          }
+          return removeStems(audio, { ...options, writeChunk });
+        }),
     );
     // Closing large files takes time, during which the job may have been cancelled.
     await options.job.reportProgress(1);

@@ -3,8 +3,9 @@
 import { encodeWavHeader } from "@/lib/audio/wav";
 import { computeSum } from "@/lib/common/math";
 import type { Job } from "@/lib/jobs/job";
-import { TranscriptionError } from "@/lib/transcription/types";
+import { createErrorWrapper } from "@/lib/transcription/types";
 import type { FileService, StoredPath } from "@/services/files/types";
+import { writeStoredFile } from "@/services/files/writeStoredFile";
 
 const BYTES_PER_SAMPLE = 2;
 
@@ -22,16 +23,9 @@ export async function writeChunks(
   path: StoredPath,
   chunks: readonly Uint8Array[],
 ): Promise<void> {
-  try {
-    const writer = await files.createStoredFile(path);
-    try {
-      for (const chunk of chunks) await writer.appendBytes(chunk);
-    } finally {
-      await writer.closeFile();
-    }
-  } catch (cause) {
-    throw new TranscriptionError("writeFailed", { cause });
-  }
+  await writeStoredFile(files, path, createErrorWrapper("writeFailed"), async (appendBytes) => {
+    for (const chunk of chunks) await appendBytes(chunk);
+  });
 }
 
 /** Writes `chunks` of 16-bit mono samples as the take's WAV file, and returns its length. */
