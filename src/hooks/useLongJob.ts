@@ -1,6 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 import { createJob, type Job, JobCancelledError } from "@/lib/jobs/job";
 
+/** Each update renders the calling screen, which takes time from the job. */
+const PROGRESS_INTERVAL_MS = 200;
+
 export interface JobProgress {
   fraction: number;
   elapsedSec: number;
@@ -29,9 +32,12 @@ export function useLongJob(): LongJob {
     activeController.current = new AbortController();
     const { signal } = activeController.current;
     const startTimeMs = Date.now();
+    let lastUpdateTimeMs = -Infinity;
 
     function handleProgress(fraction: number): void {
-      if (!signal.aborted) setProgress({ fraction, elapsedSec: (Date.now() - startTimeMs) / 1000 });
+      if (signal.aborted || Date.now() - lastUpdateTimeMs < PROGRESS_INTERVAL_MS) return;
+      lastUpdateTimeMs = Date.now();
+      setProgress({ fraction, elapsedSec: (lastUpdateTimeMs - startTimeMs) / 1000 });
     }
 
     handleProgress(0);

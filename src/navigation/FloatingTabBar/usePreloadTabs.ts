@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { useEffect, useState } from "react";
 import { useIsScreenCovered } from "@/hooks/useIsScreenCovered";
+import { hasAnimatedWithin } from "@/services/animationActivity";
 
 const PRELOAD_INTERVAL_MS = 1500;
 
-/** Mounts the tabs one at a time while the user stays on one, so that a first visit is instant. */
+/** Mounts the tabs one at a time while the active one is at rest, so that a first visit is instant. */
 export function usePreloadTabs({
   state,
   navigation,
@@ -17,12 +18,12 @@ export function usePreloadTabs({
   );
 
   useEffect(() => {
-    // Mounting a tab would stall the tuner's needle.
-    if (isCovered || activeName === "Tuner" || !nextName) return;
-    const timer = setTimeout(() => {
+    if (isCovered || !nextName) return;
+    const timer = setInterval(() => {
+      if (hasAnimatedWithin(PRELOAD_INTERVAL_MS)) return;
       navigation.preload(nextName);
       setPreloadedNames((names) => [...names, nextName]);
     }, PRELOAD_INTERVAL_MS);
-    return () => clearTimeout(timer);
+    return () => clearInterval(timer);
   }, [isCovered, activeName, nextName, navigation]);
 }

@@ -14,6 +14,7 @@ import {
   setLockedString,
   type TunerState,
 } from "@/lib/tuner/tunerState";
+import { recordAnimationFrame } from "@/services/animationActivity";
 import { playHaptic } from "@/services/haptics";
 import { track } from "@/store/analytics/track";
 import { useAppDispatch } from "@/store/hooks";
@@ -59,6 +60,7 @@ export function useTuner(tuning: Tuning): Tuner {
   useTunedStringFeedback(state.tunedStrings.length);
 
   function handleReading(reading: PitchReading | null, frame: MicrophoneFrame): void {
+    recordAnimationFrame();
     const input = {
       pitch: reading && convertHzToPitch(reading.frequencyHz, a4Hz),
       isNewNote: reading?.isNewNote ?? false,

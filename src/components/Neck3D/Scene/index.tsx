@@ -3,6 +3,7 @@ import type { Group } from "three";
 import { computeSkeleton } from "@/lib/hand/skeleton";
 import { listBoneTransforms, listJointSpheres } from "@/lib/hand/skinning";
 import { computeViewMatrix, FIELD_OF_VIEW_DEG, getFocalLength } from "@/lib/neck/view";
+import { recordAnimationFrame } from "@/services/animationActivity";
 import type { HandMode, SceneProps } from "../types";
 import { Canvas, useFrame, useThree } from "./fiber";
 import { HandMesh } from "./HandMesh";
@@ -34,6 +35,7 @@ function SceneContent(props: SceneProps): ReactElement {
   useFrame(({ size, viewport }) => {
     const root = rootRef.current;
     if (!root || size.width === 0) return;
+    recordAnimationFrame();
     const nowMs = performance.now();
     const { pose, poseProgress, focusX, view, isMoving } = getMotion(nowMs);
     const { stringStates, isVibrating } = getStringStates(nowMs);
