@@ -4,7 +4,7 @@ import random
 
 import numpy as np
 from scipy.ndimage import uniform_filter1d
-from scipy.signal import butter, fftconvolve, firwin2, sosfilt
+from scipy.signal import butter, fftconvolve, firwin2, istft, sosfilt, stft
 
 from constants import SAMPLE_RATE
 
@@ -42,10 +42,12 @@ def apply_saturation(signal: np.ndarray, drive: float) -> np.ndarray:
 def apply_amplifier(signal: np.ndarray) -> np.ndarray:
     """Pre-emphasis, clipping from clean to high gain, then a resonant speaker cabinet."""
     signal = apply_filter(signal, "highpass", random.uniform(100, 1200), order=1)
-    signal = apply_saturation(signal, 10 ** random.uniform(-0.6, 1.4))
+    signal = apply_saturation(signal, 10 ** random.uniform(-0.7, 1.4))
     frequencies = np.concatenate(([0], np.geomspace(80, 10000, 30), [SAMPLE_RATE / 2]))
     roll_off = 1 / np.sqrt(1 + (frequencies / random.uniform(2800, 6500)) ** 8)
-    cabinet = firwin2(255, frequencies, roll_off * 10 ** (create_noise(32) * 3 / 20), fs=SAMPLE_RATE)
+    bass_boost_db = random.uniform(0, 12) / (1 + (frequencies / random.uniform(150, 600)) ** 2)
+    gains = roll_off * 10 ** ((bass_boost_db + create_noise(32) * 3) / 20)
+    cabinet = firwin2(255, frequencies, gains, fs=SAMPLE_RATE)
     signal = fftconvolve(signal, cabinet.astype(np.float32), mode="same")
     return apply_filter(signal, "highpass", random.uniform(60, 140))
 
@@ -67,6 +69,34 @@ def apply_chorus(signal: np.ndarray) -> np.ndarray:
         positions = np.maximum(np.arange(len(signal)) - delays, 0)
         channels.append(dry_gain * signal + read_at_positions(signal, positions))
     return np.stack(channels)
+
+
+def apply_swept_filter(signal: np.ndarray) -> np.ndarray:
+    """A wah (one moving resonance) or a phaser (moving notches)."""
+    frequencies, times, spectrum = stft(signal, SAMPLE_RATE, nperseg=512)
+    sweep_octaves = np.sin(2 * np.pi * (random.uniform(0.3, 3) * times + random.random()))
+    octaves = np.log2((frequencies[:, None] + 1) / random.uniform(600, 1100)) - sweep_octaves
+    gains = 1 / np.hypot(1, 4 * octaves) if random.random() < 0.5 else 1.2 + np.cos(4 * octaves)
+    return istft(spectrum * gains, SAMPLE_RATE)[1][: len(signal)].astype(np.float32)
+
+
+def apply_tremolo(signal: np.ndarray) -> np.ndarray:
+    phases = 2 * np.pi * random.uniform(3, 8) * get_times(len(signal))
+    return signal * (1 + random.uniform(0.2, 0.7) * np.sin(phases))
+
+
+def apply_echo(signal: np.ndarray) -> np.ndarray:
+    delay = int(random.uniform(0.07, 0.45) * SAMPLE_RATE)
+    feedback = random.uniform(0.15, 0.45)
+    return sum(feedback**index * np.pad(signal, (index * delay, 0))[: len(signal)] for index in range(4))
+
+
+def apply_room(signal: np.ndarray) -> np.ndarray:
+    """The early reflections that a close microphone picks up."""
+    times = get_times(int(0.12 * SAMPLE_RATE))
+    response = create_noise(len(times)) * np.exp(-times / random.uniform(0.004, 0.04))
+    response *= 10 ** (random.uniform(-16, -3) / 20) / np.linalg.norm(response)
+    return signal + fftconvolve(signal, response)[: len(signal)]
 
 
 def apply_reverb(stereo: np.ndarray) -> np.ndarray:

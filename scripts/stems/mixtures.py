@@ -19,14 +19,14 @@ class MixSettings(NamedTuple):
 
 
 MIX_SETTINGS = {
-    "guitar": MixSettings(0.85, 0, 0.6),
+    "guitar": MixSettings(0.9, -0.5, 0.55),
     "drums": MixSettings(0.9, -0.5, 0.1),
     "bass": MixSettings(0.85, -0.5, 0.05),
     "vocals": MixSettings(0.78, 0.5, 0.15),
-    "other": MixSettings(0.55, -2.5, 0.55),
+    "other": MixSettings(0.45, -3, 0.55),
 }
 LEVEL_DEVIATION_DB = 3
-ALIGNED_PROBABILITY = 0.6
+ALIGNED_PROBABILITY = 0.8
 MONO_PROBABILITY = 0.12
 EQUALISER_TERM_COUNT = 10
 EQUALISER_TERM_DEVIATION_DB = 1.6
@@ -80,7 +80,6 @@ def compute_stem_spectrum(excerpt: np.ndarray, settings: MixSettings, is_mono: b
 
 def create_example(clips: dict[str, np.ndarray], frame_count: int) -> tuple[Tensor, ...]:
     length = FFT_SIZE + (frame_count - 1) * HOP_SIZE
-    is_aligned = random.random() < ALIGNED_PROBABILITY
     is_mono = random.random() < MONO_PROBABILITY
 
     def choose_excerpt() -> tuple[int, int]:
@@ -91,7 +90,7 @@ def create_example(clips: dict[str, np.ndarray], frame_count: int) -> tuple[Tens
     while len(spectra) < 2:
         for stem, settings in MIX_SETTINGS.items():
             if random.random() < settings.presence_probability:
-                index, start = shared_excerpt if is_aligned and stem != "vocals" else choose_excerpt()
+                index, start = shared_excerpt if random.random() < ALIGNED_PROBABILITY else choose_excerpt()
                 excerpt = clips[stem][index, :, start : start + length]
                 spectra[stem] = compute_stem_spectrum(excerpt, settings, is_mono)
 

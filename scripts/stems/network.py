@@ -8,6 +8,7 @@ from torch import Tensor, nn
 from torch.nn.functional import silu
 
 from constants import BAND_COUNT, INPUT_BIN_COUNT, STEMS
+from stereo import StereoPooling, StereoPrior, compute_clusters
 
 FEATURE_COUNT = 6
 # A frame 30 dB below the mean power counts as half silent.
@@ -109,6 +110,9 @@ class MaskNetwork(nn.Module):
         )
         self.decoders = nn.ModuleList(ResidualConvolution(outer) for outer, _ in reversed(levels))
         self.output_layer = nn.Conv2d(first, 2 * len(STEMS), 1)
+        self.encoder_pooling = StereoPooling(first)
+        self.decoder_pooling = StereoPooling(first)
+        self.stereo_prior = StereoPrior()
 
     def forward(self, power: Tensor, cross_power: Tensor) -> Tensor:
         """Returns masks with shape [batch, stem, channel, frame, band] that sum to 1 over stems.
@@ -116,6 +120,8 @@ class MaskNetwork(nn.Module):
         The frame count must be a multiple of DOWNSAMPLING_FACTOR.
         """
         hidden = silu(self.input_layer(compute_features(power, cross_power)) + self.band_embedding)
+        clusters = compute_clusters(power, cross_power)
+        hidden = self.encoder_pooling(hidden, clusters)
         skips = []
         for encoder, downsampler in zip(self.encoders, self.downsamplers):
             skips.append(encoder(hidden))
@@ -125,5 +131,6 @@ class MaskNetwork(nn.Module):
             context = upsampler(hidden)
             # The context gates the skip connection, so it selects which fine detail to keep.
             hidden = decoder(context + 2 * torch.sigmoid(context) * skips.pop())
-        logits = self.output_layer(hidden).contiguous()
-        return logits.reshape(-1, len(STEMS), *power.shape[1:]).softmax(dim=1)
+        logits = self.output_layer(self.decoder_pooling(hidden, clusters)).contiguous()
+        masks = logits.reshape(-1, len(STEMS), *power.shape[1:]).softmax(dim=1)
+        return self.stereo_prior(masks, clusters)

@@ -10,6 +10,8 @@ from network import MaskNetwork
 # Relative to the mixture's energy. Stops absent stems from dominating the logarithm.
 ERROR_FLOOR = 0.015
 MASK_LOSS_WEIGHT = 15
+# In the order of STEMS. Guitar is the stem that users mute most, and the hardest to separate.
+STEM_LOSS_WEIGHTS = torch.tensor((2.2, 0.7, 0.9, 0.7, 0.5))
 # A stem with less than this share of the mixture's energy is not scored.
 MINIMUM_SCORED_SHARE = 0.03
 
@@ -21,7 +23,8 @@ def compute_loss(masks: Tensor, batch: Batch) -> Tensor:
     ideal_masks = (batch.correlation / power).clamp(0, 1)
     weights = power.sqrt() / power.sqrt().sum(dim=(2, 3, 4), keepdim=True)
     mask_error = (weights * (masks - ideal_masks).square()).sum(dim=(2, 3, 4))
-    return (torch.log(relative_error + ERROR_FLOOR) + MASK_LOSS_WEIGHT * mask_error).mean()
+    stem_losses = torch.log(relative_error + ERROR_FLOOR) + MASK_LOSS_WEIGHT * mask_error
+    return (STEM_LOSS_WEIGHTS * stem_losses).mean()
 
 
 @torch.no_grad()

@@ -13,6 +13,8 @@ PERCUSSION = (54, 56, 62, 63, 64, 69, 70)
 # (root, third) of each diatonic triad, in semitones.
 DIATONIC_CHORDS = ((0, 4), (2, 3), (4, 3), (5, 4), (7, 4), (9, 3))
 PENTATONIC_SCALE = (0, 2, 4, 7, 9)
+MAJOR_SCALE = (0, 2, 4, 5, 7, 9, 11)
+MUTED_STRUM_SECONDS = 0.012
 
 
 class Note(NamedTuple):
@@ -20,6 +22,9 @@ class Note(NamedTuple):
     duration_seconds: float
     pitch: int
     gain: float
+    # The note glides to `pitch` from this many semitones below it.
+    bend_semitones: float = 0
+    vibrato_semitones: float = 0
 
 
 @dataclass
@@ -27,6 +32,7 @@ class Song:
     """A grid of sixteenth-note steps."""
 
     step_seconds: float
+    offset_seconds: float
     swing: float
     key: int
     chords: list[tuple[int, int]]
@@ -37,7 +43,8 @@ class Song:
         return int(CLIP_SECONDS / self.step_seconds)
 
     def get_start_seconds(self, step: int) -> float:
-        return max(0, (step + self.swing * (step % 2)) * self.step_seconds + random.gauss(0, 0.007))
+        grid_seconds = self.offset_seconds + (step + self.swing * (step % 2)) * self.step_seconds
+        return max(0, grid_seconds + random.gauss(0, 0.009))
 
     def get_chord(self, step: int, lowest_pitch: int) -> tuple[int, int]:
         """Returns the root's pitch in the octave from `lowest_pitch`, and the third's interval."""
@@ -48,6 +55,7 @@ class Song:
 def compose_song() -> Song:
     return Song(
         step_seconds=15 / random.uniform(70, 180),
+        offset_seconds=0,
         swing=random.choice((0, 0, 0, 0.15, 0.3)),
         key=random.randrange(12),
         chords=random.choices(DIATONIC_CHORDS, k=4),
@@ -108,7 +116,8 @@ def compose_bass(song: Song) -> list[Note]:
         pitch, third = song.get_chord(step, lowest_pitch)
         if random.random() > root_probability:
             pitch += random.choice((third, 5, 7, 7, 10, 12, 12))
-        notes.append(Note(song.get_start_seconds(step), duration, pitch, random.uniform(0.7, 1)))
+        slide = random.choice((-2, 1, 2)) if random.random() < 0.06 else 0
+        notes.append(Note(song.get_start_seconds(step), duration, pitch, random.uniform(0.7, 1), slide))
     return notes
 
 
@@ -116,15 +125,47 @@ def compose_strums(song: Song) -> list[Note]:
     lengths = random.choice(((2,), (2, 2, 4), (1, 1, 2), (1, 2, 3), (4, 6, 8), (8, 16)))
     strings = random.choice((slice(0, 2), slice(0, 3), slice(0, 6), slice(0, 6), slice(2, 6), slice(3, 6)))
     string_delay_seconds = random.uniform(0.002, 0.012)
+    mute_probability = random.choice((0, 0, 0.15, 0.5))
+    lowest_pitch = random.choice((38, 40, 40, 45))
+    octave_or_seventh = random.choice((12, 12, 12, 10))
     notes = []
     for index, (step, duration) in enumerate(compose_rhythm(song, lengths)):
-        root, third = song.get_chord(step, 40)
-        intervals = (0, 7, 12, 12 + third, 19, 24)[strings]
+        root, third = song.get_chord(step, lowest_pitch)
+        intervals = (0, 7, octave_or_seventh, 12 + third, 19, 24)[strings]
+        sounding_seconds = MUTED_STRUM_SECONDS if random.random() < mute_probability else duration
         start_seconds, gain = song.get_start_seconds(step), random.uniform(0.6, 1)
         for order, interval in enumerate(reversed(intervals) if index % 2 else intervals):
             onset = start_seconds + order * string_delay_seconds
-            notes.append(Note(onset, duration, root + interval, gain * random.uniform(0.6, 1)))
+            notes.append(Note(onset, sounding_seconds, root + interval, gain * random.uniform(0.6, 1)))
     return notes
+
+
+def compose_stab_rhythm(song: Song) -> list[tuple[int, float]]:
+    """Returns the (step, duration_seconds) pairs of short chords between rests, as in funk and reggae."""
+    period = random.choice((4, 8, 8, 16))
+    motif_steps = random.sample(range(period), random.randint(max(1, period // 4), period * 5 // 8))
+    duration_by_step = {step: random.choice((0.02, 0.05, 0.08, 0.13)) for step in motif_steps}
+    return [
+        (step, duration_by_step[step % period] * random.choice((0.8, 1, 1, 1, 1.2, 2)))
+        for step in range(song.step_count)
+        if step % period in duration_by_step
+    ]
+
+
+def compose_stabs(song: Song) -> list[list[Note]]:
+    lowest_pitch = random.randint(43, 57)
+    extensions = random.sample((0, 7, 10, 12, 14, 19), random.randint(2, 4))
+    string_delay_seconds = random.uniform(0.002, 0.009)
+    stabs = []
+    for step, duration in compose_stab_rhythm(song):
+        root, third = song.get_chord(step, lowest_pitch)
+        start_seconds = song.get_start_seconds(step)
+        notes = []
+        for order, interval in enumerate(sorted((12 + third, *extensions), reverse=bool(step % 2))):
+            onset = start_seconds + order * string_delay_seconds
+            notes.append(Note(onset, duration, root + interval, random.uniform(0.4, 1)))
+        stabs.append(notes)
+    return stabs
 
 
 def compose_keyboard_chords(song: Song) -> list[Note]:
@@ -158,3 +199,30 @@ def compose_melody(song: Song) -> list[Note]:
         index = min(max(index + random.randint(-2, 2), 0), len(pitches) - 1)
         notes.append(Note(song.get_start_seconds(step), duration, pitches[index], random.uniform(0.6, 1)))
     return notes
+
+
+def compose_lead(song: Song) -> list[Note]:
+    return [
+        note._replace(
+            bend_semitones=random.choice((0, 0, 0, 1, 2)), vibrato_semitones=random.choice((0, 0.15, 0.4))
+        )
+        for note in compose_melody(song)
+    ]
+
+
+def compose_riff(song: Song) -> list[Note]:
+    """A bass line an octave higher, in single notes or power chords."""
+    intervals = random.choice(((12,), (12, 19), (12, 19, 24), (24,)))
+    return [note._replace(pitch=note.pitch + interval) for note in compose_bass(song) for interval in intervals]
+
+
+def extract_excerpt(transcription: list[Note]) -> list[Note]:
+    """Returns the notes of CLIP_SECONDS from a random note onwards, randomly transposed."""
+    latest_start_seconds = transcription[-1].start_seconds - CLIP_SECONDS
+    start_seconds = min(random.choice(transcription).start_seconds, latest_start_seconds)
+    semitones = random.randint(-2, 4)
+    return [
+        Note(note.start_seconds - start_seconds, note.duration_seconds, note.pitch + semitones, random.uniform(0.5, 1))
+        for note in transcription
+        if 0 <= note.start_seconds - start_seconds < CLIP_SECONDS
+    ]

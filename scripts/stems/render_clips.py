@@ -1,118 +1,27 @@
 """Renders isolated stereo clips of each stem to <output>/<split>-<stem>.npy.
 
-Sequenced clips with the same index share a tempo and a chord progression.
+Clips with the same index share a key. Their sequenced parts also share a tempo and chords.
 """
 
 import argparse
+import multiprocessing
+import os
 import random
-from collections.abc import Callable
 from pathlib import Path
 
 import numpy as np
 
+import accompaniment
 import effects
-import patterns
-import sampler
 from constants import CLIP_LENGTH, STEMS
-from patterns import Song
-from sources import StemSources, load_sources
+from guitars import render_guitars
+from patterns import Note
+from sources import StemSources, load_sources, load_transcriptions
+
+REVERB_PROBABILITIES = {"guitar": 0.35, "drums": 0.6, "bass": 0.05, "vocals": 0.5, "other": 0.5}
 
 
-def render_stereo(
-    render_take: Callable[[], np.ndarray], double_probability: float, chorus_probability: float
-) -> np.ndarray:
-    """Returns two takes panned apart, one take through a chorus, or one centred take."""
-    take = effects.normalise_rms(render_take())
-    if random.random() < double_probability:
-        width = random.uniform(0.3, 1)
-        second_take = effects.normalise_rms(render_take()) * random.uniform(0.6, 1)
-        return effects.apply_pan(take, -width) + effects.apply_pan(second_take, width)
-    if random.random() < chorus_probability:
-        return effects.apply_chorus(take)
-    return effects.apply_pan(take, 0)
-
-
-def render_guitar(song: Song, sources: StemSources) -> np.ndarray:
-    is_sequenced = bool(sources.recorded_instruments) and random.random() < 0.42
-    composers = (*[patterns.compose_strums] * 4, patterns.compose_arpeggio, patterns.compose_melody)
-
-    def render_take() -> np.ndarray:
-        if is_sequenced:
-            instrument = sampler.choose_instrument(sources, soundfont_probability=0.3)
-            take = sampler.render_notes(random.choice(composers)(song), instrument)
-        else:
-            take = sampler.render_excerpt(random.choice(sources.performances), random.uniform(-2, 3))
-        if random.random() < 0.55:
-            return effects.apply_amplifier(take)
-        return effects.apply_filter(take, "highpass", random.uniform(60, 250))
-
-    return render_stereo(render_take, double_probability=0.35, chorus_probability=0.15)
-
-
-def render_drums(song: Song, sources: StemSources) -> np.ndarray:
-    if sources.recorded_instruments:
-        clip = sampler.render_drum_notes(patterns.compose_drums(song), sources)
-    else:
-        take = sampler.render_excerpt(random.choice(sources.performances), random.uniform(-2, 2))
-        clip = effects.apply_pan(take, 0)
-    if random.random() < 0.4:
-        clip = effects.apply_saturation(clip, random.uniform(0.1, 0.5))
-    return effects.apply_filter(clip, "highpass", random.uniform(20, 60))
-
-
-def render_bass(song: Song, sources: StemSources) -> np.ndarray:
-    instrument = sampler.choose_instrument(sources, soundfont_probability=0.35)
-    take = sampler.render_notes(patterns.compose_bass(song), instrument)
-    if random.random() < 0.3:
-        take = effects.apply_saturation(take, random.uniform(0.4, 2.5))
-    if random.random() < 0.6:
-        take = effects.apply_filter(take, "lowpass", 10 ** random.uniform(2.1, 3.5), random.randint(1, 2))
-    take = effects.apply_filter(take, "highpass", random.uniform(20, 80))
-    return render_stereo(lambda: take, double_probability=0, chorus_probability=0.05)
-
-
-def render_vocals(_song: Song, sources: StemSources) -> np.ndarray:
-    performance = random.choice(sources.performances)
-    is_rap = random.random() < 0.17
-
-    def render_take() -> np.ndarray:
-        if is_rap:
-            take = sampler.render_rap(performance)
-        else:
-            take = sampler.render_excerpt(performance, random.uniform(-4, 4))
-        if random.random() < 0.5:
-            take = effects.apply_filter(take, "highpass", random.uniform(200, 1200), order=1)
-        if random.random() < 0.2:
-            take = effects.apply_saturation(take, random.uniform(0.3, 1.2))
-        return effects.apply_filter(take, "highpass", random.uniform(70, 150))
-
-    return render_stereo(render_take, double_probability=0.1, chorus_probability=0.12)
-
-
-def render_other(song: Song, sources: StemSources) -> np.ndarray:
-    composers = (*[patterns.compose_keyboard_chords] * 3, patterns.compose_arpeggio, patterns.compose_melody)
-
-    def render_take() -> np.ndarray:
-        if random.random() < 0.25:
-            return sampler.render_excerpt(random.choice(sources.performances), random.uniform(-4, 4))
-        instrument = sampler.choose_instrument(sources, soundfont_probability=0.7)
-        return sampler.render_notes(random.choice(composers)(song), instrument)
-
-    return render_stereo(render_take, double_probability=0.2, chorus_probability=0.4)
-
-
-RENDERERS = {
-    "guitar": render_guitar,
-    "drums": render_drums,
-    "bass": render_bass,
-    "vocals": render_vocals,
-    "other": render_other,
-}
-REVERB_PROBABILITIES = {"guitar": 0.4, "drums": 0.6, "bass": 0.05, "vocals": 0.55, "other": 0.55}
-
-
-def render_clip(stem: str, song: Song, sources: StemSources) -> np.ndarray:
-    clip = RENDERERS[stem](song, sources)
+def apply_mix_effects(clip: np.ndarray, stem: str) -> np.ndarray:
     if random.random() < 0.5:
         clip = effects.apply_compression(clip)
     if random.random() < REVERB_PROBABILITIES[stem]:
@@ -120,28 +29,60 @@ def render_clip(stem: str, song: Song, sources: StemSources) -> np.ndarray:
     return effects.normalise_rms(clip)
 
 
-def main() -> None:
+def render_song(sources: dict[str, StemSources], transcriptions: list[list[Note]]) -> dict[str, np.ndarray]:
+    song, guitars = render_guitars(sources["guitar"], transcriptions)
+    dry_clips = {
+        "guitar": guitars,
+        "drums": accompaniment.render_drums(song, sources["drums"]),
+        "bass": accompaniment.render_bass(song, sources["bass"]),
+        "vocals": accompaniment.render_vocals(song, sources["vocals"]),
+        "other": accompaniment.render_other(song, sources["other"]),
+    }
+    return {stem: apply_mix_effects(clip, stem) for stem, clip in dry_clips.items()}
+
+
+def parse_options() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--recordings", type=Path, required=True, help="<stem>/*.opus and slices.json")
+    parser.add_argument("--transcriptions", type=Path, required=True, help="GuitarSet's notes as JSON")
     parser.add_argument("--songs", type=Path, required=True, help="<song>/guitar.ogg")
     parser.add_argument("--soundfonts", type=Path, nargs="+", required=True)
     parser.add_argument("--split", choices=("training", "validation"), required=True)
-    parser.add_argument("--stems", choices=STEMS, nargs="+", default=STEMS)
     parser.add_argument("--clip-count", type=int, required=True)
     parser.add_argument("--output", type=Path, required=True)
-    options = parser.parse_args()
+    return parser.parse_args()
 
-    random.seed(options.split)
-    songs = [patterns.compose_song() for _ in range(options.clip_count)]
+
+def main() -> None:
+    options = parse_options()
+    split = options.split
+    random.seed(split)
+    sources = {stem: load_sources(stem, options.recordings, options.songs, options.soundfonts, split) for stem in STEMS}
+    transcriptions = load_transcriptions(options.transcriptions, split)
     options.output.mkdir(parents=True, exist_ok=True)
-    for stem in options.stems:
-        random.seed(f"{options.split}-{stem}")
-        sources = load_sources(stem, options.recordings, options.songs, options.soundfonts, options.split)
-        path = options.output / f"{options.split}-{stem}.npy"
-        clips = np.lib.format.open_memmap(path, "w+", np.float16, (len(songs), 2, CLIP_LENGTH))
-        for index, song in enumerate(songs):
-            clips[index] = render_clip(stem, song, sources)
-        print(f"Wrote {path}", flush=True)
+    shape = (options.clip_count, 2, CLIP_LENGTH)
+    clips = {
+        stem: np.lib.format.open_memmap(options.output / f"{split}-{stem}.npy", "w+", np.float16, shape)
+        for stem in STEMS
+    }
+
+    def write_songs(indices: np.ndarray) -> None:
+        for index in indices:
+            random.seed(f"{split}-{index}")
+            for stem, clip in render_song(sources, transcriptions).items():
+                clips[stem][index] = clip
+
+    # Forked processes share the loaded sources and the memory-mapped outputs.
+    processes = [
+        multiprocessing.get_context("fork").Process(target=write_songs, args=(indices,))
+        for indices in np.array_split(range(options.clip_count), os.cpu_count())
+    ]
+    for process in processes:
+        process.start()
+    for process in processes:
+        process.join()
+        if process.exitcode != 0:
+            raise RuntimeError(f"Rendering process {process.pid} exited with code {process.exitcode}")
 
 
 if __name__ == "__main__":

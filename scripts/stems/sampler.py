@@ -4,25 +4,38 @@ import random
 
 import numpy as np
 
+from analysis import choose_transposition
 from constants import CLIP_LENGTH, SAMPLE_RATE
 from effects import apply_filter, apply_pan, get_times, normalise_rms, read_at_positions
 from patterns import KICK, RIMSHOT, Note
 from sources import Instrument, StemSources
 
 RELEASE_RAMP = np.linspace(1, 0, 400, dtype=np.float32)
+DRUM_HIT_LENGTH = int(1.8 * SAMPLE_RATE)
+MODELLED_PROBABILITY = 0.3
 
 
 def choose_instrument(sources: StemSources, soundfont_probability: float) -> Instrument:
+    if sources.modelled_instruments and random.random() < MODELLED_PROBABILITY:
+        return random.choice(sources.modelled_instruments)
     if sources.soundfont_instruments and random.random() < soundfont_probability:
         return random.choice(sources.soundfont_instruments)
     return random.choice(sources.recorded_instruments)
 
 
-def transpose_sample(sample: np.ndarray, semitones: float, duration_seconds: float) -> np.ndarray:
-    length = int(duration_seconds * SAMPLE_RATE) + len(RELEASE_RAMP)
-    result = read_at_positions(sample, np.arange(length) * 2 ** (semitones / 12))
+def transpose_sample(sample: np.ndarray, semitones: np.ndarray) -> np.ndarray:
+    """`semitones` holds the transposition of each output sample."""
+    result = read_at_positions(sample, np.cumsum(np.exp2(semitones / 12), dtype=np.float64))
     result[-len(RELEASE_RAMP) :] *= RELEASE_RAMP
     return result
+
+
+def compute_pitch_curve(note: Note) -> np.ndarray:
+    """Returns the offset from `note.pitch` in semitones at each sample, including the release."""
+    times = get_times(int(note.duration_seconds * SAMPLE_RATE) + len(RELEASE_RAMP))
+    bend = note.bend_semitones * np.maximum(1 - times / random.uniform(0.05, 0.2), 0)
+    vibrato = note.vibrato_semitones * np.minimum(times / 0.3, 1) * np.sin(random.uniform(28, 42) * times)
+    return vibrato - bend
 
 
 def add_sample(clip: np.ndarray, sample: np.ndarray, start_seconds: float) -> None:
@@ -38,7 +51,7 @@ def render_notes(notes: list[Note], instrument: Instrument) -> np.ndarray:
     for note in notes:
         sample_pitch = min(instrument, key=lambda pitch: abs(pitch - note.pitch - sample_offset))
         semitones = note.pitch - sample_pitch + random.gauss(0, 0.04)
-        sample = transpose_sample(random.choice(instrument[sample_pitch]), semitones, note.duration_seconds)
+        sample = transpose_sample(random.choice(instrument[sample_pitch]), semitones + compute_pitch_curve(note))
         add_sample(clip, sample * note.gain, note.start_seconds)
     return clip
 
@@ -61,7 +74,7 @@ def create_drum(pitch: int, sources: StemSources) -> list[np.ndarray]:
     semitones = random.uniform(-3, 4)
     damping = random.choice((0, 0, 4, 12))
     position = random.gauss(0, 0.04) if pitch <= RIMSHOT else random.uniform(-0.7, 0.7)
-    hits = [transpose_sample(hit, semitones, 1.8) for hit in hits]
+    hits = [transpose_sample(hit, np.full(DRUM_HIT_LENGTH, semitones)) for hit in hits]
     return [apply_pan(hit * np.exp(-damping * get_times(len(hit))), position) for hit in hits]
 
 
@@ -73,10 +86,20 @@ def render_drum_notes(notes: list[Note], sources: StemSources) -> np.ndarray:
     return clip
 
 
-def render_excerpt(performance: np.ndarray, semitones: float) -> np.ndarray:
-    """Returns a transposed excerpt from a random offset, looping at the end of `performance`."""
-    positions = random.randrange(len(performance)) + np.arange(CLIP_LENGTH) * 2 ** (semitones / 12)
+def read_excerpt(performance: np.ndarray, offset: int, semitones: float) -> np.ndarray:
+    """Returns a transposed excerpt, looping at the end of `performance`."""
+    positions = offset + np.arange(CLIP_LENGTH) * 2 ** (semitones / 12)
     return read_at_positions(performance, positions % (len(performance) - 1))
+
+
+def render_excerpt(performance: np.ndarray, semitones: float) -> np.ndarray:
+    return read_excerpt(performance, random.randrange(len(performance)), semitones)
+
+
+def render_excerpt_in_key(performance: np.ndarray, key: int, max_semitones: int) -> np.ndarray:
+    offset = random.randrange(len(performance))
+    semitones = choose_transposition(read_excerpt(performance, offset, 0), key, max_semitones)
+    return read_excerpt(performance, offset, semitones)
 
 
 def render_rap(performance: np.ndarray) -> np.ndarray:

@@ -14,12 +14,14 @@ import soundfile
 from scipy.signal import resample_poly
 
 from constants import SAMPLE_RATE
+from patterns import Note
+from string_model import StringModel
 
 # MIDI note number -> recordings of that note.
 Instrument = dict[int, list[np.ndarray]]
 
 VALIDATION_PATTERN = re.compile(
-    r"vocadito-3[5-9]|long-[fm]9|guitarset-02_(Funk|Rock)|Metal madness|-seq-|swagbass"
+    r"vocadito-3[5-9]|long-[fm]9|02_(Funk|Rock)|Metal madness|-seq-|swagbass"
     r"|wurlitzer|synth-sodium|winds-chorale"
 )
 # Relative sampling frequency of a performance; files that match no pattern have weight 3.
@@ -29,14 +31,16 @@ SOUNDFONT_PROGRAMS = {
     "guitar": range(24, 31),
     "bass": range(32, 40),
     "drums": (0, 8, 16, 24, 25, 32, 40),
-    "other": (0, 1, 2, 4, 5, 7, 11, 16, 17, 18, 21, 48, 49, 50, 56, 61, 62, 65, 73, 80, 81, 89, 90),
+    # The harpsichord (6) and clavinet (7) repeat, because they are the most like a guitar.
+    "other": (0, 1, 2, 4, 5, 6, 6, 7, 7, 7, 7, 7, 11, 16, 17, 18, 21, 48, 49, 50, 56, 61, 62, 65, 73, 80, 81, 89, 90),
 }
-SOUNDFONT_PITCHES = {
+SAMPLE_PITCHES = {
     "guitar": range(40, 85, 4),
     "bass": range(28, 57, 4),
     "drums": (*range(35, 58), 59, 62, 63, 64, 69, 70),
     "other": range(40, 92, 6),
 }
+MODELLED_INSTRUMENT_COUNTS = {"guitar": 120, "bass": 50}
 NOTE_SECONDS = 2.0
 NOTE_SPACING_SECONDS = 2.5
 MIDI_TICKS_PER_SECOND = 960
@@ -49,6 +53,7 @@ class StemSources:
     performances: list[np.ndarray] = field(default_factory=list)
     recorded_instruments: list[Instrument] = field(default_factory=list)
     soundfont_instruments: list[Instrument] = field(default_factory=list)
+    modelled_instruments: list[Instrument] = field(default_factory=list)
 
 
 def read_mono(path: Path) -> np.ndarray:
@@ -76,7 +81,7 @@ def render_soundfont_instruments(soundfont: Path, stem: str) -> list[Instrument]
     start_seconds = 0.0
     for program in SOUNDFONT_PROGRAMS[stem]:
         track.append(mido.Message("program_change", channel=channel, program=program))
-        for pitch in SOUNDFONT_PITCHES[stem]:
+        for pitch in SAMPLE_PITCHES[stem]:
             track += [
                 mido.Message("note_on", channel=channel, note=pitch, velocity=100),
                 mido.Message("control_change", channel=channel, control=ALL_SOUND_OFF, time=note_ticks),
@@ -91,6 +96,24 @@ def render_soundfont_instruments(soundfont: Path, stem: str) -> list[Instrument]
         subprocess.run(["fluidsynth", *options, soundfont, midi_path], check=True)
         samples = read_mono(audio_path)
     return [slice_instrument(samples, slices) for slices in slices_by_program.values()]
+
+
+def render_modelled_instrument(stem: str) -> Instrument:
+    model = StringModel()
+    return {pitch: [model.render_note(pitch), model.render_note(pitch)] for pitch in SAMPLE_PITCHES[stem]}
+
+
+def is_in_split(name: str, split: str) -> bool:
+    return bool(VALIDATION_PATTERN.search(name)) == (split == "validation")
+
+
+def load_transcriptions(path: Path, split: str) -> list[list[Note]]:
+    """Loads the notes of each GuitarSet performance that belongs to `split`."""
+    return [
+        [Note(onset, offset - onset, pitch, gain=1) for onset, offset, pitch, *_ in clip["notes"]]
+        for clip in json.loads(path.read_text())["clips"]
+        if is_in_split(clip["name"], split)
+    ]
 
 
 def get_performance_weight(path: Path) -> int:
@@ -108,7 +131,7 @@ def load_sources(
 
     sources = StemSources()
     for path in paths:
-        if bool(VALIDATION_PATTERN.search(str(path))) != (split == "validation"):
+        if not is_in_split(str(path), split):
             continue
         slices = slices_by_file.get(f"{stem}/{path.name}")
         if slices and stem != "vocals":
@@ -118,4 +141,6 @@ def load_sources(
     if split == "training" and stem in SOUNDFONT_PROGRAMS:
         for soundfont in soundfonts:
             sources.soundfont_instruments += render_soundfont_instruments(soundfont, stem)
+        instrument_count = MODELLED_INSTRUMENT_COUNTS.get(stem, 0)
+        sources.modelled_instruments = [render_modelled_instrument(stem) for _ in range(instrument_count)]
     return sources

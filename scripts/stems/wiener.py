@@ -4,8 +4,16 @@ import torch
 from torch import Tensor
 
 # Added to the diagonal of each unit-trace covariance, so that mono audio stays invertible.
-REGULARISATION = 0.003
+REGULARISATION = torch.tensor((0.001, 0.001, 0)).reshape(3, 1, 1, 1)
 EPSILON = 1e-12
+# A stem's position is measured mostly in the frames and bands that it dominates.
+DOMINANCE_EXPONENT = 6
+# The weight of a stem's position over all bands, against its noisier position in each band.
+POOLED_WEIGHT = 0.5
+
+
+def normalise_trace(terms: Tensor) -> Tensor:
+    return terms / (terms[0] + terms[1] + EPSILON)
 
 
 def estimate_covariances(masks: Tensor, power: Tensor, cross_power: Tensor) -> Tensor:
@@ -14,15 +22,13 @@ def estimate_covariances(masks: Tensor, power: Tensor, cross_power: Tensor) -> T
     `masks` is [stem, channel, frame, band], `power` [channel, frame, band] and `cross_power`
     [1, frame, band]. A stem's stereo position in a band is assumed constant over the frames.
     """
-    # Raising the masks to the fourth power favours the frames that the stem dominates.
-    left_weight, right_weight = (masks * masks).unbind(1)
-    left = (left_weight * left_weight * power[0]).sum(dim=1, keepdim=True)
-    right = (right_weight * right_weight * power[1]).sum(dim=1, keepdim=True)
-    cross = (left_weight * right_weight * cross_power).sum(dim=1, keepdim=True)
-    trace = left + right + EPSILON
-    spatial = torch.stack((left / trace + REGULARISATION, right / trace + REGULARISATION, cross / trace))
-    share = (masks * (power + EPSILON)).sum(dim=1) / (power + EPSILON).sum(dim=0)
-    return spatial * share
+    total_power = (power + EPSILON).sum(dim=0)
+    shares = (masks * (power + EPSILON)).sum(dim=1) / total_power
+    weights = shares**DOMINANCE_EXPONENT / total_power.sqrt()
+    band_terms = (weights * torch.cat((power, cross_power))[:, None]).sum(dim=2, keepdim=True)
+    pooled_terms = band_terms.sum(dim=3, keepdim=True)
+    spatial = (1 - POOLED_WEIGHT) * normalise_trace(band_terms) + POOLED_WEIGHT * normalise_trace(pooled_terms)
+    return (spatial + REGULARISATION) * shares
 
 
 def compute_wiener_gains(covariances: Tensor, selection: Tensor) -> tuple[Tensor, Tensor]:
