@@ -7,9 +7,7 @@ import { listEventSounds, type Sequence, type SoundEvent } from "./sequence";
 const LOOKAHEAD_SEC = 2;
 const REFILL_INTERVAL_SEC = 0.25;
 /** Time allowed for scheduling, so that the first note of a sequence is never cut short. */
-const SEQUENCE_LEAD_SEC = 0.02;
-/** A replacement also needs time to compute its events. */
-const REPLACEMENT_LEAD_SEC = 0.03;
+const SEQUENCE_LEAD_SEC = 0.03;
 const PREVIEW_LEAD_SEC = 0.015;
 
 export interface PlaybackInfo {
@@ -80,7 +78,7 @@ export class Transport {
   replaceSequence(createNextSequence: (switchSec: number) => Sequence): void {
     const { playback } = this;
     if (!playback) return;
-    const switchSec = Math.max(0, this.getElapsedSec(playback) + REPLACEMENT_LEAD_SEC);
+    const switchSec = Math.max(0, this.getElapsedSec(playback) + SEQUENCE_LEAD_SEC);
     playback.sequence = createNextSequence(switchSec);
     playback.scheduledUntilSec = this.getElapsedSec(playback) + LOOKAHEAD_SEC;
     const events = playback.sequence.getEvents(switchSec, playback.scheduledUntilSec);

@@ -150,8 +150,7 @@ describe("changes during playback", () => {
     const timeline = createTimeline(playedScore, BUILT_IN_TUNINGS);
     await transport.startSequence(createScoreSequence(timeline, MIX), { owner: "test" });
     const originTimeSec = transport.getOriginTimeSec();
-    // A replacement takes over 0.03 s later, at 3 s.
-    output.advanceClock(originTimeSec + 2.97 - output.getCurrentTimeSec());
+    output.advanceClock(3);
     const source = { score: editedScore, tunings: BUILT_IN_TUNINGS, options };
     transport.replaceSequence((switchSec) =>
       createScoreSequence(continueTimeline(timeline, switchSec, source), MIX),
