@@ -3,7 +3,6 @@ import { findTuning, type Tuning } from "@/lib/instrument/tuning";
 import { encodeScore } from "@/lib/score/codec";
 import type { Score } from "@/lib/score/types";
 import { saveImportedScore } from "@/store/files/saveImportedScore";
-import { readScore } from "@/store/library/thunks";
 import { selectTunings } from "@/store/tunings/selectors";
 import type { AppThunk } from "@/store/types";
 import { StorageUnavailableError } from "./storageUnavailableError";
@@ -35,11 +34,12 @@ export function restoreScore(
   score: Score,
   { backupTunings, createCopyTitle }: RestoreOptions,
 ): AppThunk<Promise<RestoreOutcome>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { scoreRepository }) => {
     const backupTuning = findTuning(backupTunings, score.tuningId);
     const { tuning, isNew } = resolveTuning(backupTuning, selectTunings(getState()));
+    // The import has already saved the open score, whose keys in memory may be in another order.
     const readLocalScore = (scoreId: string): Promise<Score | null | "unreadable"> =>
-      dispatch(readScore(scoreId)).catch(() => "unreadable");
+      scoreRepository.readScore(scoreId).catch(() => "unreadable");
 
     const localScore = await readLocalScore(score.id);
     const restoredScore = { ...score, tuningId: tuning.id };
